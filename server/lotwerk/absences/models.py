@@ -1,0 +1,28 @@
+from datetime import date
+from enum import StrEnum, auto
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
+
+from lotwerk.records.models import MemberId, MemberReference, Record, build_record_table_args
+
+
+class AbsenceKind(StrEnum):
+    LEAVE = auto()
+    SICK = auto()
+    TRAINING = auto()
+    OTHER = auto()
+
+
+class Absence(Record):
+    __tablename__ = "absences"
+    __table_args__ = build_record_table_args()
+
+    member_id: Mapped[MemberReference]
+    kind: Mapped[AbsenceKind]
+    start: Mapped[date]
+    end: Mapped[date]
+
+    @classmethod
+    def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
+        return cls.member_id == member_id

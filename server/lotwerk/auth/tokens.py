@@ -1,0 +1,55 @@
+"""Signed access and refresh tokens."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+import jwt
+
+from lotwerk.errors import ErrorCode, UnauthorizedError
+from lotwerk.resources import Resources
+
+ALGORITHM = "HS256"
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+
+
+class TokenKind(StrEnum):
+    ACCESS = auto()
+    # A refresh token has no `exp` claim: it expires with its `AuthSession`.
+    REFRESH = auto()
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    company_id: UUID
+    session_id: UUID
+
+
+def load_signing_key(resources: Resources) -> jwt.Key:
+    return jwt.Key.load(resources.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def encode_token(resources: Resources, claims: TokenClaims, kind: TokenKind) -> str:
+    payload: dict[str, object] = {
+        "aud": kind,
+        "cid": str(claims.company_id),
+        "sid": str(claims.session_id),
+    }
+    if kind is TokenKind.ACCESS:
+        payload["exp"] = resources.get_current_time() + ACCESS_TOKEN_LIFETIME
+    return jwt.encode(payload, load_signing_key(resources), ALGORITHM)
+
+
+def decode_token(resources: Resources, token: str, kind: TokenKind) -> TokenClaims:
+    signing_key = load_signing_key(resources)
+    try:
+        # PyJWT would compare `exp` with the system time instead of the injected clock.
+        payload = jwt.decode(
+            token, signing_key, [ALGORITHM], audience=kind, options={"verify_exp": False}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, f"{kind} token is invalid") from error
+    if kind is TokenKind.ACCESS and payload["exp"] <= resources.get_current_time().timestamp():
+        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "access token has expired")
+    return TokenClaims(company_id=UUID(payload["cid"]), session_id=UUID(payload["sid"]))

@@ -1,0 +1,30 @@
+"""The tasks that run beside the requests for the lifetime of a server process."""
+
+import asyncio
+from datetime import timedelta
+from functools import partial
+
+import socketio
+
+from lotwerk.events.bus import Event, EventListener, EventName
+from lotwerk.events.sockets import broadcast_missed_changes, emit_changed
+from lotwerk.maintenance import delete_expired_data, run_periodically
+from lotwerk.resources import Resources
+
+EVENT_EMITTERS = {EventName.CHANGED: emit_changed}
+PERIODIC_JOBS = [(delete_expired_data, timedelta(hours=1))]
+
+
+async def run_background_tasks(resources: Resources, socket_server: socketio.AsyncServer) -> None:
+    async def emit_event(event: Event) -> None:
+        await EVENT_EMITTERS[event.name](socket_server, resources, event)
+
+    listener = EventListener(
+        resources.settings,
+        on_event=emit_event,
+        on_connect=partial(broadcast_missed_changes, socket_server),
+    )
+    async with asyncio.TaskGroup() as task_group:
+        task_group.create_task(listener.run_forever())
+        for job, interval in PERIODIC_JOBS:
+            task_group.create_task(run_periodically(job, resources, interval=interval))

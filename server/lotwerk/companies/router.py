@@ -1,0 +1,20 @@
+from fastapi import APIRouter
+
+from lotwerk.companies.schemas import CompanyRead, CompanyUpdate
+from lotwerk.records.dependencies import MemberSnapshot, OwnerTransaction
+from lotwerk.records.idempotency import IdempotentRoute
+from lotwerk.records.serialization import serialize_record
+from lotwerk.records.writes import update_record
+
+router = APIRouter(prefix="/company", tags=["company"], route_class=IdempotentRoute)
+
+
+@router.get("")
+async def get_company(transaction: MemberSnapshot) -> CompanyRead:
+    return serialize_record(transaction, CompanyRead, transaction.company)
+
+
+@router.patch("")
+async def update_company(payload: CompanyUpdate, transaction: OwnerTransaction) -> CompanyRead:
+    await update_record(transaction, transaction.company, payload.get_changes())
+    return serialize_record(transaction, CompanyRead, transaction.company)

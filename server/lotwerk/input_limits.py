@@ -1,0 +1,27 @@
+"""Input limits. `npm run generate:api` copies them to the app, which checks them before queuing."""
+
+MAX_NAME_LENGTH = 200
+MAX_NOTE_LENGTH = 10_000
+MAX_CHAT_MESSAGE_LENGTH = 4_000
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 200
+
+MAX_JSON_BODY_BYTES = 2_000_000
+MAX_UPLOAD_BYTES = 50 * 1024 * 1024
+MAX_IMPORT_BYTES = 200 * 1024 * 1024
+MAX_UNPACKED_ARCHIVE_BYTES = 1024 * 1024 * 1024
+MAX_IMAGE_PIXELS = 100_000_000
+MAX_SKETCH_VECTOR_BYTES = 500_000
+
+MAX_FORMULA_LENGTH = 200
+MAX_FORMULA_DEPTH = 20
+MAX_CALCDOC_LINES = 2_000
+MAX_STRUCTURE_NODES = 5_000
+MAX_STRUCTURE_DEPTH = 10
+MAX_CATALOG_ITEMS = 20_000
+MAX_SUPPLIER_ARTICLES = 2_000_000
+
+# Upper bound of a list field that has no limit of its own, such as a contact's phones.
+MAX_LIST_LENGTH = 500
+# Upper bound of the absolute value of an amount, a price or a quantity.
+MAX_DECIMAL_VALUE = 999_999_999

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lotwerk.database import Base
+from lotwerk.members.models import Role
+from lotwerk.records.models import CompanyReference
+
+
+class Invite(Base):
+    __tablename__ = "invites"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    company_id: Mapped[CompanyReference] = mapped_column(index=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    role: Mapped[Role]
+    expires_at: Mapped[datetime]
+    used_at: Mapped[datetime | None]

@@ -1,0 +1,94 @@
+"""Builds the server. Run it with `uvicorn --factory lotwerk.main:create_app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+import socketio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
+from sqlalchemy.ext.asyncio import async_sessionmaker
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
+
+from lotwerk.background import run_background_tasks
+from lotwerk.body_limit import BodyLimitMiddleware
+from lotwerk.database import create_engine
+from lotwerk.error_handlers import register_error_handlers
+from lotwerk.errors import ErrorResponse
+from lotwerk.events.sockets import create_socket_server
+from lotwerk.files.store import create_file_store
+from lotwerk.mail import create_smtp_transport
+from lotwerk.resources import Clock, FileStore, MailTransport, Resources, get_system_time
+from lotwerk.routers import ROUTERS
+from lotwerk.settings import Settings
+
+UNCOMPRESSED_TYPES = (
+    *DEFAULT_EXCLUDED_CONTENT_TYPES,
+    "application/pdf",
+    "application/octet-stream",
+)
+
+
+def add_middleware(app: FastAPI, settings: Settings) -> None:
+    """Add the middleware from the innermost to the outermost."""
+    app.add_middleware(
+        GZipMiddleware, minimum_size=2048, compresslevel=3, exclude_content_types=UNCOMPRESSED_TYPES
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+
+
+def create_app(
+    settings: Settings | None = None,
+    *,
+    file_store: FileStore | None = None,
+    send_mail: MailTransport | None = None,
+    clock: Clock = get_system_time,
+) -> FastAPI:
+    settings = settings or Settings()
+    engine = create_engine(settings)
+    snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
+    resources = Resources(
+        settings=settings,
+        session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        snapshot_factory=async_sessionmaker(snapshot_engine, expire_on_commit=False),
+        file_store=file_store or create_file_store(settings),
+        rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
+        send_mail=send_mail or create_smtp_transport(settings),
+        get_current_time=clock,
+    )
+    socket_server = create_socket_server(resources)
+
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        background_task = asyncio.create_task(run_background_tasks(resources, socket_server))
+        yield
+        background_task.cancel()
+        with suppress(asyncio.CancelledError):
+            await background_task
+        await socket_server.shutdown()
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Lotwerk",
+        version="1.0.0",
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    app.state.resources = resources
+    for router in ROUTERS:
+        app.include_router(router)
+    app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    register_error_handlers(app)
+    add_middleware(app, settings)
+    return app

@@ -1,0 +1,77 @@
+"""Endpoint dependencies that authenticate, authorize and open a transaction.
+
+A `*Snapshot` reads; a `*Transaction` writes and commits before the response is sent.
+"""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
+from lotwerk.errors import ErrorCode, UnauthorizedError
+from lotwerk.records.idempotency import IdempotencyKey, reject_repeated_write, store_response
+from lotwerk.records.permissions import require_office, require_owner
+from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read, begin_write
+from lotwerk.resources import AppResources
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_access_claims(resources: AppResources, credentials: BearerCredentials) -> TokenClaims:
+    if credentials is None:
+        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
+    return decode_token(resources, credentials.credentials, TokenKind.ACCESS)
+
+
+AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
+
+
+async def open_snapshot(
+    resources: AppResources, claims: AccessClaims
+) -> AsyncIterator[Transaction]:
+    async with begin_read(resources, claims) as transaction:
+        yield transaction
+
+
+async def open_transaction(
+    request: Request,
+    resources: AppResources,
+    claims: AccessClaims,
+    idempotency_key: IdempotencyKey = None,
+) -> AsyncIterator[WriteTransaction]:
+    async with begin_write(resources, claims) as transaction:
+        if idempotency_key:
+            await reject_repeated_write(transaction, idempotency_key=idempotency_key)
+        yield transaction
+        if idempotency_key:
+            response = request.state.response
+            store_response(transaction, idempotency_key=idempotency_key, response=response)
+
+
+# With the default scope, FastAPI would send the response before the commit can fail.
+MemberSnapshot = Annotated[Transaction, Depends(open_snapshot, scope="function")]
+MemberTransaction = Annotated[WriteTransaction, Depends(open_transaction, scope="function")]
+
+
+async def authorize_office_snapshot(transaction: MemberSnapshot) -> Transaction:
+    require_office(transaction.member)
+    return transaction
+
+
+async def authorize_office_transaction(transaction: MemberTransaction) -> WriteTransaction:
+    require_office(transaction.member)
+    return transaction
+
+
+async def authorize_owner_transaction(transaction: MemberTransaction) -> WriteTransaction:
+    require_owner(transaction.member)
+    return transaction
+
+
+OfficeSnapshot = Annotated[Transaction, Depends(authorize_office_snapshot)]
+OfficeTransaction = Annotated[WriteTransaction, Depends(authorize_office_transaction)]
+OwnerTransaction = Annotated[WriteTransaction, Depends(authorize_owner_transaction)]

@@ -1,0 +1,119 @@
+"""Database transactions on behalf of a signed-in member."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lotwerk.auth.models import AuthSession
+from lotwerk.auth.tokens import TokenClaims
+from lotwerk.companies.models import Company
+from lotwerk.errors import ErrorCode, UnauthorizedError
+from lotwerk.events.bus import Event, EventName, publish_event
+from lotwerk.files.store import purge_discarded_objects
+from lotwerk.members.models import Member
+from lotwerk.projects.models import Project
+from lotwerk.resources import Resources
+
+# Every request runs these statements, so they are built once.
+SELECT_MEMBER = (
+    select(Member).join(AuthSession).where(AuthSession.id == bindparam("session_id"), Member.active)
+)
+SELECT_MEMBER_AND_COMPANY = SELECT_MEMBER.add_columns(Company).join(
+    Company, Company.id == Member.company_id
+)
+INCREMENT_REVISION = (
+    update(Company)
+    .where(Company.id == bindparam("locked_company_id"))
+    .values(latest_revision=Company.latest_revision + 1)
+    .returning(Company)
+    .execution_options(synchronize_session=False)
+)
+STAMP_PROJECTS = (
+    update(Project)
+    .where(Project.id.in_(bindparam("project_ids")))
+    .values(revision=bindparam("new_revision"))
+    .execution_options(dml_strategy="core_only")
+)
+
+
+@dataclass
+class Transaction:
+    session: AsyncSession
+    member: Member
+    company: Company
+    now: datetime
+
+
+@dataclass
+class WriteTransaction(Transaction):
+    """Holds the company's row lock, so validation sees every earlier write of the company."""
+
+    changed_project_ids: set[UUID] = field(default_factory=set)
+    has_company_changes: bool = False
+    has_discarded_files: bool = False
+
+    @property
+    def revision(self) -> int:
+        return self.company.latest_revision
+
+
+class SessionEndedError(UnauthorizedError):
+    def __init__(self, claims: TokenClaims) -> None:
+        super().__init__(
+            ErrorCode.SESSION_ENDED,
+            f"session_id={claims.session_id} is revoked or its member is inactive",
+        )
+
+
+@asynccontextmanager
+async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator[Transaction]:
+    async with resources.snapshot_factory.begin() as session:
+        result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
+        row = result.first()
+        if row is None:
+            raise SessionEndedError(claims)
+        yield Transaction(session, row.Member, row.Company, resources.get_current_time())
+
+
+@asynccontextmanager
+async def begin_write(resources: Resources, claims: TokenClaims) -> AsyncIterator[WriteTransaction]:
+    """Lock the company and take its next revision, so that commit order is revision order.
+
+    Keep slow work such as password hashing, uploads and rendering outside this block.
+    """
+    async with resources.session_factory.begin() as session:
+        company = await lock_company(session, company_id=claims.company_id)
+        member = await session.scalar(SELECT_MEMBER, {"session_id": claims.session_id})
+        if company is None or member is None:
+            raise SessionEndedError(claims)
+        transaction = WriteTransaction(session, member, company, resources.get_current_time())
+        yield transaction
+        await publish_changes(transaction)
+    if transaction.has_discarded_files:
+        await purge_discarded_objects(resources)
+
+
+async def lock_company(session: AsyncSession, *, company_id: UUID) -> Company | None:
+    return await session.scalar(INCREMENT_REVISION, {"locked_company_id": company_id})
+
+
+async def publish_changes(transaction: WriteTransaction) -> None:
+    """Stamp the projects whose feeds have news, and notify the phones on commit."""
+    project_ids = list(transaction.changed_project_ids)
+    if project_ids:
+        await transaction.session.execute(
+            STAMP_PROJECTS, {"project_ids": project_ids, "new_revision": transaction.revision}
+        )
+    concerns_one_project = len(project_ids) == 1 and not transaction.has_company_changes
+    event = Event(
+        name=EventName.CHANGED,
+        company_id=transaction.company.id,
+        project_id=project_ids[0] if concerns_one_project else None,
+        revision=transaction.revision,
+    )
+    await publish_event(transaction.session, event)

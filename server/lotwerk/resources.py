@@ -1,0 +1,44 @@
+"""The external resources that one server process shares between its requests."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from email.message import EmailMessage
+from typing import Annotated
+
+from fastapi import Depends, Request
+from limits.strategies import RateLimiter
+from obstore.store import LocalStore, MemoryStore, S3Store
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from lotwerk.settings import Settings
+
+Clock = Callable[[], datetime]
+MailTransport = Callable[[EmailMessage], Awaitable[None]]
+FileStore = LocalStore | MemoryStore | S3Store
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    # Sessions at READ COMMITTED.
+    session_factory: async_sessionmaker[AsyncSession]
+    # Sessions at REPEATABLE READ: all of their queries see the same committed revisions.
+    snapshot_factory: async_sessionmaker[AsyncSession]
+    file_store: FileStore
+    rate_limiter: RateLimiter
+    # None when the operator has configured no SMTP server.
+    send_mail: MailTransport | None
+    get_current_time: Clock
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)
+
+
+async def get_resources(request: Request) -> Resources:
+    resources: Resources = request.app.state.resources
+    return resources
+
+
+AppResources = Annotated[Resources, Depends(get_resources)]

@@ -1,0 +1,41 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+
+from pydantic import AnyUrl, PostgresDsn, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+    database_pool_size: int = 16
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr
+    # Files go to `s3_bucket` when it is set; its endpoint and keys come from the AWS_* variables.
+    s3_bucket: str | None = None
+    file_directory: Path = Path(".data/files")
+    smtp_url: AnyUrl | None = None
+    mail_sender: str = "Lotwerk <no-reply@localhost>"
+    cors_origins: list[str] = []
+    password_hash_rounds: int = 12
+    auth_requests_per_minute: int = 60
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_weak_secret(cls, secret_key: SecretStr) -> SecretStr:
+        secret = secret_key.get_secret_value()
+        if len(secret) < MIN_SECRET_LENGTH or len(set(secret)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError(
+                f"SECRET_KEY must be a random string of at least {MIN_SECRET_LENGTH} characters;"
+                " generate one with `openssl rand -hex 32`"
+            )
+        return secret_key

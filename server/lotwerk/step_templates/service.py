@@ -1,0 +1,22 @@
+from lotwerk.records.queries import find_visible_records
+from lotwerk.records.transactions import Transaction, WriteTransaction
+from lotwerk.records.writes import insert_records
+from lotwerk.step_templates.defaults import DEFAULT_STEP_TITLES
+from lotwerk.step_templates.models import StepTemplate
+
+
+async def create_default_step_templates(transaction: WriteTransaction) -> None:
+    templates = [
+        StepTemplate(trade=trade, titles=titles_by_language[transaction.company.language])
+        for trade, titles_by_language in DEFAULT_STEP_TITLES.items()
+    ]
+    await insert_records(transaction, templates)
+
+
+async def list_template_titles(transaction: Transaction, *, trades: list[str]) -> list[str]:
+    """Return the step titles of the trades' templates in order, each title once."""
+    templates = await find_visible_records(
+        transaction, StepTemplate, StepTemplate.trade.in_(trades)
+    )
+    ordered_templates = sorted(templates, key=lambda template: trades.index(template.trade))
+    return list(dict.fromkeys(title for template in ordered_templates for title in template.titles))

@@ -1,0 +1,25 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from lotwerk.database import MoneyColumn
+from lotwerk.records.models import ProjectRecord, build_project_record_table_args
+from lotwerk.structure_nodes.models import NodeReference
+
+
+class Condition(StrEnum):
+    GOOD = auto()
+    WORN = auto()
+    DAMAGED = auto()
+
+
+class SurveyEntry(ProjectRecord):
+    __tablename__ = "survey_entries"
+    __table_args__ = build_project_record_table_args()
+
+    node_id: Mapped[NodeReference]
+    condition: Mapped[Condition]
+    notes: Mapped[str]
+    photo_ids: Mapped[list[UUID]]
+    estimate: Mapped[MoneyColumn | None]

@@ -1,0 +1,42 @@
+"""What a page of the company feed carries in addition to its changes."""
+
+from sqlalchemy import select
+
+from lotwerk.companies.schemas import CompanyRead
+from lotwerk.contacts.models import Contact
+from lotwerk.contacts.schemas import ContactRead
+from lotwerk.members.models import Member
+from lotwerk.members.schemas import MemberRead
+from lotwerk.projects.models import Project
+from lotwerk.projects.schemas import ProjectRead
+from lotwerk.records.permissions import build_visibility
+from lotwerk.records.serialization import load_serialized_records, serialize_record
+from lotwerk.records.transactions import Transaction
+from lotwerk.sync.schemas import FeedPage
+
+
+async def add_project_list_records(transaction: Transaction, page: FeedPage) -> None:
+    """Make the Projects screen usable after the first page of a full load.
+
+    Open projects have the newest revisions and would arrive last. Sending them early is safe,
+    because later pages repeat them.
+    """
+    is_open = Project.closed_at.is_(None)
+    open_project = select(Project.id).where(Project.contact_id == Contact.id, is_open)
+    records = page.records
+    records.companies = [serialize_record(transaction, CompanyRead, transaction.company)]
+    records.members = await load_serialized_records(transaction, Member, MemberRead)
+    records.projects += await load_serialized_records(transaction, Project, ProjectRead, is_open)
+    records.contacts += await load_serialized_records(
+        transaction, Contact, ContactRead, open_project.exists()
+    )
+
+
+async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:
+    """Tell a worker's phone what to keep: losing access to a record leaves no tombstone."""
+    statement = select(Project.id, Project.contact_id).where(
+        build_visibility(Project, transaction.member)
+    )
+    projects = (await transaction.session.execute(statement)).all()
+    page.visible_project_ids = [project.id for project in projects]
+    page.visible_contact_ids = list({project.contact_id for project in projects})
