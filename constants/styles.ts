@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+
+import { MAX_CONTENT_WIDTH, spacing } from "./theme";
+
+/** Layouts that most screens need. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  /** Form fields side by side, whose errors may differ in height. */
+  fieldRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  stack: { gap: spacing.md },
+  centered: { alignItems: "center", justifyContent: "center" },
+  readableWidth: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+});

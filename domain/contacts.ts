@@ -1,0 +1,17 @@
+import type { Contact } from "../types/records";
+
+export const CONTACT_TYPES = ["customer", "prospect", "supplier"] as const;
+export const PHONE_LABELS = ["mobile", "work", "home", "fax", "other"] as const;
+
+export function findCallableNumber(contact: Contact): string | undefined {
+  return contact.phones.find((phone) => phone.label !== "fax")?.number;
+}
+
+/** The "(0)" in "+49 (0)69 …" is a hint for readers and must not be dialled. */
+export function buildPhoneUrl(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/(\d\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+}
+
+export function buildMailUrl(email: string): string {
+  return `mailto:${email.split("@").map(encodeURIComponent).join("@")}`;
+}

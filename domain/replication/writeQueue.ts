@@ -1,0 +1,59 @@
+/** Rules of the write queue. */
+import type { QueuedWrite } from "../../types/replication";
+
+export function isUnsent(write: QueuedWrite): boolean {
+  return write.status.name === "saving" || write.status.name === "waiting";
+}
+
+/** A write that was not accepted is kept for the user, but no longer shows in the records. */
+export function isNotAccepted(write: QueuedWrite): boolean {
+  return write.status.name === "rejected" || write.status.name === "blocked";
+}
+
+export function listBlockedWrites(
+  writes: readonly QueuedWrite[],
+  rejectedWriteId: string,
+): QueuedWrite[] {
+  return writes.filter(
+    ({ status }) => status.name === "blocked" && status.rejectedWriteId === rejectedWriteId,
+  );
+}
+
+/** Returns the id of the rejected write without which `write` would refer to a missing record. */
+export function findRejectedDependencyId(
+  writes: readonly QueuedWrite[],
+  write: QueuedWrite,
+): string | undefined {
+  const requestJson = JSON.stringify(write.request);
+  const dependency = writes.find(
+    (earlier) =>
+      earlier.sequence < write.sequence &&
+      isNotAccepted(earlier) &&
+      earlier.changes.some(
+        (change) => change.operation === "create" && requestJson.includes(change.recordId),
+      ),
+  );
+  return dependency?.status.name === "blocked" ? dependency.status.rejectedWriteId : dependency?.id;
+}
+
+/**
+ * Returns the acknowledged writes that the feeds have confirmed. They leave the queue in revision
+ * order, so that an older write never overlays the confirmed result of a newer one.
+ */
+export function listConfirmedWrites(
+  writes: readonly QueuedWrite[],
+  getScopeRevision: (scopeId: string) => number,
+): QueuedWrite[] {
+  const acknowledged = writes.flatMap((write) =>
+    write.status.name === "acknowledged" ? [{ write, revision: write.status.revision }] : [],
+  );
+  const unconfirmedRevisions = acknowledged
+    .filter(({ write, revision }) =>
+      write.changes.some((change) => getScopeRevision(change.scopeId) < revision),
+    )
+    .map(({ revision }) => revision);
+  const firstUnconfirmedRevision = Math.min(...unconfirmedRevisions);
+  return acknowledged
+    .filter(({ revision }) => revision < firstUnconfirmedRevision)
+    .map(({ write }) => write);
+}

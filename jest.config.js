@@ -1,0 +1,24 @@
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@reduxjs",
+  "@shopify/flash-list",
+  "@?expo",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+  "toastify-react-native",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver",
+  testMatch: ["**/*.test.ts?(x)"],
+  modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+  // With a cold cache, the first test that renders a screen also transforms React Native.
+  testTimeout: 120_000,
+};

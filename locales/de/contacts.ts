@@ -1,0 +1,40 @@
+export const contacts = {
+  contact: "Kontakt",
+  add: "Kontakt anlegen",
+  new: "Neuer Kontakt",
+  edit: "Kontakt bearbeiten",
+  delete: "Kontakt löschen",
+  import: "Kontakte importieren",
+  search: "Name, Firma, Ort oder Telefon",
+  type: "Art",
+  company: "Firma",
+  reachability: "Telefon und E-Mail",
+  addPhone: "Weitere Nummer",
+  phoneLabel: "Anschluss",
+  invoicing: "Rechnungen",
+  isBusiness: "Geschäftskunde",
+  isBusinessHint: "Firma oder Behörde",
+  vatId: "USt-IdNr.",
+  buyerReference: "Käuferreferenz (Leitweg-ID)",
+  buyerReferenceHint: "Nur für Kunden, die eine XRechnung verlangen",
+  convert: "Zum Kunden machen",
+  converted: "Ist jetzt Kunde",
+  types: { customer: "Kunde", prospect: "Interessent", supplier: "Lieferant" },
+  filters: { customer: "Kunden", prospect: "Interessenten", supplier: "Lieferanten" },
+  phoneLabels: { mobile: "Mobil", work: "Arbeit", home: "Privat", fax: "Fax", other: "Andere" },
+  empty: {
+    title: "Noch keine Kontakte",
+    message:
+      "Legen Sie Kunden, Interessenten und Lieferanten an, oder übernehmen Sie sie aus einer Datei.",
+    workerMessage: "Hier erscheinen die Kunden Ihrer Projekte.",
+  },
+  deletion: {
+    title: "Kontakt löschen?",
+    message: "{{name}} wird für alle im Betrieb gelöscht.",
+    blockedTitle: "Löschen nicht möglich",
+    blockedMessage_one:
+      "{{name}} hat ein Projekt. Löschen Sie es zuerst, oder wählen Sie dafür einen anderen Kunden.",
+    blockedMessage_other:
+      "{{name}} hat {{count}} Projekte. Löschen Sie diese zuerst, oder wählen Sie dafür einen anderen Kunden.",
+  },
+};

@@ -1,0 +1,11 @@
+export const more = {
+  calcdocs: "Angebote und Rechnungen",
+  calcdocsHint: "Entwürfe, offen und bezahlt",
+  catalog: "Leistungskatalog",
+  catalogHint: "Leistungen, Material, Maschinen",
+  timeEvaluation: "Zeitauswertung",
+  timeEvaluationHint: "Stunden je Person und Projekt",
+  dailyReports: "Tagesberichte",
+  dailyReportsHint: "Abgegeben und fehlend",
+  settings: "Einstellungen",
+};

@@ -1,0 +1,11 @@
+export const more = {
+  calcdocs: "Quotes and invoices",
+  calcdocsHint: "Drafts, open and paid",
+  catalog: "Catalogue",
+  catalogHint: "Services, material and machines",
+  timeEvaluation: "Time evaluation",
+  timeEvaluationHint: "Hours by person and project",
+  dailyReports: "Daily reports",
+  dailyReportsHint: "Submitted and missing",
+  settings: "Settings",
+};

@@ -1,0 +1,48 @@
+/** Streams files between the phone's storage and the API. */
+import type { ApiClient } from "./apiClient";
+import { ConnectionError, parseApiResponse } from "./apiErrors";
+import type { FileStorage, FileUpload } from "../types/device";
+
+interface TransferServices {
+  api: ApiClient;
+  device: { fileStorage: FileStorage };
+}
+
+type Upload = Omit<FileUpload, "url" | "headers" | "signal">;
+
+/** Posts a local file to `apiPath` and returns the JSON response. */
+export function uploadLocalFile<Body>(
+  { api, device }: TransferServices,
+  apiPath: string,
+  upload: Upload,
+): Promise<Body> {
+  return api.runAuthorized(async (authorization) => {
+    const response = await device.fileStorage
+      .uploadFile({ ...upload, ...authorization, url: api.baseUrl + apiPath })
+      .catch((cause: unknown) => {
+        throw new ConnectionError("upload got no response", { cause });
+      });
+    return parseApiResponse<Body>(response.status, response.body);
+  });
+}
+
+/** Saves the response of `apiPath` as the local file `path`. */
+export async function downloadToLocalFile(
+  { api, device }: TransferServices,
+  apiPath: string,
+  path: string,
+): Promise<void> {
+  const downloadFile = (): Promise<void> =>
+    api.runAuthorized((authorization) =>
+      device.fileStorage.downloadFile({ ...authorization, path, url: api.baseUrl + apiPath }),
+    );
+  try {
+    await downloadFile();
+  } catch {
+    // A native download reports no status code, so an expired token looks like any failure.
+    await api.refreshAccessToken();
+    await downloadFile().catch((cause: unknown) => {
+      throw new ConnectionError("download failed", { cause });
+    });
+  }
+}

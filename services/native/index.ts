@@ -1,0 +1,24 @@
+import { backgroundTasks } from "./backgroundTasks";
+import { biometrics } from "./biometrics";
+import { crashReporting } from "./crashReporting";
+import { DatePicker } from "./DatePicker";
+import { fileStorage } from "./fileStorage";
+import { notifications } from "./notifications";
+import { PdfView } from "./PdfView";
+import { printing } from "./printing";
+import { secretStorage } from "./secretStorage";
+import { sharing } from "./sharing";
+import type { DeviceServices } from "../../types/device";
+
+export const nativeDeviceServices: DeviceServices = {
+  backgroundTasks,
+  biometrics,
+  crashReporting,
+  DatePicker,
+  fileStorage,
+  notifications,
+  PdfView,
+  printing,
+  secretStorage,
+  sharing,
+};

@@ -1,0 +1,13 @@
+import { printToFileAsync } from "expo-print";
+
+import type { Printing } from "../../types/device";
+
+/** In points. The library's default is US Letter. */
+const A4_SIZE = { width: 595, height: 842 };
+
+export const printing: Printing = {
+  async printToPdf(html) {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE });
+    return uri;
+  },
+};

@@ -1,0 +1,17 @@
+import { combineSlices } from "@reduxjs/toolkit";
+
+import { connectionSlice } from "./connectionSlice";
+import { fileQueueSlice } from "./fileQueueSlice";
+import { preferencesSlice } from "./preferencesSlice";
+import { recordsSlice } from "./recordsSlice";
+import { sessionSlice } from "./sessionSlice";
+import { writeQueueSlice } from "./writeQueueSlice";
+
+export const rootReducer = combineSlices(
+  connectionSlice,
+  fileQueueSlice,
+  preferencesSlice,
+  recordsSlice,
+  sessionSlice,
+  writeQueueSlice,
+);

@@ -1,0 +1,76 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { applyChange } from "../../domain/replication/overlay";
+import { isNotAccepted, isUnsent, listBlockedWrites } from "../../domain/replication/writeQueue";
+import type { AnyRecord } from "../../types/records";
+import type { QueuedUpload, QueuedWrite } from "../../types/replication";
+import type { RootState } from "../types";
+
+export function selectWrites(state: RootState): readonly QueuedWrite[] {
+  return state.writeQueue.writes;
+}
+
+export const selectUploads = createSelector(
+  [(state: RootState) => state.fileQueue.uploads],
+  (uploads) => Object.values(uploads),
+);
+
+export const selectUnsentWrites = createSelector([selectWrites], (writes) =>
+  writes.filter(isUnsent),
+);
+
+export const selectRejectedWrites = createSelector([selectWrites], (writes) =>
+  writes.filter((write) => write.status.name === "rejected"),
+);
+
+export const selectFailedUploads = createSelector([selectUploads], (uploads) =>
+  uploads.filter((upload) => upload.error !== null),
+);
+
+/** Returns the uploads whose file a record of `writes` names in one of its fields. */
+export function filterReferencedUploads(
+  uploads: readonly QueuedUpload[],
+  writes: readonly QueuedWrite[],
+): QueuedUpload[] {
+  const fieldValues = new Set<unknown>(
+    writes
+      .flatMap((write) => write.changes)
+      .flatMap(({ fields }): unknown[] => Object.values(fields)),
+  );
+  return uploads.filter((upload) => fieldValues.has(upload.fileRef));
+}
+
+/** A record and its file count as one change, as they do for the user. */
+export const selectUnsentCount = createSelector(
+  [selectUnsentWrites, selectUploads],
+  (writes, uploads) => {
+    const waitingUploads = uploads.filter((upload) => upload.error === null);
+    const referencedCount = filterReferencedUploads(waitingUploads, writes).length;
+    return writes.length + waitingUploads.length - referencedCount;
+  },
+);
+
+export function selectNotAcceptedCount(state: RootState): number {
+  return selectRejectedWrites(state).length + selectFailedUploads(state).length;
+}
+
+/**
+ * Returns the record that a write is about, as the user last entered it. Unlike the record
+ * selectors it includes input that was not accepted, and it ignores deletions.
+ */
+export function selectWriteRecord(state: RootState, writeId: string): AnyRecord | undefined {
+  const writes = selectWrites(state);
+  const target = writes.find((write) => write.id === writeId)?.changes[0];
+  if (!target) {
+    return undefined;
+  }
+  const blockedWrites = listBlockedWrites(writes, writeId);
+  const confirmedTable = state.records.scopes[target.scopeId]?.tables[target.collection];
+  return writes
+    .filter(
+      (write) => write.id === writeId || blockedWrites.includes(write) || !isNotAccepted(write),
+    )
+    .flatMap((write) => write.changes)
+    .filter((change) => change.recordId === target.recordId && change.operation !== "delete")
+    .reduce(applyChange, confirmedTable?.[target.recordId]);
+}

@@ -1,0 +1,46 @@
+/** How far the confirmed replica is from the server's state. */
+import { COMPANY_SCOPE_ID } from "../../constants/collections";
+import { isReplicatedByDefault } from "../../domain/replication/feed";
+import { listConfirmedWrites } from "../../domain/replication/writeQueue";
+import type { Project, RecordTable } from "../../types/records";
+import type { QueuedWrite } from "../../types/replication";
+import { sortBy } from "../../utils/collections";
+import type { RootState } from "../types";
+import { selectWrites } from "./queueSelectors";
+
+export function selectConfirmedProjects(state: RootState): RecordTable<Project> {
+  return (state.records.scopes[COMPANY_SCOPE_ID]?.tables.projects ?? {}) as RecordTable<Project>;
+}
+
+/** Returns the projects whose feeds have news, the most recently changed first. */
+export function selectOutdatedProjectIds(state: RootState, nowMs: number): string[] {
+  const { scopes, requestedProjectIds } = state.records;
+  const acknowledgedScopeIds = new Set(
+    selectWrites(state)
+      .filter((write) => write.status.name === "acknowledged")
+      .flatMap((write) => write.changes.map((change) => change.scopeId)),
+  );
+
+  function isOutdated(project: Project): boolean {
+    const replica = scopes[project.id];
+    if (acknowledgedScopeIds.has(project.id)) {
+      return true;
+    }
+    return replica
+      ? replica.revision < project.revision
+      : isReplicatedByDefault(project, nowMs) || requestedProjectIds.includes(project.id);
+  }
+
+  const projects = Object.values(selectConfirmedProjects(state)).filter(isOutdated);
+  return sortBy(projects, (project) => -project.revision).map((project) => project.id);
+}
+
+export function selectConfirmedWrites(state: RootState): QueuedWrite[] {
+  const { scopes } = state.records;
+  const projects = selectConfirmedProjects(state);
+  // The company feed speaks for a project that was deleted or is no longer visible.
+  return listConfirmedWrites(
+    selectWrites(state),
+    (scopeId) => scopes[scopeId in projects ? scopeId : COMPANY_SCOPE_ID]?.revision ?? 0,
+  );
+}

@@ -1,0 +1,100 @@
+/** Brings the replica up to date from the change feeds. */
+import { COMPANY_SCOPE_ID } from "../../constants/collections";
+import { hasErrorCode, StorageError } from "../../services/apiErrors";
+import { fetchFeedPage } from "../../services/replicationService";
+import { getResponseCachePrefix } from "../../services/storage/keys";
+import type { FeedPage } from "../../types/records";
+import { processConcurrently } from "../../utils/concurrency";
+import { pullFailed, pullProgressed, pullSucceeded } from "../connectionSlice";
+import { projectRequested } from "../recordsSlice";
+import { selectWrites } from "../selectors/queueSelectors";
+import {
+  selectConfirmedProjects,
+  selectConfirmedWrites,
+  selectOutdatedProjectIds,
+} from "../selectors/replicaSelectors";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk } from "../types";
+import { removeWrites } from "./queueEntryThunks";
+import { loadStoredProjectScopes, removeProjectScopes, storeFeedPage } from "./scopeThunks";
+import { requestTask } from "./taskThunks";
+
+const MAX_CONCURRENT_FEEDS = 4;
+
+/** After a role change or a restore of the server, nothing that was received is valid any more. */
+function discardReceivedData(): AppThunk {
+  return async (dispatch, getState, { jsonStorage }) => {
+    await dispatch(removeProjectScopes(() => true));
+    await jsonStorage.removePrefix(getResponseCachePrefix(selectMemberId(getState())));
+    const writes = selectWrites(getState());
+    await dispatch(removeWrites(writes.filter((write) => write.status.name === "acknowledged")));
+  };
+}
+
+/** Runs before the page's cursor is stored, so that a crash in between repeats it. */
+function prepareForCompanyPage(page: FeedPage): AppThunk {
+  const deletedIds = new Set(page.deletions.map((deletion) => deletion.id));
+  return page.isReset
+    ? discardReceivedData()
+    : removeProjectScopes((projectId) => deletedIds.has(projectId));
+}
+
+function pullScope(scopeId: string): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    let page: FeedPage;
+    do {
+      page = await fetchFeedPage(api, scopeId, getState().records.scopes[scopeId]?.cursor);
+      if (scopeId === COMPANY_SCOPE_ID) {
+        await dispatch(prepareForCompanyPage(page));
+      }
+      await dispatch(storeFeedPage(scopeId, page));
+    } while (page.hasMore);
+  };
+}
+
+function pullOutdatedProjects(): AppThunk {
+  return async (dispatch, getState) => {
+    const projectIds = selectOutdatedProjectIds(getState(), Date.now());
+    let loadedCount = 0;
+    await processConcurrently(projectIds, MAX_CONCURRENT_FEEDS, async (projectId) => {
+      try {
+        await dispatch(pullScope(projectId));
+      } catch (error) {
+        // The project has just been deleted or hidden; the next company page removes its scope.
+        if (!hasErrorCode(error, "not_found")) {
+          throw error;
+        }
+      }
+      loadedCount += 1;
+      dispatch(pullProgressed({ loadedCount, totalCount: projectIds.length }));
+    });
+  };
+}
+
+/** Resolves to whether the replica has caught up with the server. */
+export function requestPull(): AppThunk<Promise<boolean>> {
+  return requestTask("pull", async (dispatch, getState) => {
+    try {
+      if (!getState().records.areStoredScopesLoaded) {
+        await dispatch(loadStoredProjectScopes());
+      }
+      await dispatch(pullScope(COMPANY_SCOPE_ID));
+      const projects = selectConfirmedProjects(getState());
+      await dispatch(removeProjectScopes((projectId) => !(projectId in projects)));
+      await dispatch(pullOutdatedProjects());
+      await dispatch(removeWrites(selectConfirmedWrites(getState())));
+      dispatch(pullSucceeded(new Date().toISOString()));
+    } catch (error) {
+      dispatch(pullFailed({ isStorageFailure: error instanceof StorageError }));
+      throw error;
+    }
+  });
+}
+
+/** Replicates a project that the phone does not hold by default, such as a long-closed one. */
+export function requestProject(projectId: string): AppThunk<Promise<boolean>> {
+  return (dispatch) => {
+    dispatch(projectRequested(projectId));
+    return dispatch(requestPull());
+  };
+}

@@ -1,0 +1,50 @@
+/** Replays the write queue in order. */
+import { findRejectedDependencyId, isUnsent } from "../../domain/replication/writeQueue";
+import { ConnectionError } from "../../services/apiErrors";
+import { sendWrite } from "../../services/replicationService";
+import type { QueuedWrite, WriteStatus } from "../../types/replication";
+import { selectWrites } from "../selectors/queueSelectors";
+import type { AppThunk } from "../types";
+import { requestPull } from "./pullThunks";
+import { saveWrite } from "./queueEntryThunks";
+import { requestTask } from "./taskThunks";
+
+/** A blocked write is due again once the write that blocked it was retried or corrected. */
+function isDue(write: QueuedWrite, writes: readonly QueuedWrite[]): boolean {
+  const { status } = write;
+  if (status.name !== "blocked") {
+    return isUnsent(write);
+  }
+  return writes.find(({ id }) => id === status.rejectedWriteId)?.status.name !== "rejected";
+}
+
+function findNextWrite(writes: readonly QueuedWrite[]): QueuedWrite | undefined {
+  const write = writes.find((candidate) => isDue(candidate, writes));
+  // A write that is still being saved holds back those behind it; saving it requests another push.
+  return write?.status.name === "saving" ? undefined : write;
+}
+
+function pushWrite(write: QueuedWrite): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    const rejectedWriteId = findRejectedDependencyId(selectWrites(getState()), write);
+    const status: WriteStatus = rejectedWriteId
+      ? { name: "blocked", rejectedWriteId }
+      : await sendWrite(api, write);
+    await dispatch(saveWrite({ ...write, status }));
+    if (status.name === "waiting") {
+      throw new ConnectionError(`server deferred the write with sequence=${write.sequence}`);
+    }
+    void dispatch(requestPull());
+  };
+}
+
+/** Resolves to whether every write that was waiting has been answered. */
+export function requestPush(): AppThunk<Promise<boolean>> {
+  return requestTask("push", async (dispatch, getState) => {
+    let write = findNextWrite(selectWrites(getState()));
+    while (write) {
+      await dispatch(pushWrite(write));
+      write = findNextWrite(selectWrites(getState()));
+    }
+  });
+}

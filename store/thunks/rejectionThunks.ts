@@ -1,0 +1,62 @@
+/** What the user can do with a write that the server did not accept. */
+import { v4 as createUuid } from "uuid";
+
+import { listBlockedWrites } from "../../domain/replication/writeQueue";
+import type { QueuedWrite, WriteDraft } from "../../types/replication";
+import { filterReferencedUploads, selectUploads, selectWrites } from "../selectors/queueSelectors";
+import type { AppThunk } from "../types";
+import { requestPush } from "./pushThunks";
+import { removeWrites, requeueWrite } from "./queueEntryThunks";
+import { discardUpload, retryUpload } from "./uploadThunks";
+
+function resendWrites(writes: readonly QueuedWrite[]): AppThunk {
+  return async (dispatch, getState, { tasks }) => {
+    // A push in progress could otherwise send a blocked write while it is being requeued.
+    await tasks.push.stopRuns();
+    for (const write of writes) {
+      await dispatch(requeueWrite(write));
+    }
+    for (const upload of filterReferencedUploads(selectUploads(getState()), writes)) {
+      await dispatch(retryUpload(upload.fileRef));
+    }
+    void dispatch(requestPush());
+  };
+}
+
+export function retryRejectedWrite(write: QueuedWrite): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(resendWrites([write, ...listBlockedWrites(selectWrites(getState()), write.id)]));
+}
+
+/**
+ * Puts `correction` at the queue position of the rejected write. It also supersedes the blocked
+ * updates of the same record, because the editor showed their values.
+ */
+export function correctRejectedWrite(write: QueuedWrite, correction: WriteDraft): AppThunk {
+  return async (dispatch, getState) => {
+    const [{ recordId }] = write.changes;
+    const blockedWrites = listBlockedWrites(selectWrites(getState()), write.id);
+    const isSuperseded = ({ changes }: QueuedWrite): boolean =>
+      changes.every((change) => change.recordId === recordId);
+    const correctedWrite = { ...write, ...correction, id: createUuid() };
+
+    await dispatch(removeWrites(blockedWrites.filter(isSuperseded)));
+    await dispatch(
+      resendWrites([correctedWrite, ...blockedWrites.filter((blocked) => !isSuperseded(blocked))]),
+    );
+  };
+}
+
+/** Discards the write, the writes that depend on it, and the files that only they refer to. */
+export function discardRejectedWrite(write: QueuedWrite): AppThunk {
+  return async (dispatch, getState) => {
+    const discardedWrites = [...listBlockedWrites(selectWrites(getState()), write.id), write];
+    await dispatch(removeWrites(discardedWrites));
+
+    const uploads = filterReferencedUploads(selectUploads(getState()), discardedWrites);
+    const neededUploads = filterReferencedUploads(uploads, selectWrites(getState()));
+    for (const upload of uploads.filter((candidate) => !neededUploads.includes(candidate))) {
+      await dispatch(discardUpload(upload.fileRef));
+    }
+  };
+}

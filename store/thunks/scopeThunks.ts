@@ -1,0 +1,74 @@
+/** Loads, updates and removes the replica of a scope, on disk and in the store. */
+import { COMPANY_SCOPE_ID } from "../../constants/collections";
+import { applyFeedPage } from "../../domain/replication/feed";
+import { getFilePath, getScopeDirectory } from "../../services/storage/keys";
+import type { FeedPage } from "../../types/records";
+import type { ScopeReplica } from "../../types/replication";
+import { scopeRemoved, scopesReplaced, storedScopesLoaded } from "../recordsSlice";
+import { selectUploads } from "../selectors/queueSelectors";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk } from "../types";
+
+/** Small enough that parsing one batch does not block a frame for long. */
+const LOAD_BATCH_SIZE = 25;
+
+export function loadStoredProjectScopes(): AppThunk {
+  return async (dispatch, getState, { recordStorage }) => {
+    const memberId = selectMemberId(getState());
+    const scopeIds = await recordStorage.listScopeIds(memberId);
+    const projectIds = scopeIds.filter((scopeId) => scopeId !== COMPANY_SCOPE_ID);
+
+    while (projectIds.length > 0) {
+      const replicas: Record<string, ScopeReplica> = {};
+      const loadReplica = async (projectId: string): Promise<void> => {
+        const replica = await recordStorage.loadScope(memberId, projectId);
+        if (replica) {
+          replicas[projectId] = replica;
+        }
+      };
+      await Promise.all(projectIds.splice(0, LOAD_BATCH_SIZE).map(loadReplica));
+      dispatch(scopesReplaced(replicas));
+    }
+    await recordStorage.removeUnlistedChunks(memberId);
+    dispatch(storedScopesLoaded());
+  };
+}
+
+export function storeFeedPage(scopeId: string, page: FeedPage): AppThunk {
+  return async (dispatch, getState, { recordStorage }) => {
+    const replica = getState().records.scopes[scopeId];
+    if (page.cursor === replica?.cursor) {
+      return;
+    }
+    const update = applyFeedPage(replica, page);
+    await recordStorage.saveScope(selectMemberId(getState()), scopeId, update);
+    dispatch(scopesReplaced({ [scopeId]: update.replica }));
+  };
+}
+
+/** Deletes the files below `directoryPath`, except those that have not been uploaded yet. */
+export function deleteSentFiles(directoryPath: string): AppThunk {
+  return async (_dispatch, getState, { device: { fileStorage } }) => {
+    const memberId = selectMemberId(getState());
+    const uploads = selectUploads(getState());
+    const unsentPaths = new Set(uploads.map((upload) => getFilePath(memberId, upload)));
+    for (const file of await fileStorage.listFiles(directoryPath)) {
+      if (!unsentPaths.has(file.path)) {
+        await fileStorage.deletePath(file.path);
+      }
+    }
+  };
+}
+
+export function removeProjectScopes(shouldRemove: (projectId: string) => boolean): AppThunk {
+  return async (dispatch, getState, { recordStorage }) => {
+    const memberId = selectMemberId(getState());
+    for (const scopeId of Object.keys(getState().records.scopes)) {
+      if (scopeId !== COMPANY_SCOPE_ID && shouldRemove(scopeId)) {
+        await dispatch(deleteSentFiles(getScopeDirectory(memberId, scopeId)));
+        await recordStorage.removeScope(memberId, scopeId);
+        dispatch(scopeRemoved(scopeId));
+      }
+    }
+  };
+}

@@ -1,0 +1,24 @@
+import { runExternalActivity } from "../../services/externalActivity";
+import { downloadToLocalFile } from "../../services/fileTransferService";
+import { getMemberDirectory } from "../../services/storage/keys";
+import type { SharedFile } from "../../types/device";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk } from "../types";
+import { requestPush } from "./pushThunks";
+
+export function shareLocalFile(file: SharedFile): AppThunk {
+  return (_dispatch, _getState, { device }) =>
+    runExternalActivity(() => device.sharing.shareFile(file));
+}
+
+/** Downloads an export from `apiPath`, which may have a query, and opens the share sheet. */
+export function shareServerExport(apiPath: string, file: Omit<SharedFile, "path">): AppThunk {
+  return async (dispatch, getState, services) => {
+    const path = `${getMemberDirectory(selectMemberId(getState()))}/export`;
+    // The export should include what this phone has queued.
+    await dispatch(requestPush());
+    await downloadToLocalFile(services, apiPath, path);
+    await dispatch(shareLocalFile({ ...file, path }));
+    await services.device.fileStorage.deletePath(path);
+  };
+}

@@ -1,0 +1,128 @@
+/** The upload queue. It is separate from the write queue, so a file never delays a record. */
+import { v4 as createUuid } from "uuid";
+
+import { MAX_UPLOAD_BYTES } from "../../constants/limits";
+import { ApiError, createRefusal, StorageError } from "../../services/apiErrors";
+import { uploadLocalFile } from "../../services/fileTransferService";
+import { isRefusal } from "../../services/replicationService";
+import { getFilePath } from "../../services/storage/keys";
+import type { QueuedUpload } from "../../types/replication";
+import { uploadProgressed, uploadRemoved, uploadSaved } from "../fileQueueSlice";
+import { selectUploads } from "../selectors/queueSelectors";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk, RootState } from "../types";
+import { requestTask } from "./taskThunks";
+
+const MAX_UPLOAD_ATTEMPT_COUNT = 5;
+
+export interface UploadSource extends Pick<QueuedUpload, "scopeId" | "name" | "mime"> {
+  /** A temporary file from the camera, a picker or a renderer. */
+  uri: string;
+}
+
+function saveUpload(upload: QueuedUpload): AppThunk {
+  return async (dispatch, getState, { queueStorage }) => {
+    await queueStorage.saveUpload(selectMemberId(getState()), upload);
+    dispatch(uploadSaved(upload));
+  };
+}
+
+function dequeueUpload(fileRef: string): AppThunk {
+  return async (dispatch, getState, { queueStorage }) => {
+    await queueStorage.removeUpload(selectMemberId(getState()), fileRef);
+    dispatch(uploadRemoved(fileRef));
+  };
+}
+
+function sendUpload(upload: QueuedUpload): AppThunk {
+  return async (dispatch, getState, services) => {
+    const { fileRef, name, mime } = upload;
+    try {
+      await uploadLocalFile(services, "/files", {
+        path: getFilePath(selectMemberId(getState()), upload),
+        mime,
+        fields: { fileRef, name },
+        onProgress: (sentBytes) => dispatch(uploadProgressed({ fileRef, sentBytes })),
+      });
+      await dispatch(dequeueUpload(fileRef));
+    } catch (error) {
+      const isStillQueued = fileRef in getState().fileQueue.uploads;
+      if (!(error instanceof ApiError) || !isStillQueued) {
+        throw error;
+      }
+      const attemptCount = upload.attemptCount + 1;
+      const hasFailed = isRefusal(error) || attemptCount >= MAX_UPLOAD_ATTEMPT_COUNT;
+      await dispatch(saveUpload({ ...upload, attemptCount, error: hasFailed ? error.body : null }));
+      if (!hasFailed) {
+        throw error;
+      }
+    } finally {
+      dispatch(uploadProgressed(null));
+    }
+  };
+}
+
+function selectNextUpload(state: RootState): QueuedUpload | undefined {
+  return selectUploads(state).find((upload) => upload.error === null);
+}
+
+export function requestUploads(): AppThunk<Promise<boolean>> {
+  return requestTask("upload", async (dispatch, getState) => {
+    let upload = selectNextUpload(getState());
+    while (upload) {
+      await dispatch(sendUpload(upload));
+      upload = selectNextUpload(getState());
+    }
+  });
+}
+
+/**
+ * Copies a file into the app's storage and queues it. Put the returned `fileRef` into the record
+ * that owns the file. Rejects for an empty or oversized file, and when the disk is full.
+ */
+export function enqueueUpload({ uri, ...source }: UploadSource): AppThunk<Promise<QueuedUpload>> {
+  return async (dispatch, getState, { device: { fileStorage } }) => {
+    const file = { ...source, fileRef: createUuid() };
+    const path = getFilePath(selectMemberId(getState()), file);
+    try {
+      const sizeBytes = await fileStorage.importFile(uri, path).catch((cause: unknown) => {
+        throw new StorageError("copying the file failed", { cause });
+      });
+      if (sizeBytes === 0) {
+        throw createRefusal("file_empty");
+      }
+      if (sizeBytes > MAX_UPLOAD_BYTES) {
+        throw createRefusal("payload_too_large", { limitMb: String(MAX_UPLOAD_BYTES / 1024 ** 2) });
+      }
+      const queuedAt = new Date().toISOString();
+      const upload = { ...file, sizeBytes, queuedAt, attemptCount: 0, error: null };
+      await dispatch(saveUpload(upload));
+      void dispatch(requestUploads());
+      return upload;
+    } catch (error) {
+      await fileStorage.deletePath(path);
+      throw error;
+    }
+  };
+}
+
+export function retryUpload(fileRef: string): AppThunk {
+  return async (dispatch, getState) => {
+    const upload = getState().fileQueue.uploads[fileRef];
+    if (upload?.error) {
+      await dispatch(saveUpload({ ...upload, attemptCount: 0, error: null }));
+      void dispatch(requestUploads());
+    }
+  };
+}
+
+/** Removes a queued file from the queue and from the phone. Does nothing for any other file. */
+export function discardUpload(fileRef: string): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    const upload = getState().fileQueue.uploads[fileRef];
+    if (upload) {
+      await dispatch(dequeueUpload(fileRef));
+      await device.fileStorage.deletePath(getFilePath(selectMemberId(getState()), upload));
+    }
+  };
+}

@@ -1,0 +1,14 @@
+import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+
+import type { Services } from "../services";
+import type { rootReducer } from "./rootReducer";
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
