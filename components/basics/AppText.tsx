@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { type ColorName, fontFamilies, MAX_FONT_SCALE, typography } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  weight?: keyof typeof fontFamilies;
+  color?: ColorName;
+  align?: "center" | "right";
+  /** Uses tabular figures, for amounts and clocks. */
+  isNumeric?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  weight,
+  color = "text",
+  align,
+  isNumeric = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        isNumeric && styles.numeric,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ["tabular-nums"] },
+});

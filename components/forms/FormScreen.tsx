@@ -1,0 +1,123 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { FocusChain } from "./FocusChain";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { useAction } from "../../hooks/useAction";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { AppText } from "../basics/AppText";
+import { Button } from "../basics/Button";
+import { IconButton } from "../basics/IconButton";
+import { Notice } from "../feedback/Notice";
+import { BottomBar } from "../layout/BottomBar";
+import { ScreenLayout } from "../layout/ScreenLayout";
+import { TopBar } from "../layout/TopBar";
+import { useBottomInset } from "../layout/useBottomInset";
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  submitLabel?: string;
+  /** A live result above the submit button. */
+  summary?: ReactNode;
+  isDeletedElsewhere?: boolean;
+  /** Resolve to `false` to stay on the screen, for example after `form.setError`. */
+  onSubmit(values: Output): Promise<boolean | void>;
+  /** Runs after a successful submit. The default goes back. */
+  onSaved?(): void;
+  /** Adds a delete button. Resolve to `false` to stay on the screen. */
+  onDelete?(): Promise<boolean | void>;
+  children: ReactNode;
+}
+
+/** A form whose fields and submit button stay above the keyboard, and that guards its input. */
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  title,
+  subtitle,
+  actions,
+  submitLabel,
+  summary,
+  isDeletedElsewhere = false,
+  onSubmit,
+  onSaved,
+  onDelete,
+  children,
+}: FormScreenProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const [barHeight, setBarHeight] = useState(0);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  const [submitForm, isSubmitting] = useAction(() =>
+    form.handleSubmit(async (values) => {
+      // The screen stays mounted while it slides away, and must not save a second time.
+      if (navigation.isFocused() && (await onSubmit(values)) !== false) {
+        allowLeaving();
+        (onSaved ?? navigation.goBack)();
+      }
+    })(),
+  );
+  const [deleteRecord] = useAction(async () => {
+    if (navigation.isFocused() && (await onDelete?.()) !== false) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  });
+
+  const barActions = (
+    <>
+      {actions}
+      {onDelete && (
+        <IconButton icon="trash-can-outline" label={t("common.delete")} onPress={deleteRecord} />
+      )}
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={barActions} />}>
+        {isDeletedElsewhere && (
+          <Notice isStrip tone="error" message={t("common.deletedElsewhere")} />
+        )}
+        <KeyboardAwareScrollView
+          bottomOffset={barHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, layout.readableWidth]}
+        >
+          <FocusChain>{children}</FocusChain>
+        </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View onLayout={(event) => setBarHeight(event.nativeEvent.layout.height - bottomInset)}>
+            <BottomBar>
+              {summary}
+              {Object.keys(errors).length > 0 && (
+                <AppText variant="caption" color="error" align="center">
+                  {t("validation.checkFields")}
+                </AppText>
+              )}
+              <Button
+                label={submitLabel ?? t("common.save")}
+                isDisabled={isDeletedElsewhere}
+                isBusy={isSubmitting}
+                onPress={submitForm}
+              />
+            </BottomBar>
+          </View>
+        </KeyboardStickyView>
+      </ScreenLayout>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, gap: spacing.md },
+});

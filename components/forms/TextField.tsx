@@ -1,0 +1,108 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
+
+import { FieldContent, FieldFrame, type FieldProps } from "./FieldFrame";
+import { useFocusChain } from "./FocusChain";
+import { layout } from "../../constants/styles";
+import { AppText } from "../basics/AppText";
+import { IconButton } from "../basics/IconButton";
+import { AppTextInput } from "../controls/AppTextInput";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+const KEYBOARDS = {
+  text: {},
+  name: { autoCapitalize: "words", autoCorrect: false },
+  code: { autoCapitalize: "characters", autoCorrect: false },
+  verbatim: VERBATIM,
+  email: { ...VERBATIM, inputMode: "email" },
+  password: VERBATIM,
+  phone: { inputMode: "tel" },
+  integer: { inputMode: "numeric", selectTextOnFocus: true },
+  decimal: { inputMode: "decimal", selectTextOnFocus: true },
+} as const satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
+  /** Chooses the keyboard and its corrections. */
+  kind?: keyof typeof KEYBOARDS;
+  /** A unit after the value. */
+  suffix?: string;
+  ref?: Ref<{ focus(): void }>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  kind = "text",
+  suffix,
+  ref,
+  onFocus,
+  onBlur,
+  onSubmitEditing,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const focusNextField = useFocusChain(inputRef);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isMasked, setIsMasked] = useState(kind === "password");
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  const singleLineProps: TextInputProps = {
+    enterKeyHint: onSubmitEditing ? "done" : "next",
+    submitBehavior: "submit",
+    onSubmitEditing: onSubmitEditing ?? focusNextField,
+  };
+
+  return (
+    <FieldFrame error={error} hint={hint} style={style} isFocused={isFocused}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={focusInput}
+        style={[layout.fill, layout.row]}
+      >
+        <FieldContent label={label}>
+          <View style={styles.valueRow}>
+            <AppTextInput
+              ref={inputRef}
+              aria-label={label}
+              secureTextEntry={isMasked}
+              style={inputProps.multiline ? styles.multiline : styles.singleLine}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              {...KEYBOARDS[kind]}
+              {...(!inputProps.multiline && singleLineProps)}
+              {...inputProps}
+            />
+            {suffix !== undefined && <AppText color="textSecondary">{suffix}</AppText>}
+          </View>
+        </FieldContent>
+      </Pressable>
+      {kind === "password" && (
+        <IconButton
+          icon={isMasked ? "eye-outline" : "eye-off-outline"}
+          label={t(isMasked ? "common.showPassword" : "common.hidePassword")}
+          color="textSecondary"
+          onPress={() => setIsMasked(!isMasked)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: { flexDirection: "row", alignItems: "center", gap: 2 },
+  singleLine: { minHeight: 22 },
+  multiline: { minHeight: 72, textAlignVertical: "top" },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { BarSurface } from "./BarSurface";
+import { spacing } from "../../constants/theme";
+import { AppText } from "../basics/AppText";
+import { IconButton } from "../basics/IconButton";
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  /** Chips and icon buttons at the right edge. */
+  actions?: ReactNode;
+  /** Tabs or `BarControls` below the title. */
+  children?: ReactNode;
+}
+
+/** The bar of a screen that was opened from another. */
+export function TopBar({ title, subtitle, actions, children }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <BarSurface>
+      <View style={styles.row}>
+        <IconButton
+          icon="arrow-left"
+          label={t("common.back")}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </BarSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, paddingRight: spacing.sm },
+});

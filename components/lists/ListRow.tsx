@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "../../constants/styles";
+import { type ColorName, spacing, type Tone } from "../../constants/theme";
+import { AppText } from "../basics/AppText";
+import { Icon, type IconName } from "../basics/Icon";
+import { IconTile } from "../basics/IconTile";
+import { Touchable } from "../basics/Touchable";
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon, for example with an avatar. */
+  leading?: ReactNode;
+  /** An amount or a quantity at the right edge. */
+  value?: string;
+  /** Decoration at the right edge. A row that can be pressed defaults to a chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, outside the row's touch target. */
+  accessory?: ReactNode;
+  onPress?(): void;
+  /** Makes the row a checkbox, a radio button or a switch for screen readers. */
+  choice?: { role: "checkbox" | "radio" | "switch"; isChecked: boolean };
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = "textSecondary",
+  icon,
+  tone,
+  leading = icon && <IconTile icon={icon} tone={tone} />,
+  value,
+  accessory,
+  onPress,
+  trailing = onPress && !accessory && <Icon name="chevron-right" />,
+  choice,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={layout.fill}>
+        <AppText weight="medium" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="small" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText weight="semibold" isNumeric>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+  const contentStyle = [styles.content, Boolean(accessory) && styles.beforeAccessory];
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          role={choice?.role ?? "button"}
+          aria-checked={choice?.isChecked}
+          onPress={onPress}
+          style={contentStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  beforeAccessory: { paddingRight: spacing.xs },
+});

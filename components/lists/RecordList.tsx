@@ -1,0 +1,109 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GroupedRow } from "./GroupedRow";
+import { SectionHeader, type SectionHeaderProps } from "./SectionHeader";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { FLOATING_BUTTON_CLEARANCE } from "../layout/FloatingButton";
+import { useBottomInset } from "../layout/useBottomInset";
+import { useSyncRefreshControl } from "../layout/useSyncRefreshControl";
+
+export interface ListSection<Item> {
+  key: string;
+  header?: SectionHeaderProps;
+  items: readonly Item[];
+}
+
+interface RecordListProps<Item> {
+  /** Pass either `items` or `sections`. */
+  items?: readonly Item[];
+  sections?: readonly ListSection<Item>[];
+  renderItem(item: Item): ReactElement;
+  /** "rows" joins a section's items into one card; "cards" only spaces them. */
+  variant?: "rows" | "cards";
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+type Entry<Item> =
+  | { type: "header"; key: string; header: SectionHeaderProps }
+  | { type: "item"; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+function flattenSection<Item extends { id: string }>({
+  key,
+  header,
+  items,
+}: ListSection<Item>): Entry<Item>[] {
+  const itemEntries = items.map((item, index): Entry<Item> => ({
+    type: "item",
+    key: `${key}/${item.id}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return header && items.length > 0
+    ? [{ type: "header", key, header }, ...itemEntries]
+    : itemEntries;
+}
+
+/** A virtualized list with pull-to-refresh. Rows are recycled, so they must keep no state. */
+export function RecordList<Item extends { id: string }>({
+  items,
+  sections,
+  renderItem,
+  variant = "rows",
+  header,
+  footer,
+}: RecordListProps<Item>): ReactElement {
+  const refreshControl = useSyncRefreshControl();
+  const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const entries = useMemo(
+    () => (sections ?? [{ key: "all", items: items ?? [] }]).flatMap(flattenSection),
+    [items, sections],
+  );
+
+  function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
+    if (entry.type === "item" && variant === "rows") {
+      return (
+        <View style={[styles.entry, entry.isLast && styles.spaced]}>
+          <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>
+            {renderItem(entry.item)}
+          </GroupedRow>
+        </View>
+      );
+    }
+    return (
+      <View style={[styles.entry, styles.spaced]}>
+        {entry.type === "header" ? <SectionHeader {...entry.header} /> : renderItem(entry.item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      ListHeaderComponent={
+        header ? <View style={[styles.entry, styles.spaced]}>{header}</View> : null
+      }
+      ListFooterComponent={
+        footer ? <View style={[styles.entry, styles.spaced]}>{footer}</View> : null
+      }
+      contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom }}
+      // Otherwise a record that is added at the top would appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { ...layout.readableWidth, paddingHorizontal: spacing.lg, gap: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+});

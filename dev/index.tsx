@@ -1,0 +1,11 @@
+/** The browser preview: the same app as on a phone, with stand-ins for the device services. */
+import { registerRootComponent } from "expo";
+
+import { App } from "../App";
+import { getServiceUrl } from "./ports";
+import { browserDeviceServices } from "./standIns";
+import { startRuntime } from "../store/startRuntime";
+
+const runtime = startRuntime(getServiceUrl("api"), browserDeviceServices);
+
+registerRootComponent(() => <App runtime={runtime} />);

@@ -1,0 +1,3 @@
+import type { DemoCompany } from "./demoCompany";
+
+export async function seedMedia(_company: DemoCompany): Promise<void> {}

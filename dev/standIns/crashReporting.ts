@@ -1,0 +1,15 @@
+import type { CrashReporting } from "../../types/device";
+
+let isReportingEnabled = false;
+
+export const crashReporting: CrashReporting = {
+  async setEnabled(isEnabled) {
+    isReportingEnabled = isEnabled;
+  },
+
+  reportCrash(error) {
+    if (isReportingEnabled) {
+      console.info("Crash report:", error);
+    }
+  },
+};

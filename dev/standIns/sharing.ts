@@ -1,0 +1,14 @@
+import { readBlob } from "./fileStorage";
+import type { Sharing } from "../../types/device";
+
+/** Sharing a file downloads it, and sharing a text copies it. */
+export const sharing: Sharing = {
+  async shareFile({ path, name }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(await readBlob(path));
+    link.download = name;
+    link.click();
+  },
+
+  shareText: (text) => navigator.clipboard.writeText(text),
+};

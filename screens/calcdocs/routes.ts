@@ -1,0 +1,5 @@
+import { declareScreen } from "../placeholder";
+
+export const calcdocRoutes = {
+  CompanyCalcDocs: declareScreen<undefined>(),
+};

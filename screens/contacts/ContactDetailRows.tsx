@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, RowGroup } from "../../components";
+import { formatAddress } from "../../domain/address";
+import { buildMailUrl, buildPhoneUrl } from "../../domain/contacts";
+import { useOpenLink } from "../../hooks/useOpenLink";
+import type { Contact } from "../../types/records";
+import { useNavigateToAddress } from "../maps/useNavigateToAddress";
+
+export function ContactDetailRows({ contact }: { contact: Contact }): ReactElement {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const [navigateToAddress] = useNavigateToAddress();
+  const address = formatAddress(contact);
+
+  return (
+    <RowGroup>
+      {contact.phones.map(({ label, number }, index) => (
+        <ListRow
+          key={index}
+          icon={label === "fax" ? "fax" : "phone-outline"}
+          title={number}
+          subtitle={t(`contacts.phoneLabels.${label}`)}
+          onPress={label === "fax" ? undefined : (): void => openLink(buildPhoneUrl(number))}
+        />
+      ))}
+      {contact.email !== "" && (
+        <ListRow
+          icon="email-outline"
+          title={contact.email}
+          subtitle={t("common.email")}
+          onPress={() => openLink(buildMailUrl(contact.email))}
+        />
+      )}
+      {address !== "" && (
+        <ListRow
+          icon="map-marker-outline"
+          title={address}
+          subtitle={t("common.address.title")}
+          onPress={() => navigateToAddress(contact)}
+        />
+      )}
+      {contact.vatId !== "" && (
+        <ListRow
+          icon="domain"
+          tone="neutral"
+          title={contact.vatId}
+          subtitle={t("contacts.vatId")}
+        />
+      )}
+      {contact.notes !== "" && (
+        <ListRow
+          icon="note-text-outline"
+          tone="neutral"
+          title={t("common.notes")}
+          subtitle={contact.notes}
+        />
+      )}
+    </RowGroup>
+  );
+}

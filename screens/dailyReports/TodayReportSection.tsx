@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+export function TodayReportSection(_props: {
+  currentProjectId: string | undefined;
+}): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { declareScreen } from "../placeholder";
+
+export const importRoutes = {
+  Import: declareScreen<{ target: "contacts" | "catalogItems" | "supplierArticles" }>(),
+};

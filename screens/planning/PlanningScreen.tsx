@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function PlanningScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { RecordEditorParams } from "../../types/navigation";
+import { declareScreen } from "../placeholder";
+
+export const planningRoutes = {
+  AbsenceForm: declareScreen<RecordEditorParams>(),
+};

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, AvatarStack, Button, Card } from "../../components";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { formatAddress, formatLocality } from "../../domain/address";
+import { buildPhoneUrl, findCallableNumber } from "../../domain/contacts";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useOpenLink } from "../../hooks/useOpenLink";
+import { useCompanyRecord } from "../../hooks/useRecords";
+import type { Project } from "../../types/records";
+import { useNavigateToAddress } from "../maps/useNavigateToAddress";
+
+function useScheduleText({ start, end }: Project): string {
+  const { t } = useTranslation();
+  const { formatDate, formatDateRange } = useFormatter();
+  if (start && end) {
+    return formatDateRange(start, end);
+  }
+  if (start) {
+    return t("projects.from", { date: formatDate(start, "dayMonth") });
+  }
+  return end ? t("projects.until", { date: formatDate(end, "dayMonth") }) : "";
+}
+
+export function SiteCard({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const [navigateToAddress, isLocating] = useNavigateToAddress();
+  const contact = useCompanyRecord("contacts", project.contactId);
+  const phoneNumber = contact && findCallableNumber(contact);
+  const hasDestination = formatAddress(project) !== "" || project.lat !== null;
+  const details = [formatLocality(project), useScheduleText(project)].filter(Boolean).join(" · ");
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText weight="semibold">{project.address || t("projects.noAddress")}</AppText>
+          {details !== "" && (
+            <AppText variant="small" color="textSecondary">
+              {details}
+            </AppText>
+          )}
+        </View>
+        <AvatarStack memberIds={project.memberIds} />
+      </View>
+      {(hasDestination || phoneNumber !== undefined) && (
+        <View style={layout.row}>
+          {hasDestination && (
+            <Button
+              icon="navigation-variant-outline"
+              label={t("projects.navigate")}
+              isBusy={isLocating}
+              onPress={() => navigateToAddress(project)}
+              style={layout.fill}
+            />
+          )}
+          {phoneNumber !== undefined && (
+            <Button
+              variant="tonal"
+              icon="phone-outline"
+              label={t("projects.call")}
+              onPress={() => openLink(buildPhoneUrl(phoneNumber))}
+              style={styles.callButton}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  callButton: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,5 @@
+import { declareScreen } from "../placeholder";
+
+export const stepRoutes = {
+  StepTemplates: declareScreen<undefined>(),
+};

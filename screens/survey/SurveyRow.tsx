@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import type { ProjectProps } from "../../types/navigation";
+
+export function SurveyRow(_props: ProjectProps): ReactElement | null {
+  return null;
+}

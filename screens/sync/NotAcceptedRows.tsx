@@ -1,0 +1,140 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useWriteDescription } from "./useWriteDescription";
+import { AppText, Button, IconButton, ListRow, useConfirm } from "../../components";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { listBlockedWrites } from "../../domain/replication/writeQueue";
+import { useAction } from "../../hooks/useAction";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { describeErrorResponse } from "../../services/errorMessages";
+import { selectWrites } from "../../store/selectors/queueSelectors";
+import { discardRejectedWrite, retryRejectedWrite } from "../../store/thunks/rejectionThunks";
+import { discardUpload, retryUpload } from "../../store/thunks/uploadThunks";
+import type { ErrorResponse } from "../../types/records";
+import type { QueuedUpload, QueuedWrite } from "../../types/replication";
+
+interface NotAcceptedRowProps {
+  title: string;
+  summary: string;
+  error: ErrorResponse;
+  dependentCount?: number;
+  onCorrect?(): void;
+  onRetry(): Promise<void>;
+  onDiscard(): Promise<void>;
+}
+
+function NotAcceptedRow({
+  title,
+  summary,
+  error,
+  dependentCount = 0,
+  onCorrect,
+  onRetry,
+  onDiscard,
+}: NotAcceptedRowProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const dependentsNote =
+    dependentCount > 0 ? ` ${t("sync.dependents", { count: dependentCount })}` : "";
+  const [retryInput] = useAction(onRetry);
+  const [discardInput] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t("sync.discard.title"),
+      message: t("sync.discard.message", { name: summary || title }) + dependentsNote,
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onDiscard();
+    }
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="alert-circle-outline"
+        tone="error"
+        title={title}
+        subtitle={summary}
+        accessory={
+          onCorrect && (
+            <IconButton
+              icon="refresh"
+              color="primary"
+              label={t("common.retry")}
+              onPress={retryInput}
+            />
+          )
+        }
+      />
+      <View style={styles.details}>
+        <AppText variant="small" color="error">
+          {describeErrorResponse(error) + dependentsNote}
+        </AppText>
+        <View style={layout.row}>
+          <Button
+            variant="tonal"
+            label={t(onCorrect ? "sync.correct" : "common.retry")}
+            onPress={onCorrect ?? retryInput}
+            style={layout.fill}
+          />
+          <Button variant="destructive" label={t("common.discard")} onPress={discardInput} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function RejectedWriteRow({
+  write,
+  error,
+}: {
+  write: QueuedWrite;
+  error: ErrorResponse;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const { title, summary, openEditor } = useWriteDescription(write);
+  const dependentCount = useAppSelector(
+    (state) => listBlockedWrites(selectWrites(state), write.id).length,
+  );
+  return (
+    <NotAcceptedRow
+      title={title}
+      summary={summary}
+      error={error}
+      dependentCount={dependentCount}
+      onCorrect={openEditor}
+      onRetry={() => dispatch(retryRejectedWrite(write))}
+      onDiscard={() => dispatch(discardRejectedWrite(write))}
+    />
+  );
+}
+
+export function FailedUploadRow({
+  upload,
+  error,
+}: {
+  upload: QueuedUpload;
+  error: ErrorResponse;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatFileSize } = useFormatter();
+  return (
+    <NotAcceptedRow
+      title={t("sync.file")}
+      summary={`${upload.name}, ${formatFileSize(upload.sizeBytes)}`}
+      error={error}
+      onRetry={() => dispatch(retryUpload(upload.fileRef))}
+      onDiscard={() => dispatch(discardUpload(upload.fileRef))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
+});

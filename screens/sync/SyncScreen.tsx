@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FailedUploadRow, RejectedWriteRow } from "./NotAcceptedRows";
+import { PullProgressStrip } from "./PullProgressStrip";
+import { useSyncSummary } from "./useSyncSummary";
+import { WaitingUploadRow, WaitingWriteRow } from "./WaitingRows";
+import {
+  BottomBar,
+  Button,
+  ListRow,
+  Notice,
+  RecordList,
+  RowGroup,
+  ScreenLayout,
+  TopBar,
+} from "../../components";
+import { useAction } from "../../hooks/useAction";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import {
+  selectRejectedWrites,
+  selectUnsentWrites,
+  selectUploads,
+} from "../../store/selectors/queueSelectors";
+import { synchronizeAll } from "../../store/thunks/syncThunks";
+import type { QueuedUpload, QueuedWrite } from "../../types/replication";
+
+type QueueEntry = QueuedWrite | (QueuedUpload & { id: string });
+
+function renderEntry(entry: QueueEntry): ReactElement {
+  if ("fileRef" in entry) {
+    return entry.error ? (
+      <FailedUploadRow upload={entry} error={entry.error} />
+    ) : (
+      <WaitingUploadRow upload={entry} />
+    );
+  }
+  return entry.status.name === "rejected" ? (
+    <RejectedWriteRow write={entry} error={entry.status.error} />
+  ) : (
+    <WaitingWriteRow write={entry} />
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatTime } = useFormatter();
+  const summary = useSyncSummary();
+  const lastSyncedAt = useAppSelector((state) => state.connection.lastSyncedAt);
+  const unreadableCount = useAppSelector((state) => state.writeQueue.unreadableCount);
+  const uploads = useAppSelector(selectUploads).map((upload) => ({
+    ...upload,
+    id: upload.fileRef,
+  }));
+  const notAccepted = [
+    ...useAppSelector(selectRejectedWrites),
+    ...uploads.filter(({ error }) => error),
+  ];
+  const waiting = [...uploads.filter(({ error }) => !error), ...useAppSelector(selectUnsentWrites)];
+  const [synchronizeNow, isSynchronizing] = useAction(() => dispatch(synchronizeAll()));
+
+  const subtitle = lastSyncedAt
+    ? t("sync.lastSynced", { time: formatTime(lastSyncedAt) })
+    : undefined;
+  return (
+    <ScreenLayout topBar={<TopBar title={t("sync.title")} subtitle={subtitle} />}>
+      <PullProgressStrip />
+      <RecordList<QueueEntry>
+        header={
+          <>
+            <RowGroup>
+              <ListRow {...summary} />
+            </RowGroup>
+            {unreadableCount > 0 && (
+              <Notice tone="error" message={t("sync.unreadable", { count: unreadableCount })} />
+            )}
+          </>
+        }
+        sections={[
+          { key: "notAccepted", header: { title: t("sync.notAccepted") }, items: notAccepted },
+          { key: "waiting", header: { title: t("sync.waiting") }, items: waiting },
+        ]}
+        renderItem={renderEntry}
+      />
+      <BottomBar>
+        <Button
+          variant="tonal"
+          icon="sync"
+          label={t("sync.now")}
+          isBusy={isSynchronizing}
+          onPress={synchronizeNow}
+        />
+      </BottomBar>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,3 @@
+import { SyncScreen } from "./SyncScreen";
+
+export const syncRoutes = { Sync: SyncScreen };

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function RunningTimerBar(_props: { isHidden: boolean }): ReactElement | null {
+  return null;
+}

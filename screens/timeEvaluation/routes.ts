@@ -1,0 +1,5 @@
+import { declareScreen } from "../placeholder";
+
+export const timeEvaluationRoutes = {
+  TimeEvaluation: declareScreen<undefined>(),
+};
