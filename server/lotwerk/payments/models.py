@@ -17,6 +17,7 @@ class Payment(ProjectRecord):
     )
     date: Mapped[datetime.date]
     amount: Mapped[MoneyColumn]
+    note: Mapped[str]
 
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:

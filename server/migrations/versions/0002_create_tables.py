@@ -476,14 +476,73 @@ def upgrade() -> None:
             sa.Enum("draft", "final", name="calcdocstatus", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version_id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("original_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "invoice_type",
+            sa.Enum(
+                "standard",
+                "progress",
+                "final",
+                "cancellation",
+                name="invoicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("de", "en", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("opening_text", sa.Text(), nullable=False),
+        sa.Column("closing_text", sa.Text(), nullable=False),
         sa.Column(
             "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
+        sa.Column("discount_pct", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column(
+            "tax_treatment",
+            sa.Enum(
+                "standard",
+                "reverse_charge",
+                "small_business",
+                name="taxtreatment",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tax_rate_pct", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("service_start", sa.Date(), nullable=True),
+        sa.Column("service_end", sa.Date(), nullable=True),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("net", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("tax", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("gross", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("issue_date", sa.Date(), nullable=True),
+        sa.Column("finalised_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "snapshot", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("amount_due", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("logo_ref", sa.Uuid(), nullable=True),
         sa.Column("pdf_ref", sa.Uuid(), nullable=True),
+        sa.Column("xrechnung_ref", sa.Uuid(), nullable=True),
+        sa.Column(
+            "quote_decision",
+            sa.Enum("accepted", "declined", name="quotedecision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("cancelled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("settled_by_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id", "project_id"],
             ["projects.company_id", "projects.id"],
@@ -496,14 +555,30 @@ def upgrade() -> None:
             name=op.f("fk_calcdocs_company_id"),
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(
+            ["finalised_by"],
+            ["members.id"],
+            name=op.f("fk_calcdocs_finalised_by"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_calcdocs")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_calcdocs_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "kind", "number", name=op.f("uq_calcdocs_company_id_kind_number")
+        ),
     )
     op.create_index(
         op.f("ix_calcdocs_project_id_revision_id"),
         "calcdocs",
         ["project_id", "revision", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_calcdocs_unrendered",
+        "calcdocs",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("number IS NOT NULL AND pdf_ref IS NULL"),
     )
     op.create_table(
         "daily_reports",
@@ -888,6 +963,7 @@ def upgrade() -> None:
         sa.Column("calcdoc_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["calcdoc_id"], ["calcdocs.id"], name=op.f("fk_payments_calcdoc_id"), ondelete="CASCADE"
         ),
@@ -1089,6 +1165,11 @@ def downgrade() -> None:
     op.drop_table("documents")
     op.drop_index(op.f("ix_daily_reports_project_id_revision_id"), table_name="daily_reports")
     op.drop_table("daily_reports")
+    op.drop_index(
+        "ix_calcdocs_unrendered",
+        table_name="calcdocs",
+        postgresql_where=sa.text("number IS NOT NULL AND pdf_ref IS NULL"),
+    )
     op.drop_index(op.f("ix_calcdocs_project_id_revision_id"), table_name="calcdocs")
     op.drop_table("calcdocs")
     op.drop_index(op.f("ix_assignments_project_id_revision_id"), table_name="assignments")
