@@ -1,1 +1,6 @@
-export const printing = {};
+export const printing = {
+  customer: "Kunde",
+  site: "Baustelle",
+  page: "Seite {{page}} von {{total}}",
+  imageMissing: "Foto nicht verfügbar",
+};

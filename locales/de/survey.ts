@@ -1,1 +1,3 @@
-export const survey = {};
+export const survey = {
+  conditions: { good: "Gut", worn: "Abgenutzt", damaged: "Beschädigt" },
+};

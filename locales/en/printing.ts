@@ -1,1 +1,6 @@
-export const printing = {};
+export const printing = {
+  customer: "Customer",
+  site: "Site",
+  page: "Page {{page}} of {{total}}",
+  imageMissing: "Photo not available",
+};

@@ -1,6 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from lotwerk.database import MoneyColumn
@@ -9,6 +10,8 @@ from lotwerk.structure_nodes.models import NodeReference
 
 
 class Condition(StrEnum):
+    """Ordered from best to worst."""
+
     GOOD = auto()
     WORN = auto()
     DAMAGED = auto()
@@ -16,7 +19,7 @@ class Condition(StrEnum):
 
 class SurveyEntry(ProjectRecord):
     __tablename__ = "survey_entries"
-    __table_args__ = build_project_record_table_args()
+    __table_args__ = build_project_record_table_args(UniqueConstraint("node_id"))
 
     node_id: Mapped[NodeReference]
     condition: Mapped[Condition]

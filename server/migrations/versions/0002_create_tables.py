@@ -1116,6 +1116,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_survey_entries")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_survey_entries_company_id_id")),
+        sa.UniqueConstraint("node_id", name=op.f("uq_survey_entries_node_id")),
     )
     op.create_index(op.f("ix_survey_entries_node_id"), "survey_entries", ["node_id"], unique=False)
     op.create_index(

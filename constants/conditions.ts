@@ -1,0 +1,10 @@
+import type { Tone } from "./theme";
+import type { SurveyEntry } from "../types/records";
+
+export type Condition = SurveyEntry["condition"];
+
+export const CONDITION_TONES = {
+  good: "success",
+  worn: "warning",
+  damaged: "error",
+} as const satisfies Record<Condition, Tone>;
