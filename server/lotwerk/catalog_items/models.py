@@ -1,5 +1,6 @@
 from enum import StrEnum, auto
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
 
 from lotwerk.database import QuantityColumn, UnitPriceColumn
@@ -15,7 +16,9 @@ class ItemKind(StrEnum):
 
 class CatalogItem(Record):
     __tablename__ = "catalog_items"
-    __table_args__ = build_record_table_args()
+    __table_args__ = build_record_table_args(
+        Index(None, "company_id", "code", unique=True, postgresql_where=text("code <> ''"))
+    )
 
     kind: Mapped[ItemKind]
     # The key of a built-in trade, a name that the company chose, or empty for no trade.

@@ -3,12 +3,17 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from lotwerk.catalog_items.models import CatalogItem
-from lotwerk.catalog_items.schemas import CatalogItemRead
-from lotwerk.records.dependencies import MemberSnapshot
+from lotwerk.catalog_items.schemas import CatalogItemCreate, CatalogItemRead, CatalogItemUpdate
+from lotwerk.catalog_items.service import (
+    apply_item_changes,
+    delete_and_unlink_item,
+    insert_catalog_items,
+)
+from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
-from lotwerk.records.schemas import Page
+from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 
 router = APIRouter(prefix="/catalog-items", tags=["catalog-items"], route_class=IdempotentRoute)
@@ -25,3 +30,28 @@ async def list_catalog_items(
 async def get_catalog_item(catalog_item_id: UUID, transaction: MemberSnapshot) -> CatalogItemRead:
     catalog_item = await get_visible_record(transaction, CatalogItem, catalog_item_id)
     return serialize_record(transaction, CatalogItemRead, catalog_item)
+
+
+@router.post("", status_code=201)
+async def create_catalog_item(
+    payload: CatalogItemCreate, transaction: OfficeTransaction
+) -> CatalogItemRead:
+    [catalog_item] = await insert_catalog_items(transaction, payloads=[payload])
+    return serialize_record(transaction, CatalogItemRead, catalog_item)
+
+
+@router.patch("/{catalog_item_id}")
+async def update_catalog_item(
+    catalog_item_id: UUID, payload: CatalogItemUpdate, transaction: OfficeTransaction
+) -> CatalogItemRead:
+    catalog_item = await get_visible_record(transaction, CatalogItem, catalog_item_id)
+    await apply_item_changes(transaction, catalog_item, changes=payload.get_changes())
+    return serialize_record(transaction, CatalogItemRead, catalog_item)
+
+
+@router.delete("/{catalog_item_id}")
+async def delete_catalog_item(
+    catalog_item_id: UUID, transaction: OfficeTransaction
+) -> DeletedRecord:
+    catalog_item = await get_visible_record(transaction, CatalogItem, catalog_item_id)
+    return await delete_and_unlink_item(transaction, catalog_item)

@@ -110,6 +110,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_catalog_items_company_id_id")),
     )
     op.create_index(
+        op.f("ix_catalog_items_company_id_code"),
+        "catalog_items",
+        ["company_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("code <> ''"),
+    )
+    op.create_index(
         op.f("ix_catalog_items_company_id_revision_id"),
         "catalog_items",
         ["company_id", "revision", "id"],
@@ -1201,6 +1208,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contacts_company_id_revision_id"), table_name="contacts")
     op.drop_table("contacts")
     op.drop_index(op.f("ix_catalog_items_company_id_revision_id"), table_name="catalog_items")
+    op.drop_index(
+        op.f("ix_catalog_items_company_id_code"),
+        table_name="catalog_items",
+        postgresql_where=sa.text("code <> ''"),
+    )
     op.drop_table("catalog_items")
     op.drop_table("discarded_objects")
     op.drop_table("companies")
