@@ -1,9 +1,11 @@
 import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, UniqueConstraint
 from sqlalchemy.orm import Mapped
 
+from lotwerk.database import JsonObject
 from lotwerk.records.models import (
     MemberId,
     MemberReference,
@@ -25,10 +27,20 @@ class DailyReport(ProjectRecord):
 
     date: Mapped[datetime.date]
     member_id: Mapped[MemberReference]
+    # The key of one of the app's weather choices, free text, or empty.
     weather: Mapped[str]
     notes: Mapped[str]
     status: Mapped[DailyReportStatus]
+    # A `ReportSignature`.
+    signature: Mapped[JsonObject | None]
+    # A `ReportContent`. Like `submitted_at`, it is set exactly while the report is submitted.
+    content: Mapped[JsonObject | None]
+    submitted_at: Mapped[datetime.datetime | None]
 
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_id == member_id
+
+    def list_file_refs(self) -> list[UUID | None]:
+        photos = self.content["photos"] if self.content else []
+        return [UUID(str(photo["file_ref"])) for photo in photos]

@@ -1,4 +1,5 @@
-from lotwerk.records.queries import find_visible_records
+from lotwerk.errors import ConflictError, ErrorCode
+from lotwerk.records.queries import count_visible_records, find_visible_records
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import insert_records
 from lotwerk.step_templates.defaults import DEFAULT_STEP_TITLES
@@ -11,6 +12,11 @@ async def create_default_step_templates(transaction: WriteTransaction) -> None:
         for trade, titles_by_language in DEFAULT_STEP_TITLES.items()
     ]
     await insert_records(transaction, templates)
+
+
+async def require_trade_without_template(transaction: Transaction, *, trade: str) -> None:
+    if await count_visible_records(transaction, StepTemplate, StepTemplate.trade == trade):
+        raise ConflictError(ErrorCode.DUPLICATE_ID, f"trade={trade!r} has a step template")
 
 
 async def list_template_titles(transaction: Transaction, *, trades: list[str]) -> list[str]:

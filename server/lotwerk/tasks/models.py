@@ -21,3 +21,5 @@ class Task(ProjectRecord):
     due: Mapped[date | None]
     status: Mapped[TaskStatus]
     done_at: Mapped[datetime | None]
+    # Decides in whose daily report the task appears.
+    done_by_id: Mapped[MemberReference | None]

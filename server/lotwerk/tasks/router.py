@@ -17,6 +17,7 @@ from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
 from lotwerk.tasks.models import Task
 from lotwerk.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
+from lotwerk.tasks.service import align_task_completion
 
 router = APIRouter(prefix="/tasks", tags=["tasks"], route_class=IdempotentRoute)
 
@@ -36,7 +37,9 @@ async def get_task(task_id: UUID, transaction: MemberSnapshot) -> TaskRead:
 async def create_task(payload: TaskCreate, transaction: MemberTransaction) -> TaskRead:
     await get_writable_project(transaction, payload.project_id)
     await check_reference(transaction, Member, payload.assignee_id)
-    task = await insert_record(transaction, Task(**payload.model_dump()))
+    task = Task(**payload.model_dump())
+    align_task_completion(transaction, task)
+    await insert_record(transaction, task)
     return serialize_record(transaction, TaskRead, task)
 
 
@@ -47,6 +50,7 @@ async def update_task(
     task = await get_writable_record(transaction, Task, task_id)
     await check_reference(transaction, Member, payload.assignee_id)
     await update_record(transaction, task, payload.get_changes())
+    align_task_completion(transaction, task)
     return serialize_record(transaction, TaskRead, task)
 
 

@@ -29,3 +29,4 @@ class TaskRead(ProjectRecordRead):
     due: date | None
     status: TaskStatus
     done_at: datetime | None
+    done_by_id: UUID | None

@@ -247,6 +247,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_step_templates")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_step_templates_company_id_id")),
+        sa.UniqueConstraint("company_id", "trade", name=op.f("uq_step_templates_company_id_trade")),
     )
     op.create_index(
         op.f("ix_step_templates_company_id_revision_id"),
@@ -602,6 +603,13 @@ def upgrade() -> None:
             sa.Enum("draft", "submitted", name="dailyreportstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "signature", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id", "project_id"],
             ["projects.company_id", "projects.id"],
@@ -764,6 +772,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done_by_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id"), ondelete="CASCADE"
         ),
@@ -775,6 +784,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["done_by_id"], ["members.id"], name=op.f("fk_tasks_done_by_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_tasks_company_id_id")),
