@@ -40,6 +40,7 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
+    { name: "simulation", testDir: "e2e/simulation" },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name,
       testDir: "e2e/screenshots",

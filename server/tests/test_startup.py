@@ -1,0 +1,29 @@
+import secrets
+
+import pytest
+from fastapi.testclient import TestClient
+from obstore.store import MemoryStore
+from pydantic import ValidationError
+
+from benchmarks.harness import find_free_port
+from lotwerk.main import create_app
+from lotwerk.settings import Settings
+from tests.factories import read_error
+
+
+@pytest.mark.parametrize("secret_key", ["changeme", "a" * 64])
+def test_weak_secret_is_refused(secret_key):
+    with pytest.raises(ValidationError, match="SECRET_KEY must be a random string"):
+        Settings(database_url="postgresql://localhost/lotwerk", secret_key=secret_key)
+
+
+def test_server_with_database_is_ready(anonymous_client):
+    assert anonymous_client.get("/health/ready").json() == {"status": "ok"}
+
+
+def test_server_without_database_is_not_ready():
+    database_url = f"postgresql://127.0.0.1:{find_free_port()}/lotwerk"
+    settings = Settings(database_url=database_url, secret_key=secrets.token_hex())
+    client = TestClient(create_app(settings, file_store=MemoryStore()))
+
+    assert read_error(client.get("/health/ready")) == (503, "service_unavailable")

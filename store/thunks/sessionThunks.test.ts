@@ -1,0 +1,54 @@
+import { waitFor } from "@testing-library/react-native";
+
+import { loadStoredSession } from "../../services/storage/credentialStorage";
+import { buildContact, buildErrorResponse, COMPANY_ID, MEMBER_ID } from "../../test/factories";
+import { startTestPhone } from "../../test/testPhone";
+import { authenticateMember, signOut } from "./sessionThunks";
+import { createRecord } from "./writeThunks";
+
+it("removes all data and the tokens on sign-out", async () => {
+  const phone = await startTestPhone();
+  await phone.store.dispatch(createRecord("contacts", buildContact()));
+
+  await phone.store.dispatch(signOut());
+
+  expect(await phone.keyValueStore.getAllKeys()).toEqual([]);
+  expect(await loadStoredSession(phone.device.secretStorage)).toBeNull();
+});
+
+it("keeps the write queue for the next sign-in when the server ends the session", async () => {
+  const phone = await startTestPhone();
+  phone.handleRequest.mockReturnValue(buildErrorResponse(401, "session_ended"));
+  await phone.store.dispatch(createRecord("contacts", buildContact()));
+  await waitFor(() => expect(phone.state.session.account).toBeNull());
+  const session = {
+    accessToken: "a",
+    refreshToken: "r",
+    member: { id: MEMBER_ID, companyId: COMPANY_ID },
+  };
+  phone.handleRequest.mockReset().mockReturnValueOnce({ status: 200, body: session });
+
+  await phone.store.dispatch(
+    authenticateMember({ path: "/auth/signin", body: { email: "e", password: "p" } }),
+  );
+
+  expect(phone.state.writeQueue.writes).toMatchObject([{ status: { name: "waiting" } }]);
+});
+
+it("shares one token refresh between concurrent requests", async () => {
+  const phone = await startTestPhone();
+  phone.handleRequest.mockImplementation(({ headers }) =>
+    headers.Authorization === "Bearer access-token"
+      ? buildErrorResponse(401, "invalid_token")
+      : { status: 200, body: { accessToken: "new-token" } },
+  );
+  const { api } = phone.runtime.services;
+
+  await Promise.all(
+    ["/contacts", "/projects"].map((path) => api.sendRequest({ method: "GET", path })),
+  );
+
+  expect(
+    phone.handleRequest.mock.calls.filter(([{ path }]) => path === "/auth/refresh"),
+  ).toHaveLength(1);
+});
