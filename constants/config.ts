@@ -7,14 +7,16 @@ const DEFAULT_DEVELOPMENT_API_PORT = "8000";
  * its JavaScript bundle, so that a phone on the same network needs no configuration.
  */
 export function getApiUrl(): string {
-  const configuredUrl: string | undefined = process.env.EXPO_PUBLIC_API_URL;
-  if (configuredUrl) {
-    return configuredUrl.replace(/\/$/, "");
-  }
+  const configuredUrl: string = (process.env.EXPO_PUBLIC_API_URL ?? "").replace(/\/$/, "");
   const bundlerAddress = Constants.expoConfig?.hostUri;
-  if (!bundlerAddress) {
-    throw new Error("EXPO_PUBLIC_API_URL must be set for a release build");
+  if (bundlerAddress) {
+    const port: string = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_DEVELOPMENT_API_PORT;
+    return configuredUrl || `http://${new URL(`http://${bundlerAddress}`).hostname}:${port}`;
   }
-  const port: string = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_DEVELOPMENT_API_PORT;
-  return `http://${new URL(`http://${bundlerAddress}`).hostname}:${port}`;
+  if (!configuredUrl.startsWith("https://")) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL="${configuredUrl}" must start with https:// in a release build`,
+    );
+  }
+  return configuredUrl;
 }

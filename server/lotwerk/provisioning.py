@@ -36,3 +36,7 @@ def provision_database(settings: DatabaseSettings) -> None:
 
 def drop_database(settings: DatabaseSettings) -> None:
     asyncio.run(execute_database_statement(settings, "DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+
+
+if __name__ == "__main__":
+    provision_database(DatabaseSettings())
