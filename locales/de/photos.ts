@@ -1,1 +1,1 @@
-export const photos = {};
+export const photos = { photo: "Foto" };

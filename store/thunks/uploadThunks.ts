@@ -106,6 +106,22 @@ export function enqueueUpload({ uri, ...source }: UploadSource): AppThunk<Promis
   };
 }
 
+/** Queues a file and the write of its record. If the write fails, the file is withdrawn. */
+export function enqueueUploadWithRecord(
+  source: UploadSource,
+  writeRecord: (upload: QueuedUpload) => AppThunk,
+): AppThunk {
+  return async (dispatch) => {
+    const upload = await dispatch(enqueueUpload(source));
+    try {
+      await dispatch(writeRecord(upload));
+    } catch (error) {
+      await dispatch(discardUpload(upload.fileRef));
+      throw error;
+    }
+  };
+}
+
 export function retryUpload(fileRef: string): AppThunk {
   return async (dispatch, getState) => {
     const upload = getState().fileQueue.uploads[fileRef];

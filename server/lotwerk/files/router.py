@@ -1,20 +1,18 @@
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Form, Header, UploadFile
 from fastapi.responses import StreamingResponse
 
-from lotwerk.errors import ErrorCode, InvalidInputError
+from lotwerk.errors import ErrorCode, NotFoundError
 from lotwerk.fields import ShortText
-from lotwerk.files.models import StoredFile
+from lotwerk.files.content import THUMBNAIL_MIME
+from lotwerk.files.downloads import parse_byte_range, stream_object
 from lotwerk.files.ownership import get_visible_file
 from lotwerk.files.schemas import UploadedFile
-from lotwerk.files.service import register_file
-from lotwerk.files.store import create_object_key
+from lotwerk.files.uploads import save_upload
 from lotwerk.records.dependencies import AccessClaims, MemberSnapshot
-from lotwerk.records.transactions import begin_write
 from lotwerk.resources import AppResources
-from lotwerk.text import normalize_text
 
 router = APIRouter(prefix="/files", tags=["files"])
 
@@ -27,25 +25,37 @@ async def upload_file(
     file_ref: Annotated[UUID, Form(alias="fileRef", default_factory=uuid4)],
     name: Annotated[ShortText, Form()] = "",
 ) -> UploadedFile:
-    if not file.size:
-        raise InvalidInputError(ErrorCode.FILE_EMPTY, "file has size=0")
-    stored_file = StoredFile(
-        file_ref=file_ref,
-        object_key=create_object_key(claims.company_id),
-        name=name or normalize_text(file.filename or ""),
-        mime=normalize_text(file.content_type or ""),
-        size_bytes=file.size,
-    )
-    await resources.file_store.put_async(stored_file.object_key, file.file)
-    async with begin_write(resources, claims) as transaction:
-        await register_file(transaction, stored_file)
+    """Store a file. Repeating the request with the same `fileRef` keeps the first content."""
+    await save_upload(resources, claims, file, file_ref=file_ref, name=name)
     return UploadedFile(file_ref=file_ref, url=f"/files/{file_ref}")
 
 
 @router.get("/{file_ref}", response_class=StreamingResponse)
 async def download_file(
+    file_ref: UUID,
+    resources: AppResources,
+    transaction: MemberSnapshot,
+    range_header: Annotated[str, Header(alias="Range")] = "",
+) -> StreamingResponse:
+    stored_file = await get_visible_file(transaction, file_ref)
+    response = await stream_object(
+        resources.file_store,
+        stored_file.object_key,
+        name=stored_file.name,
+        mime=stored_file.mime,
+        byte_range=parse_byte_range(range_header, size_bytes=stored_file.size_bytes),
+    )
+    response.headers["Accept-Ranges"] = "bytes"
+    return response
+
+
+@router.get("/{file_ref}/thumbnail", response_class=StreamingResponse)
+async def download_thumbnail(
     file_ref: UUID, resources: AppResources, transaction: MemberSnapshot
 ) -> StreamingResponse:
     stored_file = await get_visible_file(transaction, file_ref)
-    content = await resources.file_store.get_async(stored_file.object_key)
-    return StreamingResponse(content.stream(), media_type="application/octet-stream")
+    if stored_file.thumbnail_key is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"file_ref={file_ref} is not an image")
+    return await stream_object(
+        resources.file_store, stored_file.thumbnail_key, name="thumbnail.jpg", mime=THUMBNAIL_MIME
+    )

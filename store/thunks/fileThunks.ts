@@ -1,0 +1,69 @@
+/** Reads stored files: from the phone if they are there, otherwise from the server. */
+import { buildImageDataUri } from "../../domain/files";
+import { ConnectionError, StorageError } from "../../services/apiErrors";
+import { downloadToLocalFile } from "../../services/fileTransferService";
+import { getFilePath } from "../../services/storage/keys";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk, RootState } from "../types";
+
+export interface StoredFile {
+  /** A project id, or `COMPANY_SCOPE_ID`. */
+  scopeId: string;
+  fileRef: string;
+  /** Only an image has a thumbnail, of at most 640 px. The default is "full". */
+  variant?: "thumbnail" | "full";
+}
+
+export interface LocatedFile {
+  /** For `FileStorage` and for sharing. */
+  path: string;
+  /** For display. */
+  uri: string;
+}
+
+export function selectFilePath(state: RootState, file: StoredFile): string {
+  const path = getFilePath(selectMemberId(state), file);
+  return file.variant === "thumbnail" ? `${path}.thumbnail` : path;
+}
+
+/** Looks only on the phone. An original also serves as its own thumbnail. */
+export function findLocalFile(file: StoredFile): AppThunk<Promise<LocatedFile | null>> {
+  return async (_dispatch, getState, { device }) => {
+    for (const variant of new Set([file.variant ?? "full", "full"] as const)) {
+      const path = selectFilePath(getState(), { ...file, variant });
+      const uri = await device.fileStorage.findUri(path);
+      if (uri) {
+        return { path, uri };
+      }
+    }
+    return null;
+  };
+}
+
+function downloadFile(file: StoredFile): AppThunk<Promise<LocatedFile>> {
+  return async (dispatch, getState, services) => {
+    if (!getState().connection.hasNetwork) {
+      throw new ConnectionError(`fileRef=${file.fileRef} is not on the phone`);
+    }
+    const apiPath = `/files/${file.fileRef}${file.variant === "thumbnail" ? "/thumbnail" : ""}`;
+    await downloadToLocalFile(services, apiPath, selectFilePath(getState(), file));
+    const downloadedFile = await dispatch(findLocalFile(file));
+    if (!downloadedFile) {
+      throw new StorageError(`fileRef=${file.fileRef} is missing after its download`);
+    }
+    return downloadedFile;
+  };
+}
+
+/** Rejects with a `ConnectionError` if the file is not on the phone and cannot be downloaded. */
+export function loadFile(file: StoredFile): AppThunk<Promise<LocatedFile>> {
+  return async (dispatch) => (await dispatch(findLocalFile(file))) ?? dispatch(downloadFile(file));
+}
+
+/** Returns an image as a data URI, because iOS prints no image from a local URL. */
+export function loadImageDataUri(file: StoredFile): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { device }) => {
+    const { path } = await dispatch(loadFile(file));
+    return buildImageDataUri(await device.fileStorage.readBase64(path));
+  };
+}
