@@ -34,6 +34,7 @@ def main() -> None:
         secret_key=DEVELOPMENT_SECRET_KEY,
         file_directory=arguments.file_directory,
         cors_origins=["*"],
+        log_level="WARNING",
         password_hash_rounds=4,
         auth_requests_per_minute=100_000,
     )

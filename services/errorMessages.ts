@@ -5,7 +5,10 @@ import type { ErrorResponse } from "../types/records";
 
 export function describeErrorResponse({ code, details }: ErrorResponse): string {
   // A newer server may send a code that this version of the app does not know.
-  return t([`errors.codes.${code}`, "errors.unexpected"], { replace: details });
+  return t([`errors.codes.${code}`, "errors.unexpected"], {
+    replace: details,
+    context: details.context,
+  });
 }
 
 /** Returns what went wrong, in the user's words and language. */

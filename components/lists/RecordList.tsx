@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, type Ref, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GroupedRow } from "./GroupedRow";
@@ -25,7 +25,10 @@ interface RecordListProps<Item> {
   variant?: "rows" | "cards";
   header?: ReactNode;
   footer?: ReactNode;
+  listRef?: Ref<RecordListRef<Item>>;
 }
+
+export type RecordListRef<Item> = FlashListRef<Entry<Item>>;
 
 type Entry<Item> =
   | { type: "header"; key: string; header: SectionHeaderProps }
@@ -56,6 +59,7 @@ export function RecordList<Item extends { id: string }>({
   variant = "rows",
   header,
   footer,
+  listRef,
 }: RecordListProps<Item>): ReactElement {
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
@@ -83,6 +87,7 @@ export function RecordList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}

@@ -46,8 +46,11 @@ export const errors = {
     image_too_large: "Das Bild ist zu groß. Erlaubt sind 100 Megapixel.",
     time_entry_overlap:
       "Überschneidet sich mit dem Eintrag für {{projectName}}, {{startTime}}–{{endTime}}.",
+    time_entry_overlap_hidden:
+      "Überschneidet sich mit einem Eintrag in einem anderen Projekt, {{startTime}}–{{endTime}}.",
     time_entry_too_long: "Ein Eintrag über 14 Stunden muss bestätigt werden.",
     break_too_long: "Die Pause muss kürzer sein als der Eintrag.",
+    step_template_exists: "Für dieses Gewerk gibt es bereits eine Vorlage.",
     daily_report_exists: "Für dieses Projekt und diesen Tag gibt es schon einen Bericht.",
     daily_report_submitted: "Der Bericht ist abgegeben. Nur das Büro kann ihn wieder öffnen.",
     calcdoc_final: "Das Dokument ist festgeschrieben. Kopieren Sie es in einen neuen Entwurf.",
@@ -63,5 +66,5 @@ export const errors = {
       "Die nächste Nummer lässt sich nur erhöhen. Sie ist mindestens {{minimum}}.",
     payment_exceeds_open_amount: "Die Zahlung ist höher als der offene Betrag.",
     import_unreadable: "Die Datei ist nicht lesbar.",
-  } satisfies Record<ErrorResponse["code"], string>,
+  } satisfies Record<ErrorResponse["code"] | "time_entry_overlap_hidden", string>,
 };

@@ -43,8 +43,10 @@ export const errors = {
     file_corrupt: "The file is damaged and can't be read.",
     image_too_large: "The image is too large. The limit is 100 megapixels.",
     time_entry_overlap: "Overlaps the entry on {{projectName}}, {{startTime}}–{{endTime}}.",
+    time_entry_overlap_hidden: "Overlaps an entry on another project, {{startTime}}–{{endTime}}.",
     time_entry_too_long: "An entry of more than 14 hours must be confirmed.",
     break_too_long: "The break must be shorter than the entry.",
+    step_template_exists: "This trade already has a step template.",
     daily_report_exists: "There is already a report for this project and day.",
     daily_report_submitted: "The report has been submitted. Only the office can reopen it.",
     calcdoc_final: "The document is final and can't be changed. Copy it to a new draft.",
@@ -59,5 +61,5 @@ export const errors = {
     next_number_too_low: "The next number can only be raised. It is at least {{minimum}}.",
     payment_exceeds_open_amount: "The payment is higher than the open amount.",
     import_unreadable: "The file can't be read.",
-  } satisfies Record<ErrorResponse["code"], string>,
+  } satisfies Record<ErrorResponse["code"] | "time_entry_overlap_hidden", string>,
 };

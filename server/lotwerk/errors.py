@@ -52,6 +52,7 @@ class ErrorCode(StrEnum):
     TIME_ENTRY_OVERLAP = auto()
     TIME_ENTRY_TOO_LONG = auto()
     BREAK_TOO_LONG = auto()
+    STEP_TEMPLATE_EXISTS = auto()
     DAILY_REPORT_EXISTS = auto()
     DAILY_REPORT_SUBMITTED = auto()
 

@@ -1,6 +1,7 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
+from typing import Literal
 
 from pydantic import AnyUrl, PostgresDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -25,6 +26,8 @@ class Settings(DatabaseSettings):
     file_directory: Path = Path(".data/files")
     smtp_url: AnyUrl | None = None
     mail_sender: str = "Lotwerk <no-reply@localhost>"
+    # INFO writes one line per request.
+    log_level: Literal["INFO", "WARNING"] = "INFO"
     cors_origins: list[str] = []
     password_hash_rounds: int = 12
     auth_requests_per_minute: int = 60

@@ -42,6 +42,7 @@ def settings():
     settings = Settings(
         database_url=database_url.render_as_string(hide_password=False),
         secret_key=secrets.token_hex(),
+        log_level="WARNING",
         password_hash_rounds=4,
         auth_requests_per_minute=1_000_000,
     )
