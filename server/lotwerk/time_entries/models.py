@@ -1,9 +1,9 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ColumnElement, Index, column, func, text
+from sqlalchemy import ColumnElement, Index, column, false, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from lotwerk.records.models import (
     MemberId,
@@ -39,6 +39,13 @@ class TimeEntry(ProjectRecord):
             unique=True,
             postgresql_where=text('"end" IS NULL'),
         ),
+        # Covers the sums of the time evaluation, which then need no table access.
+        Index(
+            None,
+            "company_id",
+            "start",
+            postgresql_include=["end", "break_min", "member_id", "project_id"],
+        ),
     )
 
     member_id: Mapped[MemberReference]
@@ -51,6 +58,8 @@ class TimeEntry(ProjectRecord):
     kind: Mapped[TimeEntryKind]
     note: Mapped[str]
     long_duration_confirmed: Mapped[bool]
+    # True while `end` is the server's estimate, which the phone that ran the timer may replace.
+    is_end_estimated: Mapped[bool] = mapped_column(server_default=false())
 
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:

@@ -820,6 +820,9 @@ def upgrade() -> None:
         ),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("long_duration_confirmed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "is_end_estimated", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         postgresql.ExcludeConstraint(
             (sa.column("member_id"), "="),
             (sa.text('tstzrange(start, "end")'), "&&"),
@@ -847,6 +850,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_time_entries_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_time_entries_company_id_start"),
+        "time_entries",
+        ["company_id", "start"],
+        unique=False,
+        postgresql_include=["end", "break_min", "member_id", "project_id"],
     )
     op.create_index(
         op.f("ix_time_entries_project_id_revision_id"),
@@ -1173,6 +1183,11 @@ def downgrade() -> None:
         postgresql_where=sa.text('"end" IS NULL'),
     )
     op.drop_index(op.f("ix_time_entries_project_id_revision_id"), table_name="time_entries")
+    op.drop_index(
+        op.f("ix_time_entries_company_id_start"),
+        table_name="time_entries",
+        postgresql_include=["end", "break_min", "member_id", "project_id"],
+    )
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_project_id_revision_id"), table_name="tasks")
     op.drop_table("tasks")

@@ -1,0 +1,118 @@
+from collections import defaultdict
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Text, cast, func, select
+
+from lotwerk.records.serialization import serialize_record
+from lotwerk.records.transactions import Transaction
+from lotwerk.time_entries.models import TimeEntry
+from lotwerk.time_entries.schemas import TimeEntryRead
+from lotwerk.time_evaluation.expressions import (
+    TOTAL_SECONDS,
+    WORKED_SECONDS,
+    build_conditions,
+    build_start_date,
+)
+from lotwerk.time_evaluation.hints import WorkInterval, list_day_hints
+from lotwerk.time_evaluation.schemas import (
+    EvaluatedEntries,
+    EvaluationFilter,
+    MemberWorkdays,
+    TimeChart,
+    TimeChartDay,
+    TimeTotals,
+    WorkdayList,
+    WorkingTimeHint,
+)
+
+MAX_CHART_PROJECTS = 4
+MAX_LISTED_ENTRIES = 2_000
+
+IntervalsByDate = dict[date, list[WorkInterval]]
+
+# The ids are JSON keys, so selecting them as text saves a conversion to UUID and back.
+SELECT_TOTALS = select(
+    cast(TimeEntry.member_id, Text), cast(TimeEntry.project_id, Text), TOTAL_SECONDS
+).group_by(func.grouping_sets(TimeEntry.member_id, TimeEntry.project_id))
+
+
+async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeTotals:
+    statement = SELECT_TOTALS.where(*build_conditions(transaction, entry_filter))
+    rows = (await transaction.session.execute(statement)).all()
+    by_member_id = {member_id: seconds for member_id, _, seconds in rows if member_id}
+    by_project_id = {project_id: seconds for _, project_id, seconds in rows if project_id}
+    return TimeTotals(
+        total_seconds=sum(by_member_id.values()),
+        seconds_by_member_id=by_member_id,
+        seconds_by_project_id=by_project_id,
+    )
+
+
+async def load_chart(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeChart:
+    conditions = build_conditions(transaction, entry_filter)
+    project_statement = (
+        select(TimeEntry.project_id)
+        .where(*conditions)
+        .group_by(TimeEntry.project_id)
+        .order_by(TOTAL_SECONDS.desc(), TimeEntry.project_id)
+        .limit(MAX_CHART_PROJECTS)
+    )
+    project_ids = list(await transaction.session.scalars(project_statement))
+
+    start_date = build_start_date(transaction)
+    project_sums = [
+        func.coalesce(func.sum(WORKED_SECONDS).filter(TimeEntry.project_id == project_id), 0)
+        for project_id in project_ids
+    ]
+    rows = await transaction.session.execute(
+        select(start_date, TOTAL_SECONDS, *project_sums)
+        .where(*conditions)
+        .group_by(start_date)
+        .order_by(start_date)
+    )
+    days = [
+        TimeChartDay(date=day, seconds=[*project_seconds, total_seconds - sum(project_seconds)])
+        for day, total_seconds, *project_seconds in rows
+    ]
+    return TimeChart(project_ids=project_ids, days=days)
+
+
+def summarize_workdays(member_id: UUID, intervals_by_date: IntervalsByDate) -> MemberWorkdays:
+    hints = [
+        WorkingTimeHint(date=day, kind=kind)
+        for day, intervals in intervals_by_date.items()
+        for kind in list_day_hints(intervals)
+    ]
+    return MemberWorkdays(member_id=member_id, day_count=len(intervals_by_date), hints=hints)
+
+
+async def load_workdays(transaction: Transaction, entry_filter: EvaluationFilter) -> WorkdayList:
+    rows = await transaction.session.execute(
+        select(TimeEntry.member_id, build_start_date(transaction))
+        .add_columns(TimeEntry.start, TimeEntry.end, TimeEntry.break_min)
+        .where(*build_conditions(transaction, entry_filter))
+        .order_by(TimeEntry.start)
+    )
+    intervals: dict[UUID, IntervalsByDate] = defaultdict(lambda: defaultdict(list))
+    for member_id, day, start, end, break_min in rows:
+        intervals[member_id][day].append(WorkInterval(start, end, break_min))
+    return WorkdayList(
+        items=[summarize_workdays(member_id, days) for member_id, days in intervals.items()]
+    )
+
+
+async def load_entries(
+    transaction: Transaction, entry_filter: EvaluationFilter
+) -> EvaluatedEntries:
+    statement = (
+        select(TimeEntry)
+        .where(*build_conditions(transaction, entry_filter))
+        .order_by(TimeEntry.start.desc(), TimeEntry.id)
+        .limit(MAX_LISTED_ENTRIES + 1)
+    )
+    entries = await transaction.session.scalars(statement)
+    items = [serialize_record(transaction, TimeEntryRead, entry) for entry in entries]
+    return EvaluatedEntries(
+        items=items[:MAX_LISTED_ENTRIES], is_truncated=len(items) > MAX_LISTED_ENTRIES
+    )
