@@ -6,12 +6,17 @@ from functools import partial
 
 import socketio
 
+from lotwerk.chat.sockets import emit_message
 from lotwerk.events.bus import Event, EventListener, EventName
-from lotwerk.events.sockets import broadcast_missed_changes, emit_changed
+from lotwerk.events.sockets import broadcast_missed_changes, emit_changed, emit_session_ended
 from lotwerk.maintenance import delete_expired_data, run_periodically
 from lotwerk.resources import Resources
 
-EVENT_EMITTERS = {EventName.CHANGED: emit_changed}
+EVENT_EMITTERS = {
+    EventName.CHANGED: emit_changed,
+    EventName.MESSAGE: emit_message,
+    EventName.SESSION_ENDED: emit_session_ended,
+}
 PERIODIC_JOBS = [(delete_expired_data, timedelta(hours=1))]
 
 

@@ -15,6 +15,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from lotwerk.background import run_background_tasks
 from lotwerk.body_limit import BodyLimitMiddleware
+from lotwerk.chat.sockets import CHAT_EVENT_HANDLERS
 from lotwerk.database import create_engine
 from lotwerk.error_handlers import register_error_handlers
 from lotwerk.errors import ErrorResponse
@@ -66,7 +67,7 @@ def create_app(
         send_mail=send_mail or create_smtp_transport(settings),
         get_current_time=clock,
     )
-    socket_server = create_socket_server(resources)
+    socket_server = create_socket_server(resources, event_handlers=CHAT_EVENT_HANDLERS)
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:

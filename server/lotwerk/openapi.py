@@ -7,12 +7,19 @@ from typing import Any
 from obstore.store import MemoryStore
 
 from lotwerk import input_limits
+from lotwerk.chat.schemas import ChannelJoin, ChannelStatus, ChatMessageCreate
 from lotwerk.events.schemas import ChangedEvent
 from lotwerk.main import create_app
 from lotwerk.schemas import ApiModel
 from lotwerk.settings import Settings
 
-SOCKET_PAYLOAD_SCHEMAS: list[type[ApiModel]] = [ChangedEvent]
+# The socket payloads that no HTTP route uses too.
+SOCKET_PAYLOAD_SCHEMAS: list[type[ApiModel]] = [
+    ChangedEvent,
+    ChannelJoin,
+    ChannelStatus,
+    ChatMessageCreate,
+]
 
 
 def build_openapi_document() -> dict[str, Any]:

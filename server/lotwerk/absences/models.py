@@ -15,6 +15,8 @@ class AbsenceKind(StrEnum):
 
 
 class Absence(Record):
+    """Covers `start` to `end` inclusive. Workers see only their own: `kind` is health data."""
+
     __tablename__ = "absences"
     __table_args__ = build_record_table_args()
 

@@ -3,15 +3,25 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from lotwerk.absences.models import Absence
-from lotwerk.absences.schemas import AbsenceRead
-from lotwerk.records.dependencies import MemberSnapshot
+from lotwerk.absences.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
+from lotwerk.errors import ErrorCode, InvalidInputError
+from lotwerk.members.models import Member
+from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
-from lotwerk.records.queries import get_visible_record
-from lotwerk.records.schemas import Page
+from lotwerk.records.queries import check_reference, get_visible_record
+from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
+from lotwerk.records.writes import delete_record, insert_record, update_record
 
 router = APIRouter(prefix="/absences", tags=["absences"], route_class=IdempotentRoute)
+
+
+def validate_period(absence: Absence) -> None:
+    if absence.end < absence.start:
+        raise InvalidInputError(
+            ErrorCode.END_BEFORE_START, f"end={absence.end} is before start={absence.start}"
+        )
 
 
 @router.get("")
@@ -23,3 +33,28 @@ async def list_absences(query: PageQuery, transaction: MemberSnapshot) -> Page[A
 async def get_absence(absence_id: UUID, transaction: MemberSnapshot) -> AbsenceRead:
     absence = await get_visible_record(transaction, Absence, absence_id)
     return serialize_record(transaction, AbsenceRead, absence)
+
+
+@router.post("", status_code=201)
+async def create_absence(payload: AbsenceCreate, transaction: OfficeTransaction) -> AbsenceRead:
+    await check_reference(transaction, Member, payload.member_id)
+    absence = Absence(**payload.model_dump())
+    validate_period(absence)
+    await insert_record(transaction, absence)
+    return serialize_record(transaction, AbsenceRead, absence)
+
+
+@router.patch("/{absence_id}")
+async def update_absence(
+    absence_id: UUID, payload: AbsenceUpdate, transaction: OfficeTransaction
+) -> AbsenceRead:
+    absence = await get_visible_record(transaction, Absence, absence_id)
+    await update_record(transaction, absence, payload.get_changes())
+    validate_period(absence)
+    return serialize_record(transaction, AbsenceRead, absence)
+
+
+@router.delete("/{absence_id}")
+async def delete_absence(absence_id: UUID, transaction: OfficeTransaction) -> DeletedRecord:
+    absence = await get_visible_record(transaction, Absence, absence_id)
+    return await delete_record(transaction, absence)

@@ -23,6 +23,7 @@ NOTIFY = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
 class EventName(StrEnum):
     CHANGED = auto()
     MESSAGE = auto()
+    SESSION_ENDED = auto()
 
 
 class Event(BaseModel):

@@ -1,11 +1,17 @@
 """The Socket.IO server: authenticates sockets and delivers events to their recipients."""
 
+import logging
+from collections.abc import Awaitable, Callable, Mapping
+from functools import partial
+
 import socketio
+from pydantic import ValidationError
 from sqlalchemy import bindparam, select
 
 from lotwerk.auth.models import AuthSession
-from lotwerk.auth.tokens import TokenKind, decode_token
-from lotwerk.errors import ApiError
+from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
+from lotwerk.database import JsonObject
+from lotwerk.errors import ApiError, ErrorCode
 from lotwerk.events.bus import Event, EventName
 from lotwerk.events.schemas import ChangedEvent
 from lotwerk.members.models import Member, Role
@@ -13,6 +19,14 @@ from lotwerk.projects.models import Project
 from lotwerk.records.transactions import begin_read
 from lotwerk.resources import Resources
 from lotwerk.schemas import ApiModel
+from lotwerk.text import normalize_text
+
+logger = logging.getLogger(__name__)
+
+# Takes the unvalidated payload of a client's event and returns the acknowledgement.
+EventHandler = Callable[[Resources, TokenClaims, object], Awaitable[ApiModel]]
+
+UNKNOWN_CHANGE = ChangedEvent(revision=None, project_id=None)
 
 SELECT_COMPANY_SESSIONS = (
     select(AuthSession.id)
@@ -27,7 +41,27 @@ SELECT_PROJECT_SESSIONS = SELECT_COMPANY_SESSIONS.join(
 )
 
 
-def create_socket_server(resources: Resources) -> socketio.AsyncServer:
+def serialize_payload(payload: ApiModel) -> JsonObject:
+    return payload.model_dump(mode="json", by_alias=True)
+
+
+async def convert_errors(result: Awaitable[ApiModel]) -> ApiModel:
+    """Return the handler's result, or its failure as the `ErrorResponse` of the HTTP API."""
+    try:
+        return await result
+    except ApiError as error:
+        return error.to_response()
+    except ValidationError as error:
+        message = "; ".join(f"{list(issue['loc'])}: {issue['msg']}" for issue in error.errors())
+        return ApiError(ErrorCode.VALIDATION_FAILED, message).to_response()
+    except Exception:
+        logger.exception("socket event failed")
+        return ApiError(ErrorCode.INTERNAL_ERROR, "internal server error").to_response()
+
+
+def create_socket_server(
+    resources: Resources, *, event_handlers: Mapping[str, EventHandler]
+) -> socketio.AsyncServer:
     # WebSocket only, so that no sticky sessions are needed. Any origin may connect because a
     # socket authenticates with a token and not with a cookie.
     server = socketio.AsyncServer(
@@ -37,14 +71,22 @@ def create_socket_server(resources: Resources) -> socketio.AsyncServer:
     async def authenticate_socket(socket_id: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            claims = decode_token(resources, str(token), TokenKind.ACCESS)
+            claims = decode_token(resources, normalize_text(str(token)), TokenKind.ACCESS)
             async with begin_read(resources, claims):
                 await server.save_session(socket_id, {"claims": claims})
                 await server.enter_room(socket_id, str(claims.session_id))
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
 
+    async def answer_event(handler: EventHandler, socket_id: str, *arguments: object) -> JsonObject:
+        # The claims outlive their access token. Each transaction checks that the session is open.
+        claims = (await server.get_session(socket_id))["claims"]
+        data = arguments[0] if len(arguments) == 1 else None
+        return serialize_payload(await convert_errors(handler(resources, claims, data)))
+
     server.on("connect", authenticate_socket)
+    for event_name, handler in event_handlers.items():
+        server.on(event_name, partial(answer_event, handler))
     return server
 
 
@@ -58,7 +100,7 @@ async def emit_to_recipients(
         rooms = [str(session_id) for session_id in await session.scalars(statement, parameters)]
     # An empty `to` would broadcast to every connected socket.
     if rooms:
-        await server.emit(event.name, payload.model_dump(mode="json", by_alias=True), to=rooms)
+        await server.emit(event.name, serialize_payload(payload), to=rooms)
 
 
 async def emit_changed(server: socketio.AsyncServer, resources: Resources, event: Event) -> None:
@@ -66,7 +108,13 @@ async def emit_changed(server: socketio.AsyncServer, resources: Resources, event
     await emit_to_recipients(server, resources, event, payload)
 
 
+async def emit_session_ended(
+    server: socketio.AsyncServer, resources: Resources, event: Event
+) -> None:
+    """Make the phone of the revoked session `event.record_id` pull, and so learn of its end."""
+    await server.emit(EventName.CHANGED, serialize_payload(UNKNOWN_CHANGE), to=str(event.record_id))
+
+
 async def broadcast_missed_changes(server: socketio.AsyncServer) -> None:
     """Make every phone pull: events published while the listener was disconnected are lost."""
-    payload = ChangedEvent(revision=None, project_id=None)
-    await server.emit(EventName.CHANGED, payload.model_dump(mode="json", by_alias=True))
+    await server.emit(EventName.CHANGED, serialize_payload(UNKNOWN_CHANGE))

@@ -443,7 +443,20 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=True),
         sa.Column("machine_name", sa.Text(), nullable=True),
+        sa.Column("material_name", sa.Text(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=14, scale=3), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "m", "m2", "m3", "pc", "h", "kg", "l", name="unit", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(member_id, machine_name, material_name) = 1",
+            name=op.f("ck_assignments_one_resource"),
+        ),
         sa.ForeignKeyConstraint(
             ["company_id", "project_id"],
             ["projects.company_id", "projects.id"],
@@ -587,6 +600,47 @@ def upgrade() -> None:
         ["id"],
         unique=False,
         postgresql_where=sa.text("number IS NOT NULL AND pdf_ref IS NULL"),
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_uid", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("attachment_ref", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "project_id"],
+            ["projects.company_id", "projects.id"],
+            name=op.f("fk_chat_messages_company_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_chat_messages_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_uid"],
+            ["members.id"],
+            name=op.f("fk_chat_messages_sender_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_chat_messages_company_id_id")),
+        sa.UniqueConstraint(
+            "project_id", "sequence", name=op.f("uq_chat_messages_project_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_project_id_revision_id"),
+        "chat_messages",
+        ["project_id", "revision", "id"],
+        unique=False,
     )
     op.create_table(
         "daily_reports",
@@ -1200,6 +1254,8 @@ def downgrade() -> None:
     op.drop_table("documents")
     op.drop_index(op.f("ix_daily_reports_project_id_revision_id"), table_name="daily_reports")
     op.drop_table("daily_reports")
+    op.drop_index(op.f("ix_chat_messages_project_id_revision_id"), table_name="chat_messages")
+    op.drop_table("chat_messages")
     op.drop_index(
         "ix_calcdocs_unrendered",
         table_name="calcdocs",
