@@ -6,11 +6,16 @@ import secrets
 
 # Omits 0, O, 1 and I, which are easily confused.
 CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
-CODE_LENGTH = 10
+GROUP_LENGTH = 5
+
+
+def generate_code_group() -> str:
+    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(GROUP_LENGTH))
 
 
 def generate_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    """Return 50 random bits in the form `7KQ2M-XW9RD`."""
+    return f"{generate_code_group()}-{generate_code_group()}"
 
 
 def hash_code(code: str) -> str:

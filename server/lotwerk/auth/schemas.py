@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 
 from pydantic import Field
@@ -24,6 +25,23 @@ class SignUpRequest(ApiModel):
 class SignInRequest(ApiModel):
     email: Email
     password: Password
+
+
+class ResetMailRequest(ApiModel):
+    email: Email
+    language: Language = Language.DE
+
+
+class PasswordResetRequest(ApiModel):
+    email: Email
+    code: Name
+    password: NewPassword
+
+
+class IssuedCode(ApiModel):
+    # Returned only once; the server keeps its hash.
+    code: str
+    expires_at: datetime
 
 
 class RefreshTokenRequest(ApiModel):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lotwerk.auth.passwords import hash_password, verify_password
 from lotwerk.auth.schemas import SessionResponse, SignUpRequest
 from lotwerk.auth.sessions import start_session
-from lotwerk.auth.throttling import count_attempt, reset_attempts
+from lotwerk.auth.throttling import AttemptKind, count_attempt, reset_attempts
 from lotwerk.companies.models import Company
 from lotwerk.errors import ConflictError, ErrorCode, UnauthorizedError
 from lotwerk.members.models import Member, Role
@@ -58,7 +58,7 @@ async def register_company(resources: Resources, *, payload: SignUpRequest) -> S
 async def authenticate_member(
     resources: Resources, *, email: str, password: str
 ) -> SessionResponse:
-    await count_attempt(resources, subject=email)
+    await count_attempt(resources, AttemptKind.PASSWORD, email=email)
     async with resources.session_factory() as session:
         member = await session.scalar(select(Member).filter_by(email=email))
 
@@ -70,5 +70,5 @@ async def authenticate_member(
         raise UnauthorizedError(ErrorCode.ACCOUNT_DEACTIVATED, f"member_id={member.id} is inactive")
 
     async with resources.session_factory.begin() as session:
-        await reset_attempts(session, subject=email)
+        await reset_attempts(session, [member])
         return start_session(resources, session, member)

@@ -1,7 +1,7 @@
 """Server-side sessions behind the refresh tokens."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -52,3 +52,12 @@ async def end_session(resources: Resources, *, refresh_token: str) -> None:
     claims = decode_token(resources, refresh_token, TokenKind.REFRESH)
     async with resources.session_factory.begin() as session:
         await session.execute(delete(AuthSession).filter_by(id=claims.session_id))
+
+
+async def revoke_sessions(
+    session: AsyncSession, member: Member, *, kept_session_id: UUID | None
+) -> None:
+    statement = delete(AuthSession).where(
+        AuthSession.member_id == member.id, AuthSession.id.is_distinct_from(kept_session_id)
+    )
+    await session.execute(statement)

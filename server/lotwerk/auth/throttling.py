@@ -1,9 +1,11 @@
 """Limits guessing, per client address and per account."""
 
 import hashlib
+from collections.abc import Iterable
 from datetime import timedelta
+from enum import StrEnum, auto
 
-from fastapi import Request
+from fastapi import Depends, Request
 from limits import RateLimitItemPerMinute
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -11,10 +13,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.models import AttemptCounter
 from lotwerk.errors import ErrorCode, TooManyRequestsError
+from lotwerk.members.models import Member
 from lotwerk.resources import AppResources, Resources
 
 MAX_ATTEMPT_COUNT = 10
 ATTEMPT_WINDOW = timedelta(minutes=15)
+
+
+class AttemptKind(StrEnum):
+    """Counted separately, so that too many wrong passwords do not block a password reset."""
+
+    PASSWORD = auto()
+    RESET_MAIL = auto()
+    RESET_CODE = auto()
 
 
 async def limit_client_requests(request: Request, resources: AppResources) -> None:
@@ -24,14 +35,17 @@ async def limit_client_requests(request: Request, resources: AppResources) -> No
         raise TooManyRequestsError(ErrorCode.TOO_MANY_ATTEMPTS, f"client exceeded limit={limit}")
 
 
-def hash_subject(subject: str) -> str:
-    return hashlib.sha256(subject.encode()).hexdigest()
+CLIENT_RATE_LIMIT = Depends(limit_client_requests)
 
 
-async def count_attempt(resources: Resources, *, subject: str) -> None:
+def hash_subject(kind: AttemptKind, email: str) -> str:
+    return hashlib.sha256(f"{kind}:{email}".encode()).hexdigest()
+
+
+async def count_attempt(resources: Resources, kind: AttemptKind, *, email: str) -> None:
     """Count an attempt before its secret is checked, so that concurrent guesses count too."""
     now = resources.get_current_time()
-    subject_hash = hash_subject(subject)
+    subject_hash = hash_subject(kind, email)
     delete_expired_counter = delete(AttemptCounter).where(
         AttemptCounter.subject_hash == subject_hash, AttemptCounter.expires_at <= now
     )
@@ -50,9 +64,11 @@ async def count_attempt(resources: Resources, *, subject: str) -> None:
     if attempt_count > MAX_ATTEMPT_COUNT:
         raise TooManyRequestsError(
             ErrorCode.TOO_MANY_ATTEMPTS,
-            f"account exceeded {MAX_ATTEMPT_COUNT} attempts within {ATTEMPT_WINDOW}",
+            f"account exceeded {MAX_ATTEMPT_COUNT} attempts of kind={kind} in {ATTEMPT_WINDOW}",
         )
 
 
-async def reset_attempts(session: AsyncSession, *, subject: str) -> None:
-    await session.execute(delete(AttemptCounter).filter_by(subject_hash=hash_subject(subject)))
+async def reset_attempts(session: AsyncSession, members: Iterable[Member]) -> None:
+    emails = [member.email for member in members if member.email]
+    hashes = [hash_subject(kind, email) for email in emails for kind in AttemptKind]
+    await session.execute(delete(AttemptCounter).where(AttemptCounter.subject_hash.in_(hashes)))

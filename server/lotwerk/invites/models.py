@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from lotwerk.database import Base
 from lotwerk.members.models import Role
-from lotwerk.records.models import CompanyReference
+from lotwerk.records.models import CompanyReference, MemberReference
 
 
 class Invite(Base):
@@ -15,5 +15,8 @@ class Invite(Base):
     company_id: Mapped[CompanyReference] = mapped_column(index=True)
     code_hash: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
+    # Says whom the invite is for, because its code cannot be shown again.
+    label: Mapped[str]
+    issued_by: Mapped[MemberReference]
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]

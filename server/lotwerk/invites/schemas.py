@@ -1,22 +1,26 @@
 from datetime import datetime
 from uuid import UUID
 
-from lotwerk.auth.schemas import NewPassword
-from lotwerk.fields import Email, Name
+from lotwerk.auth.schemas import IssuedCode, NewPassword
+from lotwerk.fields import Email, Name, ShortText
 from lotwerk.members.models import Role
 from lotwerk.schemas import ApiModel
 
 
 class InviteCreate(ApiModel):
     role: Role
+    label: ShortText = ""
 
 
-class CreatedInvite(ApiModel):
+class InviteRead(ApiModel):
     id: UUID
     role: Role
+    label: str
     expires_at: datetime
-    # Returned only here; the server keeps its hash.
-    code: str
+
+
+class CreatedInvite(InviteRead, IssuedCode):
+    pass
 
 
 class JoinRequest(ApiModel):

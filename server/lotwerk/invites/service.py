@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.codes import generate_code, hash_code
@@ -10,28 +10,50 @@ from lotwerk.auth.service import insert_member
 from lotwerk.auth.sessions import start_session
 from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.invites.models import Invite
-from lotwerk.invites.schemas import CreatedInvite, JoinRequest
+from lotwerk.invites.schemas import CreatedInvite, InviteCreate, JoinRequest
 from lotwerk.members.models import Member, Role
-from lotwerk.records.permissions import require_owner
-from lotwerk.records.transactions import WriteTransaction, lock_company, publish_changes
+from lotwerk.records.permissions import require_office, require_owner
+from lotwerk.records.transactions import (
+    Transaction,
+    WriteTransaction,
+    lock_company,
+    publish_changes,
+)
 from lotwerk.resources import Resources
 
 INVITE_LIFETIME = timedelta(days=14)
 
 
-async def issue_invite(transaction: WriteTransaction, *, role: Role) -> CreatedInvite:
-    if role is not Role.WORKER:
+def select_open_invites(transaction: Transaction) -> Select[Invite]:
+    """Select the redeemable invites for the roles that the member may invite."""
+    statement = (
+        select(Invite)
+        .filter_by(company_id=transaction.company.id, used_at=None)
+        .where(Invite.expires_at > transaction.now)
+        .order_by(Invite.expires_at.desc())
+    )
+    is_owner = transaction.member.role is Role.OWNER
+    return statement if is_owner else statement.filter_by(role=Role.WORKER)
+
+
+async def issue_invite(transaction: WriteTransaction, *, payload: InviteCreate) -> CreatedInvite:
+    require_office(transaction.member)
+    if payload.role is not Role.WORKER:
         require_owner(transaction.member)
     code = generate_code()
     invite = Invite(
         company_id=transaction.company.id,
         code_hash=hash_code(code),
-        role=role,
+        role=payload.role,
+        label=payload.label,
+        issued_by=transaction.member.id,
         expires_at=transaction.now + INVITE_LIFETIME,
     )
     transaction.session.add(invite)
     await transaction.session.flush()
-    return CreatedInvite(id=invite.id, role=role, expires_at=invite.expires_at, code=code)
+    return CreatedInvite(
+        id=invite.id, role=invite.role, label=invite.label, expires_at=invite.expires_at, code=code
+    )
 
 
 async def redeem_invite(session: AsyncSession, *, code_hash: str, now: datetime) -> Invite:

@@ -186,25 +186,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_file_links_project_id"), "file_links", ["project_id"], unique=False)
     op.create_index(op.f("ix_file_links_record_id"), "file_links", ["record_id"], unique=False)
     op.create_table(
-        "invites",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum("owner", "office", "worker", name="role", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
-    )
-    op.create_index(op.f("ix_invites_company_id"), "invites", ["company_id"], unique=False)
-    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -334,6 +315,30 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "office", "worker", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("issued_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["issued_by"], ["members.id"], name=op.f("fk_invites_issued_by"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_company_id"), "invites", ["company_id"], unique=False)
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -391,6 +396,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_projects_contact_id"), "projects", ["contact_id"], unique=False)
+    op.create_table(
+        "reset_codes",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("issued_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issued_by"], ["members.id"], name=op.f("fk_reset_codes_issued_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_reset_codes_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("member_id", "code_hash", name=op.f("pk_reset_codes")),
+    )
     op.create_table(
         "stored_files",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1268,9 +1287,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stored_responses_created_at"), table_name="stored_responses")
     op.drop_table("stored_responses")
     op.drop_table("stored_files")
+    op.drop_table("reset_codes")
     op.drop_index(op.f("ix_projects_contact_id"), table_name="projects")
     op.drop_index(op.f("ix_projects_company_id_revision_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_invites_company_id"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_absences_company_id_revision_id"), table_name="absences")
@@ -1283,8 +1305,6 @@ def downgrade() -> None:
     op.drop_table("step_templates")
     op.drop_index(op.f("ix_members_company_id_revision_id"), table_name="members")
     op.drop_table("members")
-    op.drop_index(op.f("ix_invites_company_id"), table_name="invites")
-    op.drop_table("invites")
     op.drop_index(op.f("ix_file_links_record_id"), table_name="file_links")
     op.drop_index(op.f("ix_file_links_project_id"), table_name="file_links")
     op.drop_table("file_links")
