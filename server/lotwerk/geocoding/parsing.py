@@ -6,7 +6,8 @@ from dataclasses import dataclass
 
 # German postcodes have five digits; Austrian and Swiss ones have four.
 POSTAL_CODE_PATTERN = re.compile(r"\b[0-9]{4,5}\b")
-SEGMENT_SEPARATOR_PATTERN = re.compile(r"[,\n]|[0-9]+[a-zA-Z]?\b")
+# Ends with a house number. Many streets have the name of a town elsewhere.
+STREET_LINE_PATTERN = re.compile(r"^.*[0-9][a-zA-Z]?\b")
 
 
 @dataclass(frozen=True)
@@ -25,7 +26,8 @@ def build_town_key(name: str) -> str:
 
 
 def list_segment_keys(text: str) -> list[str]:
-    return list(filter(None, map(build_town_key, SEGMENT_SEPARATOR_PATTERN.split(text))))
+    segments = (STREET_LINE_PATTERN.sub("", segment) for segment in re.split(r"[,\n]", text))
+    return list(filter(None, map(build_town_key, segments)))
 
 
 def parse_address(address: str) -> ParsedAddress:
