@@ -10,7 +10,7 @@ import {
   type TextStyleName,
 } from "./pageStyles";
 import { type Block, keepTogether, repeatHeader } from "./pagination";
-import { wrapText } from "./textLayout";
+import { wrapText } from "../utils/textLayout";
 import type { ColorName } from "../constants/theme";
 import { sumBy } from "../utils/collections";
 

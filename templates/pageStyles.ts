@@ -1,6 +1,6 @@
 /** The geometry and the style sheet of site documents. All lengths are CSS pixels. */
 import { type Html, html } from "./html";
-import type { Font } from "./textLayout";
+import type { Font } from "../utils/textLayout";
 import { type ColorName, lightTheme } from "../constants/theme";
 
 /** A4 is 793.7 × 1122.5. A page that exceeded it by rounding would be followed by a blank one. */

@@ -1,10 +1,10 @@
 /**
- * Breaks text into lines before it is printed. The print engines run no script and differ in
- * their fonts, so a page's content is only predictable when the template decides every line break.
+ * Breaks text into lines where no engine can be asked to: SVG does not wrap text, and a print
+ * template must know each page's content before the print engine, which runs no script, sees it.
  */
 
 export interface Font {
-  /** In CSS pixels. */
+  /** In the unit of the widths. */
   size: number;
   isBold: boolean;
 }
@@ -22,7 +22,7 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
 const FALLBACK_WIDTH = 1.3;
 const BOLD_FACTOR = 1.08;
 
-function measureText(text: string, { size, isBold }: Font): number {
+export function measureText(text: string, { size, isBold }: Font): number {
   let width = 0;
   for (const character of text) {
     width += CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH;
