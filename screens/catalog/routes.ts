@@ -1,7 +1,4 @@
-import type { RecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { CatalogItemFormScreen } from "./CatalogItemFormScreen";
+import { CatalogScreen } from "./CatalogScreen";
 
-export const catalogRoutes = {
-  Catalog: declareScreen<undefined>(),
-  CatalogItemForm: declareScreen<RecordEditorParams>(),
-};
+export const catalogRoutes = { Catalog: CatalogScreen, CatalogItemForm: CatalogItemFormScreen };

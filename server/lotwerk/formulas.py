@@ -52,6 +52,11 @@ class FormulaError(InvalidInputError):
         )
 
 
+def reject_zero_divisor(symbol: str, operand: Expression) -> None:
+    if symbol == "/" and operand == Decimal(0):
+        raise InvalidInputError(ErrorCode.DIVISION_BY_ZERO, "formula has a divisor of 0")
+
+
 class FormulaParser:
     """A recursive descent parser. `depth` counts the enclosing parentheses."""
 
@@ -78,7 +83,9 @@ class FormulaParser:
     def parse_product(self, depth: int) -> Expression:
         expression = self.parse_factor(depth)
         while symbol := self.consume_symbol("*", "/"):
-            expression = Operation(symbol, expression, self.parse_factor(depth))
+            factor = self.parse_factor(depth)
+            reject_zero_divisor(symbol, factor)
+            expression = Operation(symbol, expression, factor)
         return expression
 
     def parse_factor(self, depth: int) -> Expression:
@@ -126,8 +133,7 @@ def evaluate_expression(expression: Expression, dims: Mapping[str, float]) -> De
         return Decimal(str(dims[expression]))
     left = evaluate_expression(expression.left, dims)
     right = evaluate_expression(expression.right, dims)
-    if expression.symbol == "/" and right == 0:
-        raise InvalidInputError(ErrorCode.DIVISION_BY_ZERO, f"a divisor is 0 for dims={dims}")
+    reject_zero_divisor(expression.symbol, right)
     return OPERATIONS[expression.symbol](left, right)
 
 

@@ -13,7 +13,10 @@ from lotwerk.money import round_quantity
 def calculate_deducted_area(deduction: Deduction, *, threshold: Decimal | None) -> Decimal:
     """Return the openings' full area if a single one is larger than `threshold`, otherwise 0."""
     opening_area = Decimal(str(deduction.width)) * Decimal(str(deduction.height))
-    return opening_area * deduction.count if opening_area > (threshold or 0) else Decimal(0)
+    if opening_area <= (threshold or 0):
+        return Decimal(0)
+    # Rounded, so that the printed lines of a measurement sheet add up exactly.
+    return round_quantity(opening_area * deduction.count)
 
 
 def calculate_quantity(

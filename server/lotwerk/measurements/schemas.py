@@ -14,7 +14,7 @@ from lotwerk.fields import (
     Unit,
 )
 from lotwerk.formulas import Variable
-from lotwerk.input_limits import MAX_DECIMAL_VALUE
+from lotwerk.input_limits import MAX_DECIMAL_VALUE, MAX_LIST_LENGTH
 from lotwerk.records.schemas import (
     OMITTED,
     ProjectRecordCreate,
@@ -33,7 +33,7 @@ class Deduction(ApiModel):
     label: ShortText
     width: float = Field(gt=0, le=MAX_DECIMAL_VALUE)
     height: float = Field(gt=0, le=MAX_DECIMAL_VALUE)
-    count: int = Field(gt=0, le=MAX_DECIMAL_VALUE)
+    count: int = Field(gt=0, le=MAX_LIST_LENGTH)
 
 
 class NewMeasurement(RecordCreate):

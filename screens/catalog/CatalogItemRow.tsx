@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { getItemIcon } from "./itemIcons";
+import { AppText, ListRow } from "../../components";
+import { formatFormula } from "../../domain/formula";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { CatalogItem } from "../../types/records";
+
+interface CatalogItemRowProps {
+  item: CatalogItem;
+  onPress?(): void;
+}
+
+export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatInput, formatMoney } = useFormatter();
+  const unit = t(`common.units.${item.unit}`);
+  const detail =
+    item.kind === "service" && item.formula.length > 1
+      ? formatFormula(item.formula, formatInput)
+      : t(`catalog.kinds.${item.kind}`);
+  // A worker's replica has no prices.
+  const price = (
+    <View>
+      {item.unitPrice !== null && (
+        <AppText weight="semibold" align="right" isNumeric>
+          {formatMoney(item.unitPrice)}
+        </AppText>
+      )}
+      <AppText variant="small" color="textSecondary" align="right">
+        {item.unitPrice === null ? unit : t("catalog.perUnit", { unit })}
+      </AppText>
+    </View>
+  );
+  return (
+    <ListRow
+      title={item.name}
+      titleColor={item.active ? "text" : "textSecondary"}
+      subtitle={[item.code, detail].filter(Boolean).join(" · ")}
+      icon={getItemIcon(item)}
+      tone={item.active ? "primary" : "neutral"}
+      trailing={price}
+      onPress={onPress}
+    />
+  );
+}
