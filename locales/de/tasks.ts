@@ -1,1 +1,30 @@
-export const tasks = {};
+export const tasks = {
+  new: "Neue Aufgabe",
+  edit: "Aufgabe bearbeiten",
+  mine: "Meine Aufgaben",
+  showAll: "Alle {{total}}",
+  title: "Titel",
+  assignee: "Zuständig",
+  unassigned: "Nicht zugewiesen",
+  due: "Fällig am",
+  tomorrow: "Morgen",
+  inOneWeek: "In einer Woche",
+  complete: "Erledigen",
+  completed: "Aufgabe erledigt",
+  statuses: { open: "Offen", doing: "In Arbeit", done: "Erledigt" },
+  dueStates: {
+    overdue: "Überfällig",
+    today: "Heute fällig",
+    upcoming: "Demnächst",
+    undated: "Ohne Termin",
+  },
+  empty: {
+    title: "Noch keine Aufgaben",
+    message: "Halten Sie fest, was auf dieser Baustelle zu tun ist, von wem und bis wann.",
+  },
+  noneAssigned: {
+    title: "Keine offenen Aufgaben",
+    message: "Hier erscheint, was Ihnen zugewiesen wird.",
+  },
+  deletion: { title: "Aufgabe löschen?", message: "„{{title}}“ wird für alle gelöscht." },
+};

@@ -1,1 +1,27 @@
-export const tasks = {};
+export const tasks = {
+  new: "New task",
+  edit: "Edit task",
+  mine: "My tasks",
+  showAll: "All {{total}}",
+  title: "Title",
+  assignee: "Assignee",
+  unassigned: "Not assigned",
+  due: "Due date",
+  tomorrow: "Tomorrow",
+  inOneWeek: "In a week",
+  complete: "Complete",
+  completed: "Task done",
+  statuses: { open: "Open", doing: "In progress", done: "Done" },
+  dueStates: {
+    overdue: "Overdue",
+    today: "Due today",
+    upcoming: "Coming up",
+    undated: "No due date",
+  },
+  empty: {
+    title: "No tasks yet",
+    message: "Note what needs doing on this site, who does it and by when.",
+  },
+  noneAssigned: { title: "No open tasks", message: "Tasks assigned to you appear here." },
+  deletion: { title: "Delete task?", message: "“{{title}}” will be deleted for everyone." },
+};

@@ -1,6 +1,4 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { MyTasksScreen } from "./MyTasksScreen";
+import { TaskFormScreen } from "./TaskFormScreen";
 
-export const taskRoutes = {
-  TaskForm: declareScreen<ProjectRecordEditorParams>(),
-};
+export const taskRoutes = { MyTasks: MyTasksScreen, TaskForm: TaskFormScreen };
