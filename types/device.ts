@@ -101,7 +101,7 @@ export interface DatePickerProps {
 export interface PdfViewProps {
   base64: string;
   onLoad(pageCount: number): void;
-  onError(reason: "password" | "corrupt"): void;
+  onError(reason: "password" | "corrupt" | "viewerFailed"): void;
 }
 
 export interface DeviceServices {
