@@ -167,5 +167,6 @@ class CalcDocRead(CalcDocHeader):
 class CalcDocSummary(CalcDocHeader):
     """A row of the company-wide list."""
 
-    customer_name: str
+    # None for a draft, whose customer is still the project's.
+    buyer_name: str | None
     paid_amount: Money

@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from lotwerk.companies.numbering import align_numbering_year, reject_lowered_counters
 from lotwerk.companies.schemas import CompanyRead, CompanyUpdate
 from lotwerk.records.dependencies import MemberSnapshot, OwnerTransaction
 from lotwerk.records.idempotency import IdempotentRoute
@@ -16,5 +17,8 @@ async def get_company(transaction: MemberSnapshot) -> CompanyRead:
 
 @router.patch("")
 async def update_company(payload: CompanyUpdate, transaction: OwnerTransaction) -> CompanyRead:
-    await update_record(transaction, transaction.company, payload.get_changes())
+    changes = payload.get_changes()
+    await align_numbering_year(transaction)
+    reject_lowered_counters(transaction, changes)
+    await update_record(transaction, transaction.company, changes)
     return serialize_record(transaction, CompanyRead, transaction.company)

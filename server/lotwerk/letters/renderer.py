@@ -1,0 +1,57 @@
+"""Renders a document as a PDF/A-3 business letter with Typst."""
+
+import asyncio
+import json
+import os
+import threading
+from concurrent.futures import ThreadPoolExecutor
+from functools import cache
+from importlib.resources import files
+from pathlib import Path
+from typing import cast
+
+import typst
+
+from lotwerk.calcdocs.content import CalcDocContent
+from lotwerk.letters.images import build_logo_svg
+from lotwerk.letters.template_data import build_template_data
+from lotwerk.letters.unprintable import UnprintableCharacterError, find_unprintable_character
+
+TEMPLATE_PATH = Path(__file__).with_name("letter.typ")
+FONT_PACKAGES = ("fontpkg_inter", "manimgx_fonts")
+
+# A pool of its own, so that a burst of documents cannot occupy the threads that hash passwords.
+RENDER_POOL = ThreadPoolExecutor(max_workers=os.cpu_count(), thread_name_prefix="typst")
+
+
+@cache
+def load_fonts() -> typst.Fonts:
+    font_paths = [str(files(package)) for package in FONT_PACKAGES]
+    return typst.Fonts(include_system_fonts=False, font_paths=font_paths)
+
+
+@cache
+def get_compiler(thread_id: int) -> typst.Compiler:
+    """Return the compiler of `thread_id`. It caches the template, and runs one job at a time."""
+    return typst.Compiler(TEMPLATE_PATH, font_paths=load_fonts(), ignore_system_fonts=True)
+
+
+def compile_letter(content: CalcDocContent, logo: bytes | None) -> bytes:
+    # Typst receives users' text as JSON strings, which it never evaluates as markup.
+    inputs = {
+        "letter": json.dumps(build_template_data(content)),
+        "logo_svg": build_logo_svg(logo) if logo else "",
+    }
+    compiler = get_compiler(threading.get_ident())
+    try:
+        pdf = compiler.compile(sys_inputs=inputs, pdf_standards="a-3b", pdf_tags=False)
+    except typst.TypstError as error:
+        if character := find_unprintable_character(error.message):
+            raise UnprintableCharacterError(content, character) from error
+        raise
+    return cast(bytes, pdf)
+
+
+async def render_letter(content: CalcDocContent, *, logo: bytes | None) -> bytes:
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(RENDER_POOL, compile_letter, content, logo)
