@@ -30,6 +30,16 @@ function reportFailure(error) {
   postResult({ error: error.name === "PasswordException" ? "password" : "corrupt" });
 }
 
+/** `getTextContent` iterates over a stream with `for await`, which older iOS versions lack. */
+async function readPageText(page) {
+  const reader = page.streamTextContent().getReader();
+  const items = [];
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    items.push(...chunk.value.items);
+  }
+  return items.map((item) => item.str + (item.hasEOL ? "\n" : "")).join("");
+}
+
 async function renderPage(section) {
   const page = await pdfDocument.getPage(Number(section.dataset.pageNumber));
   const { width, height } = page.getViewport({ scale: 1 });
@@ -42,9 +52,7 @@ async function renderPage(section) {
   canvas.height = viewport.height;
   await page.render({ canvas, viewport }).promise;
   // Screen readers read the fallback content of a canvas.
-  canvas.textContent = (await page.getTextContent()).items
-    .map((item) => item.str + (item.hasEOL ? "\n" : ""))
-    .join("");
+  canvas.textContent = await readPageText(page);
   page.cleanup();
 
   section.style.aspectRatio = width / height;

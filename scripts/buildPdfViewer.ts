@@ -3,10 +3,11 @@
  * Android's WebView cannot show a PDF itself, and the viewer must work without a network.
  */
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
 
-const SOURCE_DIRECTORY = new URL("../assets/pdfViewer/", import.meta.url);
-const OUTPUT_DIRECTORY = new URL("../assets/generated/", import.meta.url);
-const LIBRARY_DIRECTORY = new URL(".", import.meta.resolve("pdfjs-dist/package.json"));
+const SOURCE_DIRECTORY = path.join(__dirname, "../assets/pdfViewer");
+const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/generated");
+const LIBRARY_DIRECTORY = path.dirname(require.resolve("pdfjs-dist/package.json"));
 
 /** The image decoders that scanned plans need, and the standard fonts that phones lack. */
 const RESOURCE_PATHS = [
@@ -16,18 +17,18 @@ const RESOURCE_PATHS = [
   "standard_fonts/FoxitSymbol.pfb",
 ];
 
-function buildModuleElement(fileUrl) {
-  const source = readFileSync(fileUrl, "utf8");
+function buildModuleElement(filePath: string): string {
+  const source = readFileSync(filePath, "utf8");
   if (/<\/script|<!--/i.test(source)) {
-    throw new Error(`${fileUrl} contains markup that would end an inline script`);
+    throw new Error(`${filePath} contains markup that would end an inline script`);
   }
   return `<script type="module">${source}</script>`;
 }
 
-function buildResourceElement() {
-  const entries = RESOURCE_PATHS.map((path) => [
-    path.split("/").at(-1),
-    readFileSync(new URL(path, LIBRARY_DIRECTORY), "base64"),
+function buildResourceElement(): string {
+  const entries = RESOURCE_PATHS.map((resourcePath) => [
+    path.basename(resourcePath),
+    readFileSync(path.join(LIBRARY_DIRECTORY, resourcePath), "base64"),
   ]);
   const json = JSON.stringify(Object.fromEntries(entries));
   return `<script type="application/json" id="resources">${json}</script>`;
@@ -36,15 +37,15 @@ function buildResourceElement() {
 const scriptElements = [
   buildResourceElement(),
   // A page at a file URL cannot start a worker. Loaded like this, its code runs in the page.
-  buildModuleElement(new URL("legacy/build/pdf.worker.min.mjs", LIBRARY_DIRECTORY)),
-  buildModuleElement(new URL("legacy/build/pdf.min.mjs", LIBRARY_DIRECTORY)),
-  buildModuleElement(new URL("viewer.js", SOURCE_DIRECTORY)),
+  buildModuleElement(path.join(LIBRARY_DIRECTORY, "legacy/build/pdf.worker.min.mjs")),
+  buildModuleElement(path.join(LIBRARY_DIRECTORY, "legacy/build/pdf.min.mjs")),
+  buildModuleElement(path.join(SOURCE_DIRECTORY, "viewer.js")),
 ];
-const template = readFileSync(new URL("index.html", SOURCE_DIRECTORY), "utf8");
+const template = readFileSync(path.join(SOURCE_DIRECTORY, "index.html"), "utf8");
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 writeFileSync(
-  new URL("pdfViewer.html", OUTPUT_DIRECTORY),
+  path.join(OUTPUT_DIRECTORY, "pdfViewer.html"),
   // A replacement string would interpret the `$` patterns in the library's code.
   template.replace("<!-- scripts -->", () => scriptElements.join("\n")),
 );
