@@ -1,6 +1,8 @@
 import type { Project } from "../types/records";
 
-export type Address = Pick<Project, "address" | "postalCode" | "city" | "countryCode">;
+export const ADDRESS_FIELD_NAMES = ["address", "postalCode", "city", "countryCode"] as const;
+
+export type Address = Pick<Project, (typeof ADDRESS_FIELD_NAMES)[number]>;
 
 export function pickAddress({ address, postalCode, city, countryCode }: Address): Address {
   return { address, postalCode, city, countryCode };
@@ -19,4 +21,15 @@ export function formatShortAddress({ address, city }: Address): string {
 /** "Lindenstraße 14, 60325 Frankfurt". */
 export function formatAddress(address: Address): string {
   return [address.address, formatLocality(address)].filter(Boolean).join(", ");
+}
+
+/** Returns the fields that the server clears when `changes` move an address. */
+export function clearOutdatedCoordinates(
+  address: Address,
+  changes: Partial<Address>,
+): { lat?: null; lng?: null } {
+  const hasMoved = ADDRESS_FIELD_NAMES.some(
+    (name) => (changes[name] ?? address[name]) !== address[name],
+  );
+  return hasMoved ? { lat: null, lng: null } : {};
 }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid";
 
-import type { Address } from "./address";
+import { type Address, clearOutdatedCoordinates } from "./address";
 import { deriveProjectStatus, listTemplateTitles } from "./projects";
 import type { Project, StepTemplate } from "../types/records";
 import type { WriteDraft } from "../types/replication";
@@ -44,5 +44,8 @@ export function buildProjectCreation(
 
 export function buildProjectUpdate(project: Project, fields: UpdateFields<"projects">): WriteDraft {
   const status = deriveProjectStatus({ ...project, ...fields });
-  return buildUpdateWrite("projects", project, fields, status === project.status ? {} : { status });
+  return buildUpdateWrite("projects", project, fields, {
+    ...clearOutdatedCoordinates(project, fields),
+    ...(status !== project.status && { status }),
+  });
 }

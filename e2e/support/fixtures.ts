@@ -7,8 +7,12 @@ import { loadTranslations, type Translate } from "./translations";
 import { printPdf } from "../../dev/scripts/printPdf";
 import type { ApiUser } from "../../dev/seed/apiUser";
 
-/** Chromium itself logs refused and offline requests, which many tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+/**
+ * Chromium itself logs refused and offline requests, which many tests cause on purpose. The
+ * browser build of react-native-view-shot says that it returns a data URI in place of a file.
+ */
+const BROWSER_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket connection to|Tmpfile is not implemented for web)/;
 
 interface Fixtures {
   t: Translate;
@@ -26,7 +30,7 @@ async function preparePage(page: Page, browser: Browser, consoleProblems: string
   page.on("console", (message) => {
     if (
       ["warning", "error"].includes(message.type()) &&
-      !NETWORK_LOG_PATTERN.test(message.text())
+      !BROWSER_LOG_PATTERN.test(message.text())
     ) {
       consoleProblems.push(message.text());
     }

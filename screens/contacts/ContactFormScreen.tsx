@@ -15,6 +15,7 @@ import {
   RowGroup,
   SectionHeader,
 } from "../../components";
+import { clearOutdatedCoordinates } from "../../domain/address";
 import { CONTACT_TYPES } from "../../domain/contacts";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
@@ -45,7 +46,12 @@ export function ContactFormScreen({ route }: StaticScreenProps<ContactFormParams
     const createdAt = new Date().toISOString();
     return editor.saveWrite(
       savedRecord
-        ? buildUpdateWrite("contacts", savedRecord, pickChangedFields(savedRecord, fields))
+        ? buildUpdateWrite(
+            "contacts",
+            savedRecord,
+            pickChangedFields(savedRecord, fields),
+            clearOutdatedCoordinates(savedRecord, fields),
+          )
         : buildCreateWrite("contacts", {
             ...fields,
             id: recordId,

@@ -5,11 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import type { ProjectInput } from "./projectSchema";
 import { SelectField } from "../../components";
-import { formatAddress, formatShortAddress } from "../../domain/address";
+import { ADDRESS_FIELD_NAMES, formatAddress, formatShortAddress } from "../../domain/address";
 import { useCompanyTable } from "../../hooks/useRecords";
 import { sortByName } from "../../utils/collections";
-
-const ADDRESS_FIELD_NAMES = ["address", "postalCode", "city", "countryCode"] as const;
 
 interface CustomerFieldProps {
   /** A contact to select, such as the one that was just created from this field. */

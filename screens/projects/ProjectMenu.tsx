@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SiteCoordinatesSheet } from "../maps/SiteCoordinatesSheet";
 import { useDeleteProject } from "./useDeleteProject";
 import { useProjectStatusActions } from "./useProjectStatusActions";
 import { ActionMenu } from "../../components";
@@ -19,31 +20,42 @@ export function ProjectMenu({ project }: { project: Project }): ReactElement {
   const isLoaded = useAppSelector((state) => selectIsProjectLoaded(state, project.id));
   const statusActions = useProjectStatusActions(project);
   const deleteProject = useDeleteProject(project);
+  const [isCoordinatesSheetOpen, setIsCoordinatesSheetOpen] = useState(false);
+  const canEdit = canManage && !isProjectClosed(project);
 
   return (
-    <ActionMenu
-      title={project.name}
-      actions={[
-        canManage &&
-          !isProjectClosed(project) && {
+    <>
+      <ActionMenu
+        title={project.name}
+        actions={[
+          canEdit && {
             label: t("projects.edit"),
             icon: "pencil-outline",
             onPress: () => navigation.navigate("ProjectForm", { recordId: project.id }),
           },
-        {
-          label: t("projects.showCustomer"),
-          icon: "account-outline",
-          onPress: () => navigation.navigate("ContactDetail", { contactId: project.contactId }),
-        },
-        ...(canManage ? statusActions : []),
-        canManage &&
-          isLoaded && {
-            label: t("projects.delete"),
-            icon: "trash-can-outline",
-            isDestructive: true,
-            onPress: deleteProject,
+          canEdit && {
+            label: t("maps.coordinates.title"),
+            icon: "crosshairs-gps",
+            onPress: () => setIsCoordinatesSheetOpen(true),
           },
-      ]}
-    />
+          {
+            label: t("projects.showCustomer"),
+            icon: "account-outline",
+            onPress: () => navigation.navigate("ContactDetail", { contactId: project.contactId }),
+          },
+          ...(canManage ? statusActions : []),
+          canManage &&
+            isLoaded && {
+              label: t("projects.delete"),
+              icon: "trash-can-outline",
+              isDestructive: true,
+              onPress: deleteProject,
+            },
+        ]}
+      />
+      {isCoordinatesSheetOpen && (
+        <SiteCoordinatesSheet project={project} onClose={() => setIsCoordinatesSheetOpen(false)} />
+      )}
+    </>
   );
 }

@@ -8,7 +8,8 @@ export function getMemberPrefix(memberId: string): string {
   return `lotwerk/v${FORMAT_VERSION}/members/${memberId}/`;
 }
 
-export const PREFERENCES_KEY = `lotwerk/v${FORMAT_VERSION}/preferences`;
+/** A key of the secret storage, which allows no slashes. */
+export const PREFERENCES_KEY = `lotwerk.v${FORMAT_VERSION}.preferences`;
 
 export function getWritesPrefix(memberId: string): string {
   return `${getMemberPrefix(memberId)}writes/`;

@@ -16,6 +16,7 @@ import type { AppThunk } from "../types";
 type AuthenticationRequest =
   | { path: "/auth/signin"; body: Schemas["SignInRequest"] }
   | { path: "/auth/signup"; body: Schemas["SignUpRequest"] }
+  | { path: "/auth/reset-password"; body: Schemas["PasswordResetRequest"] }
   | { path: "/auth/join"; body: Schemas["JoinRequest"] };
 
 /** Opens the session from storage alone, so it works offline and with an expired access token. */
