@@ -5,9 +5,10 @@ import { evaluateFormula, formatFormula, type FormatNumber, FormulaError } from 
 import { roundQuantity, sumDecimals, toDecimal } from "./money";
 import { MAX_DECIMAL_VALUE } from "../constants/limits";
 import type { CatalogItem, Measurement, RecordTable, Schemas } from "../types/records";
+import { sortBy } from "../utils/collections";
 
 export type Deduction = Schemas["Deduction"];
-export type ItemReference = Pick<Measurement, "itemId" | "freeName">;
+type ItemReference = Pick<Measurement, "itemId" | "freeName">;
 export type QuantityInput = Pick<
   Measurement,
   "formula" | "dims" | "deductions" | "deductionThreshold"
@@ -72,4 +73,20 @@ export function formatArithmetic(input: QuantityInput, formatNumber: FormatNumbe
     formatFormula(input.formula, formatNumber, input.dims),
     ...listAppliedDeductions(input).map((deduction) => formatDeduction(deduction, formatNumber)),
   ].join(" − ");
+}
+
+/** Returns the measurement together with the others of its group, if it has one. */
+export function listGroupMembers(
+  table: RecordTable<Measurement>,
+  { id, groupId }: Measurement,
+): Measurement[] {
+  return Object.values(table).filter((other) =>
+    groupId ? other.groupId === groupId : other.id === id,
+  );
+}
+
+/** Returns the measured catalogue items, the latest first. */
+export function listRecentItemIds(measurements: readonly Measurement[]): string[] {
+  const latestFirst = sortBy(measurements, ({ createdAt }) => createdAt).reverse();
+  return [...new Set(latestFirst.flatMap(({ itemId }) => itemId ?? []))];
 }

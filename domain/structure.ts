@@ -71,6 +71,11 @@ export function listSubtree(nodes: readonly StructureNode[], rootId: string): Tr
   return root ? tree.slice(rootIndex, rootIndex + root.descendantCount + 1) : [];
 }
 
+export function countRooms(nodes: readonly StructureNode[], parentId: string): number {
+  return listSubtree(nodes, parentId).filter(({ id, kind }) => id !== parentId && kind === "room")
+    .length;
+}
+
 export function omitCollapsedDescendants(
   tree: readonly TreeNode[],
   collapsedIds: readonly string[],

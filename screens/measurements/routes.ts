@@ -1,6 +1,3 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { MeasurementEditorScreen } from "./MeasurementEditorScreen";
 
-export const measurementRoutes = {
-  MeasurementEditor: declareScreen<ProjectRecordEditorParams>(),
-};
+export const measurementRoutes = { MeasurementEditor: MeasurementEditorScreen };

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, IconButton, StatusChip, Touchable } from "../../components";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import { formatArithmetic } from "../../domain/measurements";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { Measurement } from "../../types/records";
+
+interface MeasurementRowProps {
+  title: string;
+  measurement: Measurement;
+  isWritable: boolean;
+  onEdit(): void;
+  onOpenMenu(): void;
+}
+
+export function MeasurementRow({
+  title,
+  measurement,
+  isWritable,
+  onEdit,
+  onOpenMenu,
+}: MeasurementRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatInput, formatQuantity } = useFormatter();
+  const content = (
+    <>
+      <View style={layout.fieldRow}>
+        <AppText weight="medium" style={layout.fill}>
+          {title}
+        </AppText>
+        <AppText weight="semibold" isNumeric>
+          {formatQuantity(measurement.quantity, measurement.unit)}
+        </AppText>
+      </View>
+      <View style={layout.row}>
+        <AppText variant="small" color="textSecondary" style={layout.fill}>
+          {formatArithmetic(measurement, formatInput)}
+        </AppText>
+        {measurement.groupId && (
+          <StatusChip icon="link-variant" label={t("measurements.modes.group")} />
+        )}
+      </View>
+    </>
+  );
+  if (!isWritable) {
+    return <View style={styles.content}>{content}</View>;
+  }
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onEdit} style={[styles.content, styles.beforeMenu]}>
+        {content}
+      </Touchable>
+      <IconButton
+        icon="dots-vertical"
+        color="textSecondary"
+        label={t("measurements.actions", { title })}
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  beforeMenu: { flex: 1, paddingRight: 0 },
+});
