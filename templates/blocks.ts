@@ -20,7 +20,7 @@ interface Column {
   align?: "right";
 }
 
-interface StyledText {
+export interface StyledText {
   text: string;
   style?: TextStyleName;
   color?: ColorName;

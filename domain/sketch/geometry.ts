@@ -64,6 +64,10 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+export function clampPoint({ x, y }: Point, { width, height }: Size): Point {
+  return { x: clampNumber(x, 0, width), y: clampNumber(y, 0, height) };
+}
+
 /** Returns the item with the least distance up to `maxDistance`; of equal ones, the last. */
 export function findNearest<Item>(
   items: readonly Item[],

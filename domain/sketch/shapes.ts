@@ -11,13 +11,23 @@ import {
   type Rectangle,
   type Size,
 } from "./geometry";
-import type { DimensionShape, Shape, TextShape } from "./vector";
+import type { DimensionLength, LabeledShape, Shape, TextShape } from "./vector";
 import { measureText, wrapText } from "../../utils/textLayout";
+import { toDecimal } from "../money";
 
 export const LABEL_FONT = { size: 38, isBold: true };
 export const LABEL_LINE_HEIGHT = 48;
 const LABEL_PADDING = { x: 16, y: 10 };
 const MAX_TEXT_WIDTH = 640;
+
+/** Metres show at least their centimetres: "2.50 m", but "88.5 cm". */
+export function getDecimalPlaces({ value, unit }: DimensionLength): number {
+  return Math.max(toDecimal(value).decimalPlaces(), unit === "m" ? 2 : 0);
+}
+
+export function getLatestLengthUnit(shapes: readonly Shape[]): DimensionLength["unit"] {
+  return shapes.filter((shape) => shape.type === "dimension").at(-1)?.length?.unit ?? "m";
+}
 
 export function listTextLines({ text }: TextShape): string[] {
   return wrapText(text, MAX_TEXT_WIDTH, LABEL_FONT);
@@ -36,16 +46,18 @@ function placeLabel(lines: readonly string[], center: Point, sheet: Size): Recta
   };
 }
 
-export function hasLabel(shape: Shape): shape is DimensionShape | TextShape {
+export function hasLabel(shape: Shape): shape is LabeledShape {
   return shape.type === "dimension" || shape.type === "text";
 }
 
-export function getLabelBounds(shape: DimensionShape | TextShape, sheet: Size): Rectangle {
+export function getLabelBounds(shape: LabeledShape, sheet: Size): Rectangle {
   if (shape.type === "text") {
     return placeLabel(listTextLines(shape), shape.center, sheet);
   }
   const { start, end, length } = shape;
-  const text = length ? `${length.value} ${length.unit}` : "";
+  const text = length
+    ? `${toDecimal(length.value).toFixed(getDecimalPlaces(length))} ${length.unit}`
+    : "";
   return placeLabel([text], interpolatePoints(start, end, 0.5), sheet);
 }
 

@@ -1,12 +1,5 @@
 /** What a finger does with each tool. Work that depends on the shape count is done at its start. */
-import {
-  clampNumber,
-  findNearest,
-  getDistance,
-  type Point,
-  type Size,
-  subtractPoints,
-} from "./geometry";
+import { clampPoint, findNearest, getDistance, type Point, subtractPoints } from "./geometry";
 import { findShapeAt, getNextShapeId, translateShape } from "./shapes";
 import { createEndPointFinder, type EndPointFinder, snapToRightAngle } from "./snapping";
 import { simplifyStroke } from "./strokes";
@@ -34,10 +27,6 @@ export interface ToolContext {
 
 /** Returns the dragged shape as it is with the pointer at `point`. */
 export type ShapeDrag = (point: Point) => Shape;
-
-function clampToSheet({ x, y }: Point, { width, height }: Size): Point {
-  return { x: clampNumber(x, 0, width), y: clampNumber(y, 0, height) };
-}
 
 function indexEndPoints({ vector, selectedShape, scale }: ToolContext): EndPointFinder {
   const otherShapes = vector.shapes.filter((shape) => shape !== selectedShape);
@@ -103,8 +92,8 @@ function dragWithTool(context: ToolContext, origin: Point): ShapeDrag | undefine
 /** Returns undefined when the select tool touches no shape. */
 export function startShapeDrag(context: ToolContext, origin: Point): ShapeDrag | undefined {
   const { sheet } = context.vector;
-  const dragShape = dragWithTool(context, clampToSheet(origin, sheet));
-  return dragShape && ((point) => dragShape(clampToSheet(point, sheet)));
+  const dragShape = dragWithTool(context, clampPoint(origin, sheet));
+  return dragShape && ((point) => dragShape(clampPoint(point, sheet)));
 }
 
 /** Returns the shape to store, or null for a segment whose second point is still missing. */

@@ -7,11 +7,13 @@ import { z } from "zod";
 import type { Size } from "./geometry";
 import { MAX_SKETCH_VECTOR_BYTES } from "../../constants/limits";
 
-export const SHEET_WIDTH = 1000;
 export const INK_NAMES = ["black", "white", "red", "blue", "amber"] as const;
 export const LENGTH_UNITS = ["m", "cm", "mm"] as const;
 
 const VECTOR_VERSION = 1;
+const SHEET_WIDTH = 1000;
+/** Bounds the number of grid lines. A still narrower photo is stretched. */
+const MAX_SHEET_HEIGHT = 20_000;
 const GRID_SHEET_SIZE = { width: SHEET_WIDTH, height: 1500 };
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -27,13 +29,18 @@ const shapeSchema = z.discriminatedUnion("type", [
     ...segmentFields,
     type: z.literal("dimension"),
     /** As typed by the user; a sketch is not to scale. Null until then. */
-    length: z.object({ value: z.string(), unit: z.enum(LENGTH_UNITS) }).nullable(),
+    length: z
+      .object({ value: z.string().regex(/^\d+(\.\d{1,3})?$/), unit: z.enum(LENGTH_UNITS) })
+      .nullable(),
   }),
 ]);
 
 const vectorSchema = z.object({
   version: z.literal(VECTOR_VERSION),
-  sheet: z.object({ width: z.number().positive(), height: z.number().positive() }),
+  sheet: z.object({
+    width: z.literal(SHEET_WIDTH),
+    height: z.number().min(1).max(MAX_SHEET_HEIGHT),
+  }),
   /** From the bottom to the top. */
   shapes: z.array(shapeSchema).readonly(),
 });
@@ -43,13 +50,18 @@ export type Shape = z.infer<typeof shapeSchema>;
 export type SegmentShape = Extract<Shape, { start: unknown }>;
 export type DimensionShape = Extract<Shape, { type: "dimension" }>;
 export type TextShape = Extract<Shape, { type: "text" }>;
+export type LabeledShape = DimensionShape | TextShape;
 export type DimensionLength = NonNullable<DimensionShape["length"]>;
 export type InkName = Shape["ink"];
 
 /** Returns an empty sketch with the aspect ratio of a photo, or on a grid. */
 export function createVector({ width, height }: Size = GRID_SHEET_SIZE): SketchVector {
-  const sheet = { width: SHEET_WIDTH, height: Math.ceil((SHEET_WIDTH * height) / width) };
-  return { version: VECTOR_VERSION, sheet, shapes: [] };
+  const sheetHeight = Math.min(Math.ceil((SHEET_WIDTH * height) / width), MAX_SHEET_HEIGHT);
+  return {
+    version: VECTOR_VERSION,
+    sheet: { width: SHEET_WIDTH, height: sheetHeight },
+    shapes: [],
+  };
 }
 
 /** Returns null for damaged data, and for a version that this app does not know. */

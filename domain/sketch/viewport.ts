@@ -1,7 +1,12 @@
 /** Maps the sheet to the screen. */
-import { clampNumber, type Point, type Size } from "./geometry";
+import { clampNumber, clampPoint, getBounds, type Point, type Size } from "./geometry";
+import { getShapeBounds } from "./shapes";
+import type { SketchVector } from "./vector";
 
 const MAX_ZOOM = 8;
+const BUTTON_ZOOM = 2.5;
+/** In sheet units. It leaves room for the labels of dimensions. */
+const FOCUS_MARGIN = 70;
 
 /** `x` and `y` are the screen position of the sheet's top left corner. */
 export interface Viewport extends Point {
@@ -50,6 +55,36 @@ export function zoomViewport(viewport: Viewport, factor: number, focus: Point): 
   const { x, y } = toSheetPoint(viewport, focus);
   const scaleChange = scale - viewport.scale;
   return panViewport({ ...viewport, scale }, { x: -x * scaleChange, y: -y * scaleChange });
+}
+
+/** Zooms in on the centre, or back out to the whole sheet. */
+export function toggleZoom(viewport: Viewport): Viewport {
+  const { sheet, frame } = viewport;
+  return isZoomedIn(viewport)
+    ? fitViewport(sheet, frame)
+    : zoomViewport(viewport, BUTTON_ZOOM, { x: frame.width / 2, y: frame.height / 2 });
+}
+
+/** Crops the sheet for a preview: it covers as much of `frame` as leaves all shapes visible. */
+export function focusViewport({ sheet, shapes }: SketchVector, frame: Size): Viewport {
+  if (shapes.length === 0) {
+    return fitViewport(sheet, frame);
+  }
+  const corners = shapes.flatMap((shape) => {
+    const { x, y, width, height } = getShapeBounds(shape, sheet);
+    return [
+      { x: x - FOCUS_MARGIN, y: y - FOCUS_MARGIN },
+      { x: x + width + FOCUS_MARGIN, y: y + height + FOCUS_MARGIN },
+    ];
+  });
+  const content = getBounds(corners.map((corner) => clampPoint(corner, sheet)));
+  const coveringScale = Math.max(frame.width / sheet.width, frame.height / sheet.height);
+  const scale = Math.min(coveringScale, getFittingScale(content, frame));
+  const centeringOffset = {
+    x: frame.width / 2 - (content.x + content.width / 2) * scale,
+    y: frame.height / 2 - (content.y + content.height / 2) * scale,
+  };
+  return panViewport({ x: 0, y: 0, scale, sheet, frame }, centeringOffset);
 }
 
 export function formatViewBox({ x, y, scale, frame }: Viewport): string {

@@ -1,1 +1,58 @@
-export const sketches = {};
+export const sketches = {
+  new: "Neue Skizze",
+  defaultName: "Skizze {{number}}",
+  open: "{{name}} öffnen",
+  actions: "Aktionen für {{name}}",
+  details: "Name und Raum",
+  deleteTitle: "Skizze löschen?",
+  deleteMessage: "„{{name}}“ wird für alle gelöscht. Die Fotos des Projekts bleiben.",
+  empty: {
+    title: "Noch keine Skizzen",
+    message: "Zeichnen Sie einen Grundriss oder tragen Sie Maße und Schäden direkt ins Foto ein.",
+  },
+  backgrounds: {
+    grid: "Auf Karopapier",
+    projectPhoto: "Auf einem Projektfoto",
+    libraryPhoto: "Auf einem Foto aus der Galerie",
+  },
+  choosePhoto: "Foto wählen",
+  canvas_one: "Zeichenfläche, {{count}} Element",
+  canvas_other: "Zeichenfläche, {{count}} Elemente",
+  redo: "Wiederholen",
+  zoomIn: "Vergrößern",
+  zoomOut: "Ganze Skizze zeigen",
+  tool: "Werkzeug",
+  tools: {
+    select: "Auswahl",
+    pen: "Stift",
+    line: "Linie",
+    rectangle: "Rechteck",
+    dimension: "Maß",
+    text: "Text",
+  },
+  hints: {
+    select: "Antippen ändert, Ziehen verschiebt",
+    pen: "Ein Finger zeichnet, zwei Finger zoomen",
+    line: "Ziehen oder Anfang und Ende antippen",
+    rectangle: "Ziehen oder zwei Ecken antippen",
+    dimension: "Strecke ziehen, dann die Länge eingeben",
+    text: "Tippen Sie auf die Stelle für den Text",
+  },
+  ink: "Farbe",
+  inks: { black: "Schwarz", white: "Weiß", red: "Rot", blue: "Blau", amber: "Gelb" },
+  lengthTitle: "Maß eintragen",
+  length: "Länge",
+  textTitle: "Beschriftung",
+  full: "Diese Skizze hat die Grenze von {{limitKb}} kB erreicht. Speichern Sie sie und zeichnen Sie in einer neuen weiter.",
+  photoMissingNotice:
+    "Das Foto fehlt auf diesem Gerät. Wenn Sie jetzt speichern, fehlt es auch beim Teilen.",
+  photoMissing: {
+    title: "Das Foto fehlt auf diesem Gerät",
+    message: "Versuchen Sie es erneut, sobald Sie Empfang haben und das Foto hochgeladen ist.",
+  },
+  unreadable: {
+    title: "Die Skizze lässt sich nicht öffnen",
+    message:
+      "Sie stammt vermutlich aus einer neueren Version von Lotwerk. Aktualisieren Sie die App.",
+  },
+};

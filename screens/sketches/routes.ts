@@ -1,6 +1,6 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { SketchEditorScreen } from "./SketchEditorScreen";
 
 export const sketchRoutes = {
-  SketchEditor: declareScreen<ProjectRecordEditorParams & { photoId?: string }>(),
+  // On iOS, a stroke from left to right would otherwise swipe the screen away.
+  SketchEditor: { screen: SketchEditorScreen, options: { gestureEnabled: false } },
 };

@@ -1,6 +1,4 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { SurveyEntryScreen } from "./SurveyEntryScreen";
+import { SurveyScreen } from "./SurveyScreen";
 
-export const surveyRoutes = {
-  SurveyEntryForm: declareScreen<ProjectRecordEditorParams>(),
-};
+export const surveyRoutes = { Survey: SurveyScreen, SurveyEntryForm: SurveyEntryScreen };

@@ -1,0 +1,65 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoChoice } from "./PhotoChoice";
+import { BottomSheet, Button } from "../../components";
+import { spacing } from "../../constants/theme";
+import { useProjectRecords } from "../../hooks/useRecords";
+import type { ProjectProps } from "../../types/navigation";
+import type { Photo } from "../../types/records";
+import { sortBy } from "../../utils/collections";
+
+const COLUMN_COUNT = 3;
+
+interface PhotoPickerSheetProps extends ProjectProps {
+  title: string;
+  /** Makes it a multiple choice. */
+  selectedIds?: readonly string[];
+  onSelect(photo: Photo): void;
+  onClose(): void;
+}
+
+/** Chooses among the project's photos, the newest first. */
+export function PhotoPickerSheet({
+  projectId,
+  title,
+  selectedIds,
+  onSelect,
+  onClose,
+}: PhotoPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const photos = useProjectRecords("photos", projectId);
+  const sortedPhotos = useMemo(
+    () => sortBy(photos, (photo) => -Date.parse(photo.takenAt)),
+    [photos],
+  );
+  return (
+    <BottomSheet title={title} onClose={onClose} isTall>
+      <FlashList
+        data={sortedPhotos}
+        extraData={selectedIds}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(photo) => photo.id}
+        contentContainerStyle={styles.grid}
+        renderItem={({ item: photo }) => (
+          <View style={styles.cell}>
+            <PhotoChoice
+              photo={photo}
+              isChecked={selectedIds?.includes(photo.id)}
+              onPress={() => onSelect(photo)}
+            />
+          </View>
+        )}
+      />
+      {selectedIds && <Button label={t("common.done")} onPress={onClose} style={styles.button} />}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  cell: { padding: spacing.xs },
+  button: { margin: spacing.lg },
+});
