@@ -1,6 +1,7 @@
-import type { RecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { AbsenceFormScreen } from "./AbsenceFormScreen";
+import { AssignmentFormScreen } from "./AssignmentFormScreen";
 
 export const planningRoutes = {
-  AbsenceForm: declareScreen<RecordEditorParams>(),
+  AbsenceForm: AbsenceFormScreen,
+  AssignmentForm: AssignmentFormScreen,
 };

@@ -1,0 +1,122 @@
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  type AssignmentFormParams,
+  assignmentSchema,
+  type AssignmentValues,
+  buildPresetInput,
+  buildRecordInput,
+  listPlacements,
+} from "./assignmentSchema";
+import { DaysField } from "./DaysField";
+import { ReservationFields } from "./ReservationFields";
+import {
+  Button,
+  FormMultiSelectField,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+  type SheetOption,
+  showUndoToast,
+} from "../../components";
+import { formatShortAddress } from "../../domain/address";
+import { buildPlacementEdit } from "../../domain/planning/edits";
+import { isProjectClosed, sortProjects } from "../../domain/projects";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useMemberOptions } from "../../hooks/useMemberOptions";
+import { useRecordEditor } from "../../hooks/useRecordEditor";
+import { useCompanyRecords } from "../../hooks/useRecords";
+import { useAppStore } from "../../hooks/useStore";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { selectProjectRecords } from "../../store/selectors/recordSelectors";
+import { applyPlanEdit } from "../../store/thunks/planningThunks";
+import type { Assignment } from "../../types/records";
+
+function useOpenProjectOptions(): SheetOption[] {
+  const projects = useCompanyRecords("projects").filter((project) => !isProjectClosed(project));
+  return sortProjects(projects).map((project) => ({
+    value: project.id,
+    label: project.name,
+    description: formatShortAddress(project),
+  }));
+}
+
+/** The board also has rows of closed projects and deactivated members, which must not preset. */
+function findOfferedValue(options: readonly SheetOption[], value?: string): string | undefined {
+  return options.find((option) => option.value === value)?.value;
+}
+
+export function AssignmentFormScreen({
+  route: { params },
+}: StaticScreenProps<AssignmentFormParams>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const formatter = useFormatter();
+  const memberOptions = useMemberOptions();
+  const projectOptions = useOpenProjectOptions();
+  const { savedRecord, isDeletedElsewhere } = useRecordEditor("assignments", params);
+  const memberId = findOfferedValue(memberOptions, params.memberId);
+  const projectId = findOfferedValue(projectOptions, params.projectId);
+  const initialInput = savedRecord
+    ? buildRecordInput(savedRecord, formatter)
+    : buildPresetInput({ ...params, memberId, projectId });
+  const form = useValidatedForm(assignmentSchema, initialInput);
+  const { control } = form;
+  const isForStaff = initialInput.kind === "member";
+  const staffTitle = t(savedRecord ? "planning.form.editAssignment" : "planning.planStaff");
+
+  async function saveAssignments(values: AssignmentValues): Promise<void> {
+    const existing = selectProjectRecords(store.getState(), "assignments", values.projectId);
+    const edit = buildPlacementEdit(listPlacements(values), existing, savedRecord);
+    await store.dispatch(applyPlanEdit(edit));
+  }
+
+  async function removeAssignment(assignment: Assignment): Promise<void> {
+    const undoEdit = await store.dispatch(applyPlanEdit({ removed: [assignment], added: [] }));
+    showUndoToast(t("planning.removed"), undoEdit);
+  }
+
+  function switchToAbsence(): void {
+    navigation.dispatch(StackActions.replace("AbsenceForm", { memberId, date: params.date }));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={isForStaff ? staffTitle : t("planning.form.reservation")}
+      isDeletedElsewhere={isDeletedElsewhere}
+      onSubmit={saveAssignments}
+      onDelete={savedRecord && ((): Promise<void> => removeAssignment(savedRecord))}
+    >
+      <FormSelectField
+        control={control}
+        name="projectId"
+        label={t("common.project")}
+        options={projectOptions}
+      />
+      {isForStaff ? (
+        <FormMultiSelectField
+          control={control}
+          name="memberIds"
+          label={t("planning.form.staff")}
+          hint={t("planning.form.staffHint")}
+          options={memberOptions}
+        />
+      ) : (
+        <ReservationFields />
+      )}
+      <DaysField initialDate={initialInput.dates[0] ?? params.weekStart} />
+      <FormTextField control={control} name="note" label={t("common.note")} multiline />
+      {memberId !== undefined && (
+        <Button
+          variant="text"
+          label={t("planning.form.absenceInstead")}
+          onPress={switchToAbsence}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import type { BoardDrag } from "./useBoardDrag";
+import { AppText, Icon, Touchable } from "../../../components";
+import { layout } from "../../../constants/styles";
+import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../constants/theme";
+import { useCompanyTable } from "../../../hooks/useRecords";
+import { getTint, useTheme } from "../../../hooks/useTheme";
+import type { Project } from "../../../types/records";
+
+/** Moving up by this distance starts a drag, while moving sideways scrolls the tray. */
+const DRAG_ACTIVATION_DISTANCE = 6;
+
+interface ProjectTrayProps {
+  projects: readonly Project[];
+  drag: BoardDrag;
+  onPress(projectId: string): void;
+}
+
+export function ProjectTray({ projects, drag, onPress }: ProjectTrayProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const contactsById = useCompanyTable("contacts");
+
+  function renderProject({ id, name, contactId }: Project): ReactElement {
+    const { container: backgroundColor, text: color } = getTint(theme, id);
+    const contact = contactsById[contactId];
+    const gesture = drag
+      .createGesture(() => ({ projectId: id }))
+      .activeOffsetY(-DRAG_ACTIVATION_DISTANCE);
+    return (
+      <GestureDetector gesture={gesture} touchAction="pan-x">
+        <View collapsable={false}>
+          <Touchable onPress={() => onPress(id)} style={[styles.chip, { backgroundColor }]}>
+            <Icon name="drag-vertical" size={20} />
+            <View style={layout.shrink}>
+              <AppText variant="small" weight="semibold" numberOfLines={1} style={{ color }}>
+                {name}
+              </AppText>
+              <AppText variant="caption" numberOfLines={1} style={{ color }}>
+                {contact?.company || contact?.name}
+              </AppText>
+            </View>
+          </Touchable>
+        </View>
+      </GestureDetector>
+    );
+  }
+
+  return (
+    <View style={[styles.tray, { borderColor: theme.colors.outline }]}>
+      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        {t("planning.board.hint")}
+      </AppText>
+      <FlatList
+        horizontal
+        data={projects}
+        renderItem={({ item }) => renderProject(item)}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { gap: 6, paddingVertical: spacing.sm, borderTopWidth: 1 },
+  hint: { paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: 240,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    borderRadius: radii.tile,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TileText } from "./BoardTile";
+import type { Board } from "./useBoard";
+import { AppText, Avatar } from "../../../components";
+import { layout } from "../../../constants/styles";
+import { spacing } from "../../../constants/theme";
+import type { Row } from "../../../domain/planning/board";
+import { CELL_PADDING, MAX_BOARD_FONT_SCALE } from "../../../domain/planning/geometry";
+
+export function RowHeader({ row, board }: { row: Row; board: Board }): ReactElement {
+  const { isWide, fontSize } = board.geometry;
+  const headerStyle = isWide ? styles.wide : styles.narrow;
+
+  if (row.kind === "project") {
+    const [firstLine = "", secondLine] = board.projectLabels.get(row.id) ?? [];
+    return (
+      <View style={[headerStyle, styles.project]}>
+        <TileText tile={{ firstLine, secondLine, fontSize, projectId: row.id }} />
+      </View>
+    );
+  }
+  return (
+    <View style={[headerStyle, isWide && layout.row]}>
+      <Avatar person={row} size={isWide ? 32 : 28} />
+      <AppText
+        variant={isWide ? "small" : "caption"}
+        weight="medium"
+        numberOfLines={isWide ? 2 : 1}
+        maxFontSizeMultiplier={MAX_BOARD_FONT_SCALE}
+        style={layout.shrink}
+      >
+        {isWide ? row.name : row.name.split(" ")[0]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  narrow: { ...layout.centered, flex: 1, paddingHorizontal: CELL_PADDING },
+  wide: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  project: { justifyContent: "center" },
+});

@@ -1,0 +1,66 @@
+import { useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { buildRows } from "../../../domain/planning/board";
+import {
+  type BoardGeometry,
+  calculateGeometry,
+  calculateMetrics,
+} from "../../../domain/planning/geometry";
+import { buildProjectLabels, type Label } from "../../../domain/planning/labels";
+import { isProjectClosed, sortProjects } from "../../../domain/projects";
+import { useCompanyRecords, useCompanyTable } from "../../../hooks/useRecords";
+import type { Member, Project } from "../../../types/records";
+import { sortBy, sortByName } from "../../../utils/collections";
+import { useWeekPlan, type WeekPlan } from "../useWeekPlan";
+
+export interface Board {
+  plan: WeekPlan;
+  geometry: BoardGeometry;
+  openProjects: readonly Project[];
+  projectLabels: ReadonlyMap<string, Label>;
+}
+
+/** Workers come first. A deactivated member keeps a row in the weeks where they are planned. */
+function listRowMembers(members: readonly Member[], plan: WeekPlan): Member[] {
+  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.memberId));
+  const rowMembers = members.filter((member) => member.active || plannedIds.has(member.id));
+  return sortBy(
+    sortByName(rowMembers, (member) => member.name),
+    (member) => Number(member.role !== "worker"),
+  );
+}
+
+function listRowProjects(projects: readonly Project[], plan: WeekPlan): Project[] {
+  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.projectId));
+  return sortProjects(
+    projects.filter((project) => !isProjectClosed(project) || plannedIds.has(project.id)),
+  );
+}
+
+export function useBoard(weekStart: string): Board {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const boardWidth = width - insets.left - insets.right;
+  const plan = useWeekPlan(weekStart);
+  const allMembers = useCompanyRecords("members");
+  const allProjects = useCompanyRecords("projects");
+  const contactsById = useCompanyTable("contacts");
+
+  return useMemo(() => {
+    const metrics = calculateMetrics(boardWidth, fontScale);
+    const projects = listRowProjects(allProjects, plan);
+    const rows = buildRows({ ...plan, projects, members: listRowMembers(allMembers, plan) });
+    const labelSources = projects.map(({ id, name, contactId, address }) => {
+      const contact = contactsById[contactId];
+      return { id, name, context: [contact?.company || contact?.name, address].join(" ") };
+    });
+    return {
+      plan,
+      geometry: calculateGeometry(rows, metrics),
+      openProjects: projects.filter((project) => !isProjectClosed(project)),
+      projectLabels: buildProjectLabels(labelSources, metrics.maxLabelLength),
+    };
+  }, [boardWidth, fontScale, plan, allMembers, allProjects, contactsById]);
+}
