@@ -1,1 +1,77 @@
-export const time = {};
+export const time = {
+  add: "Zeit nachtragen",
+  break: "Pause",
+  breakMinutes: "{{minutes}} Min. Pause",
+  myHours: "Meine Stunden",
+  nextPeriod: "Nächster Zeitraum",
+  person: "Person",
+  previousPeriod: "Vorheriger Zeitraum",
+  projectTotal: "Alle Stunden",
+  travelShare: "davon {{duration}} Fahrt",
+  week: "KW {{week}}",
+  weekShort: "KW{{week}}",
+  kinds: { work: "Arbeit", travel: "Fahrt" },
+  timer: {
+    title: "Stoppuhr",
+    start: "Start",
+    stop: "Stopp",
+    resume: "Weiter",
+    arrived: "Vor Ort",
+    running: "Läuft",
+    show: "Laufende Stoppuhr anzeigen",
+    edit: "Stoppuhr bearbeiten",
+    switchProject: "Projekt wechseln",
+    since: "seit {{time}}",
+    breakSince: "Pause seit {{time}}",
+    todayTotal: "Heute {{duration}}",
+    stopsOther: "Ein Start hier beendet die Zeit auf {{projectName}}.",
+    saved: "{{duration}} gespeichert",
+  },
+  empty: {
+    title: "Noch keine Stunden",
+    message: "Starten Sie die Stoppuhr zu Arbeitsbeginn oder tragen Sie die Zeit später nach.",
+    closedMessage: "Hier wurden keine Stunden erfasst.",
+    startTimer: "Stoppuhr starten",
+  },
+  emptyWeek: {
+    title: "Keine Stunden in dieser Woche",
+    message: "Hier erscheinen die Zeiten der Stoppuhr. Sie können Zeiten auch nachtragen.",
+  },
+  form: {
+    editTitle: "Zeit bearbeiten",
+    kind: "Art der Zeit",
+    endDate: "Enddatum",
+    minutes: "Min.",
+    workedTime: "Zeit ohne Pausen",
+    keepsRunning: "Ohne Ende läuft die Stoppuhr weiter.",
+    deleteTitle: "Eintrag löschen?",
+    deleteMessage: "{{duration}} am {{date}} werden gelöscht.",
+  },
+  problems: {
+    endBeforeStart:
+      "Das Ende muss nach dem Beginn liegen. Bei Arbeit über Mitternacht ändern Sie das Enddatum.",
+    startInFuture: "Eine laufende Stoppuhr kann nicht in der Zukunft beginnen.",
+    breakTooLong: "$t(errors.codes.break_too_long)",
+    breakInvalid: "Bitte ganze Minuten eingeben, etwa 30.",
+    timerOverlap:
+      "Überschneidet sich mit der Stoppuhr auf {{projectName}}, die seit {{startTime}} läuft.",
+  },
+  longEntry: {
+    title: "Mehr als 14 Stunden?",
+    message: "Der Eintrag beginnt am {{date}} um {{time}} und zählt {{duration}}.",
+    confirm: "Das stimmt",
+    correct: "Korrigieren",
+    unconfirmed: "Über 14 Stunden, nicht bestätigt",
+  },
+  hints: { break_too_short: "Pause zu kurz", day_too_long: "Über 10 Stunden" },
+  hintRules: {
+    break_too_short:
+      "Bei mehr als 6 Stunden sind 30 Minuten vorgeschrieben, bei mehr als 9 Stunden 45.",
+    day_too_long: "Ein Arbeitstag darf höchstens 10 Stunden dauern.",
+  },
+  reminder: {
+    channel: "Erinnerungen",
+    title: "Arbeiten Sie noch?",
+    body: "Ihre Stoppuhr läuft seit über 10 Stunden. Stoppen Sie sie, wenn Sie fertig sind.",
+  },
+};

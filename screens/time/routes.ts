@@ -1,6 +1,4 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { MyHoursScreen } from "./MyHoursScreen";
+import { TimeEntryFormScreen } from "./TimeEntryFormScreen";
 
-export const timeRoutes = {
-  TimeEntryForm: declareScreen<ProjectRecordEditorParams>(),
-};
+export const timeRoutes = { MyHours: MyHoursScreen, TimeEntryForm: TimeEntryFormScreen };

@@ -1,5 +1,7 @@
-import { declareScreen } from "../placeholder";
+import { TimeEvaluationDetailScreen } from "./TimeEvaluationDetailScreen";
+import { TimeEvaluationScreen } from "./TimeEvaluationScreen";
 
 export const timeEvaluationRoutes = {
-  TimeEvaluation: declareScreen<undefined>(),
+  TimeEvaluation: TimeEvaluationScreen,
+  TimeEvaluationDetail: TimeEvaluationDetailScreen,
 };

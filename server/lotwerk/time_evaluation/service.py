@@ -78,13 +78,12 @@ async def load_chart(transaction: Transaction, entry_filter: EvaluationFilter) -
     return TimeChart(project_ids=project_ids, days=days)
 
 
-def summarize_workdays(member_id: UUID, intervals_by_date: IntervalsByDate) -> MemberWorkdays:
-    hints = [
+def list_hints(intervals_by_date: IntervalsByDate) -> list[WorkingTimeHint]:
+    return [
         WorkingTimeHint(date=day, kind=kind)
         for day, intervals in intervals_by_date.items()
         for kind in list_day_hints(intervals)
     ]
-    return MemberWorkdays(member_id=member_id, day_count=len(intervals_by_date), hints=hints)
 
 
 async def load_workdays(transaction: Transaction, entry_filter: EvaluationFilter) -> WorkdayList:
@@ -97,9 +96,17 @@ async def load_workdays(transaction: Transaction, entry_filter: EvaluationFilter
     intervals: dict[UUID, IntervalsByDate] = defaultdict(lambda: defaultdict(list))
     for member_id, day, start, end, break_min in rows:
         intervals[member_id][day].append(WorkInterval(start, end, break_min))
-    return WorkdayList(
-        items=[summarize_workdays(member_id, days) for member_id, days in intervals.items()]
-    )
+    # One project's entries are only part of a day, which says nothing about its breaks or length.
+    has_whole_days = entry_filter.project_id is None
+    items = [
+        MemberWorkdays(
+            member_id=member_id,
+            day_count=len(intervals_by_date),
+            hints=list_hints(intervals_by_date) if has_whole_days else [],
+        )
+        for member_id, intervals_by_date in intervals.items()
+    ]
+    return WorkdayList(items=items)
 
 
 async def load_entries(

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useTimer } from "./useTimer";
+import { type Action, Button } from "../../components";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
+import type { Project, TimeEntry } from "../../types/records";
+
+interface TimerButtonsProps {
+  project: Project;
+  /** The timer that runs on `project`. */
+  timer: TimeEntry | undefined;
+}
+
+function useTimerActions({ project, timer }: TimerButtonsProps): [left: Action, right: Action] {
+  const { t } = useTranslation();
+  const { startTimer, toggleBreak, stopTimer } = useTimer();
+  const startWork = (): void => startTimer(project);
+
+  if (!timer) {
+    return [
+      {
+        label: t("time.kinds.travel"),
+        icon: "truck-outline",
+        onPress: () => startTimer(project, "travel"),
+      },
+      { label: t("time.timer.start"), icon: "play", onPress: startWork },
+    ];
+  }
+  const stop: Action = {
+    label: t("time.timer.stop"),
+    icon: "stop",
+    onPress: () => stopTimer(timer),
+  };
+  const onPress = (): void => toggleBreak(timer);
+  if (timer.breakStartedAt) {
+    return [{ label: t("time.timer.resume"), icon: "play", onPress }, stop];
+  }
+  if (timer.kind === "travel") {
+    return [
+      { label: t("time.timer.arrived"), icon: "map-marker-check-outline", onPress: startWork },
+      stop,
+    ];
+  }
+  return [{ label: t("time.break"), icon: "coffee-outline", onPress }, stop];
+}
+
+export function TimerButtons(props: TimerButtonsProps): ReactElement {
+  const [leftAction, rightAction] = useTimerActions(props);
+  const isOnBreak = Boolean(props.timer?.breakStartedAt);
+  return (
+    <View style={styles.row}>
+      <Button {...leftAction} variant={isOnBreak ? "accent" : "onBrand"} style={layout.fill} />
+      <Button {...rightAction} variant={isOnBreak ? "onBrand" : "accent"} style={layout.fill} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md, paddingTop: spacing.md },
+});
