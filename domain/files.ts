@@ -7,7 +7,8 @@ export const OPAQUE_MIME = "application/octet-stream";
 
 /** File systems allow 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 60;
-const EXTENSION_PATTERN = /\.[a-z0-9]{1,8}$/i;
+/** An extension has a letter, so the year in "Report 12.01.2027" is none. */
+const EXTENSION_PATTERN = /\.\d?[a-z][a-z\d]{0,6}$/i;
 
 /** The first extension of each type is the one that is added to a name without any of them. */
 const EXTENSIONS_BY_MIME: Record<string, readonly [string, ...string[]]> = {
@@ -44,15 +45,26 @@ export function buildImageDataUri(base64: string): string {
 }
 
 /** Returns the extension with its dot, or an empty string. */
-export function getExtension(name: string): string {
+function getExtension(name: string): string {
   return EXTENSION_PATTERN.exec(name)?.[0] ?? "";
+}
+
+export function getStem(name: string): string {
+  return name.replace(EXTENSION_PATTERN, "");
 }
 
 /** Cuts `name` to `maxLength` code points and keeps its extension. */
 export function shortenFileName(name: string, maxLength = MAX_NAME_LENGTH): string {
   const extension = getExtension(name);
-  const stem = [...name.slice(0, name.length - extension.length)];
+  const stem = [...getStem(name)];
   return stem.slice(0, maxLength - extension.length).join("") + extension;
+}
+
+/** Renames a file and keeps its extension, whether or not `stem` repeats it. */
+export function replaceStem(name: string, stem: string): string {
+  const extension = getExtension(name);
+  const hasExtension = stem.toLowerCase().endsWith(extension.toLowerCase());
+  return shortenFileName(hasExtension ? stem : stem + extension);
 }
 
 /** Turns a display name into a valid file name whose extension tells other apps its type. */

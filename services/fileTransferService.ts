@@ -1,6 +1,6 @@
 /** Streams files between the phone's storage and the API. */
 import type { ApiClient } from "./apiClient";
-import { ConnectionError, parseApiResponse } from "./apiErrors";
+import { ConnectionError, parseApiResponse, StorageError } from "./apiErrors";
 import type { FileStorage, FileUpload } from "../types/device";
 
 interface TransferServices {
@@ -38,7 +38,10 @@ export async function downloadToLocalFile(
     );
   try {
     await downloadFile();
-  } catch {
+  } catch (error) {
+    if (error instanceof StorageError) {
+      throw error;
+    }
     // A native download reports no status code, so an expired token looks like any failure.
     await api.refreshAccessToken();
     await downloadFile().catch((cause: unknown) => {

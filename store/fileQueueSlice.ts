@@ -26,6 +26,12 @@ export const fileQueueSlice = createSlice({
     uploadRemoved(state, { payload: fileRef }: PayloadAction<string>) {
       delete state.uploads[fileRef];
     },
+    uploadPostponed(state, { payload: fileRef }: PayloadAction<string>) {
+      const { [fileRef]: upload, ...otherUploads } = state.uploads;
+      if (upload) {
+        state.uploads = { ...otherUploads, [fileRef]: upload };
+      }
+    },
     uploadProgressed(state, { payload }: PayloadAction<UploadProgress | null>) {
       state.progress = payload;
     },
@@ -39,4 +45,5 @@ export const fileQueueSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { uploadSaved, uploadRemoved, uploadProgressed } = fileQueueSlice.actions;
+export const { uploadSaved, uploadRemoved, uploadPostponed, uploadProgressed } =
+  fileQueueSlice.actions;

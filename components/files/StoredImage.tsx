@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { layout } from "../../constants/styles";
-import { type StoredImageSource, useStoredImageUri } from "../../hooks/useStoredImageUri";
+import type { StoredFileSource } from "../../hooks/useStoredFile";
+import { useStoredImageUri } from "../../hooks/useStoredImageUri";
 import { useTheme } from "../../hooks/useTheme";
 import { Icon } from "../basics/Icon";
 
-interface StoredImageProps extends StoredImageSource, Pick<ImageProps, "contentFit" | "onLoad"> {
+interface StoredImageProps extends StoredFileSource, Pick<ImageProps, "contentFit" | "onLoad"> {
   /** Omit it inside a control that has an accessible name of its own. */
   label?: string;
   /** Must give the image a size. */

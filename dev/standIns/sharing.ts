@@ -1,12 +1,13 @@
 import { readBlob } from "./fileStorage";
+import { buildSharedFileName } from "../../domain/files";
 import type { Sharing } from "../../types/device";
 
 /** Sharing a file downloads it, and sharing a text copies it. */
 export const sharing: Sharing = {
-  async shareFile({ path, name }) {
+  async shareFile({ path, name, mime }) {
     const link = document.createElement("a");
     link.href = URL.createObjectURL(await readBlob(path));
-    link.download = name;
+    link.download = buildSharedFileName(name, mime);
     link.click();
   },
 

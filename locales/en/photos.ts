@@ -1,1 +1,50 @@
-export const photos = { photo: "Photo" };
+export const photos = {
+  photo: "Photo",
+  position: "Photo {{part}} of {{total}}",
+  previous: "Previous photo",
+  next: "Next photo",
+  take: "Take photo",
+  chooseFromLibrary: "Choose from library",
+  edit: "Edit photo",
+  drawOnThis: "Draw on this",
+  allRooms: "All rooms",
+  noNote: "No note",
+  retry: "Retry",
+  retryUpload: "Retry upload",
+  select: "Select",
+  endSelection: "End selection",
+  selectedCount: "{{count}} selected",
+  added_one: "Photo added",
+  added_other: "{{count}} photos added",
+  notAdded_one: "One photo was not added. {{reason}}",
+  notAdded_other: "{{count}} photos were not added. {{reason}}",
+  camera: {
+    title: "Camera",
+    torchOn: "Turn torch on",
+    torchOff: "Turn torch off",
+    saved_one: "1 photo saved",
+    saved_other: "{{count}} photos saved",
+    noteTitle: "Note on the last photo",
+    openSettings: "Open settings",
+    denied: {
+      title: "No access to the camera",
+      message:
+        "Allow Lotwerk to use the camera in your phone's settings. You can still add photos from your library and draw sketches.",
+    },
+    failed: {
+      title: "The camera didn't start",
+      message: "Another app may be using it. You can still add photos from your library.",
+    },
+  },
+  empty: {
+    title: "No photos yet",
+    message: "Record the site before, during and after the work. It works without signal too.",
+    closedMessage: "No photos were taken in this project.",
+  },
+  deletion: {
+    title_one: "Delete photo?",
+    title_other: "Delete {{count}} photos?",
+    message_one: "It is deleted for everyone, in the survey too. Sketches drawn on it stay.",
+    message_other: "They are deleted for everyone, in the survey too. Sketches drawn on them stay.",
+  },
+};

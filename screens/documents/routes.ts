@@ -1,6 +1,10 @@
-import { declareScreen } from "../placeholder";
+import { DocumentViewerScreen } from "./DocumentViewerScreen";
+import { FileViewerScreen } from "./FileViewerScreen";
+
+/** A swipe to the right pans a zoomed page, so only one from the edge goes back. */
+const options = { fullScreenGestureEnabled: false };
 
 export const documentRoutes = {
-  DocumentViewer: declareScreen<{ projectId: string; documentId: string }>(),
-  FileViewer: declareScreen<{ title: string; path: string; name: string; mime: string }>(),
+  DocumentViewer: { screen: DocumentViewerScreen, options },
+  FileViewer: { screen: FileViewerScreen, options },
 };

@@ -1,6 +1,10 @@
-import { declareScreen } from "../placeholder";
+import { CameraScreen } from "./CameraScreen";
+import { PhotoFormScreen } from "./PhotoFormScreen";
+import { PhotoViewerScreen } from "./PhotoViewerScreen";
 
 export const photoRoutes = {
-  Camera: declareScreen<{ projectId: string; nodeId?: string }>(),
-  PhotoViewer: declareScreen<{ projectId: string; photoId: string; photoIds?: string[] }>(),
+  Camera: CameraScreen,
+  PhotoForm: PhotoFormScreen,
+  // A swipe to the right shows the previous photo, so only one from the edge goes back.
+  PhotoViewer: { screen: PhotoViewerScreen, options: { fullScreenGestureEnabled: false } },
 };

@@ -2,6 +2,10 @@ import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { v4 as createUuid } from "uuid";
 
 import type { FileStorage, LocalFile } from "../../types/device";
+import { StorageError } from "../apiErrors";
+
+/** A failed download reports no cause. With less free space than this, it is the full disk. */
+const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -63,7 +67,15 @@ export const fileStorage: FileStorage = {
   async downloadFile({ path, url, headers, signal }) {
     // Android streams into the destination, so an interrupted download leaves a partial file.
     const temporaryFile = new File(Paths.cache, createUuid());
-    await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+    try {
+      await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+    } catch (cause) {
+      const isDiskFull = Paths.availableDiskSpace < MIN_FREE_BYTES;
+      if (temporaryFile.exists) {
+        temporaryFile.delete();
+      }
+      throw isDiskFull ? new StorageError("no space for the download", { cause }) : cause;
+    }
     await temporaryFile.move(prepareFile(path), { overwrite: true });
   },
 };

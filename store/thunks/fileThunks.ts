@@ -67,3 +67,14 @@ export function loadImageDataUri(file: StoredFile): AppThunk<Promise<string>> {
     return buildImageDataUri(await device.fileStorage.readBase64(path));
   };
 }
+
+/** Deletes both variants from the phone, unless the file still has to be uploaded. */
+export function deleteCachedFile(file: StoredFile): AppThunk {
+  return async (_dispatch, getState, { device }) => {
+    if (!(file.fileRef in getState().fileQueue.uploads)) {
+      for (const variant of ["thumbnail", "full"] as const) {
+        await device.fileStorage.deletePath(selectFilePath(getState(), { ...file, variant }));
+      }
+    }
+  };
+}

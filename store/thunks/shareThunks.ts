@@ -4,11 +4,24 @@ import { getMemberDirectory } from "../../services/storage/keys";
 import type { SharedFile } from "../../types/device";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
+import { loadFile, type StoredFile } from "./fileThunks";
 import { requestPush } from "./pushThunks";
 
 export function shareLocalFile(file: SharedFile): AppThunk {
   return (_dispatch, _getState, { device }) =>
     runExternalActivity(() => device.sharing.shareFile(file));
+}
+
+/** Downloads the file unless it is on the phone, and opens the share sheet. */
+export function shareStoredFile({
+  name,
+  mime,
+  ...file
+}: StoredFile & Omit<SharedFile, "path">): AppThunk {
+  return async (dispatch) => {
+    const { path } = await dispatch(loadFile(file));
+    await dispatch(shareLocalFile({ path, name, mime }));
+  };
 }
 
 /** Downloads an export from `apiPath`, which may have a query, and opens the share sheet. */

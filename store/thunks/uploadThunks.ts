@@ -7,7 +7,7 @@ import { uploadLocalFile } from "../../services/fileTransferService";
 import { isRefusal } from "../../services/replicationService";
 import { getFilePath } from "../../services/storage/keys";
 import type { QueuedUpload } from "../../types/replication";
-import { uploadProgressed, uploadRemoved, uploadSaved } from "../fileQueueSlice";
+import { uploadPostponed, uploadProgressed, uploadRemoved, uploadSaved } from "../fileQueueSlice";
 import { selectUploads } from "../selectors/queueSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk, RootState } from "../types";
@@ -34,20 +34,40 @@ function dequeueUpload(fileRef: string): AppThunk {
   };
 }
 
-function sendUpload(upload: QueuedUpload): AppThunk {
+function transferUpload(upload: QueuedUpload): AppThunk {
   return async (dispatch, getState, services) => {
     const { fileRef, name, mime } = upload;
+    const path = getFilePath(selectMemberId(getState()), upload);
+    // The native upload fails alike for a missing file and a missing connection.
+    if ((await services.device.fileStorage.findUri(path)) === null) {
+      throw createRefusal("file_corrupt");
+    }
     try {
       await uploadLocalFile(services, "/files", {
-        path: getFilePath(selectMemberId(getState()), upload),
+        path,
         mime,
         fields: { fileRef, name },
         onProgress: (sentBytes) => dispatch(uploadProgressed({ fileRef, sentBytes })),
       });
-      await dispatch(dequeueUpload(fileRef));
+    } finally {
+      dispatch(uploadProgressed(null));
+    }
+  };
+}
+
+/** Resolves when the upload has left the queue or has failed. Rejects when it should be retried. */
+function sendUpload(upload: QueuedUpload): AppThunk {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(transferUpload(upload));
+      await dispatch(dequeueUpload(upload.fileRef));
     } catch (error) {
-      const isStillQueued = fileRef in getState().fileQueue.uploads;
-      if (!(error instanceof ApiError) || !isStillQueued) {
+      if (!(upload.fileRef in getState().fileQueue.uploads)) {
+        return;
+      }
+      if (!(error instanceof ApiError)) {
+        // A large file that a weak connection keeps dropping must not hold up the small ones.
+        dispatch(uploadPostponed(upload.fileRef));
         throw error;
       }
       const attemptCount = upload.attemptCount + 1;
@@ -56,8 +76,6 @@ function sendUpload(upload: QueuedUpload): AppThunk {
       if (!hasFailed) {
         throw error;
       }
-    } finally {
-      dispatch(uploadProgressed(null));
     }
   };
 }

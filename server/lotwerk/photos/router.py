@@ -8,7 +8,6 @@ from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
-    check_project_reference,
     find_visible_records,
     get_visible_record,
     get_writable_project,
@@ -17,7 +16,7 @@ from lotwerk.records.queries import (
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
-from lotwerk.structure_nodes.models import StructureNode
+from lotwerk.structure_nodes.tags import resolve_node_tag
 from lotwerk.survey_entries.models import SurveyEntry
 
 router = APIRouter(prefix="/photos", tags=["photos"], route_class=IdempotentRoute)
@@ -37,10 +36,8 @@ async def get_photo(photo_id: UUID, transaction: MemberSnapshot) -> PhotoRead:
 @router.post("", status_code=201)
 async def create_photo(payload: PhotoCreate, transaction: MemberTransaction) -> PhotoRead:
     project = await get_writable_project(transaction, payload.project_id)
-    await check_project_reference(
-        transaction, StructureNode, payload.node_id, project_id=project.id
-    )
     photo = Photo(**payload.model_dump(), created_by=transaction.member.id)
+    photo.node_id = await resolve_node_tag(transaction, payload.node_id, project_id=project.id)
     await insert_record(transaction, photo)
     return serialize_record(transaction, PhotoRead, photo)
 
@@ -50,10 +47,12 @@ async def update_photo(
     photo_id: UUID, payload: PhotoUpdate, transaction: MemberTransaction
 ) -> PhotoRead:
     photo = await get_writable_record(transaction, Photo, photo_id)
-    await check_project_reference(
-        transaction, StructureNode, payload.node_id, project_id=photo.project_id
-    )
-    await update_record(transaction, photo, payload.get_changes())
+    changes = payload.get_changes()
+    if "node_id" in changes:
+        changes["node_id"] = await resolve_node_tag(
+            transaction, payload.node_id, project_id=photo.project_id
+        )
+    await update_record(transaction, photo, changes)
     return serialize_record(transaction, PhotoRead, photo)
 
 

@@ -1,0 +1,19 @@
+"""The stores differ in how they treat ranges and missing keys, so each test runs on both."""
+
+from dataclasses import replace
+
+import pytest
+from obstore.store import LocalStore, MemoryStore
+
+
+@pytest.fixture(autouse=True, params=["memory", "local"])
+def file_store(request, anonymous_client, tmp_path, monkeypatch):
+    file_store = MemoryStore() if request.param == "memory" else LocalStore(tmp_path)
+    state = anonymous_client.app.state
+    monkeypatch.setattr(state, "resources", replace(state.resources, file_store=file_store))
+    return file_store
+
+
+@pytest.fixture
+def count_objects(file_store):
+    return lambda: len(file_store.list().collect())

@@ -1,0 +1,52 @@
+/** Deletes photos and documents together with their files on the phone. */
+import { buildPhotoDeleteWrite } from "../../domain/photos";
+import type { Photo, ProjectDocument } from "../../types/records";
+import type { QueuedUpload } from "../../types/replication";
+import { selectProjectFiles } from "../selectors/fileSelectors";
+import { selectProjectRecords } from "../selectors/recordSelectors";
+import type { AppThunk } from "../types";
+import { deleteCachedFile, type StoredFile } from "./fileThunks";
+import { discardUpload } from "./uploadThunks";
+import { deleteRecord, enqueueWrite } from "./writeThunks";
+
+/** Removes a file from the upload queue and the phone, unless a record still owns it. */
+export function releaseFile(file: StoredFile): AppThunk {
+  return async (dispatch, getState) => {
+    const ownedFiles = selectProjectFiles(getState(), file.scopeId);
+    if (!ownedFiles.some(({ fileRef }) => fileRef === file.fileRef)) {
+      await dispatch(discardUpload(file.fileRef));
+      await dispatch(deleteCachedFile(file));
+    }
+  };
+}
+
+export function deletePhoto(photo: Photo): AppThunk {
+  return async (dispatch, getState) => {
+    const surveyEntries = selectProjectRecords(getState(), "surveyEntries", photo.projectId);
+    await dispatch(enqueueWrite(buildPhotoDeleteWrite(photo, surveyEntries)));
+    await dispatch(releaseFile({ scopeId: photo.projectId, fileRef: photo.fileRef }));
+  };
+}
+
+export function deleteDocument(document: ProjectDocument): AppThunk {
+  return async (dispatch) => {
+    await dispatch(deleteRecord("documents", document));
+    await dispatch(releaseFile({ scopeId: document.projectId, fileRef: document.fileRef }));
+  };
+}
+
+/** Gives up a file, and deletes the photo or document that would otherwise wait for it for ever. */
+export function discardFailedUpload({ scopeId, fileRef }: QueuedUpload): AppThunk {
+  return async (dispatch, getState) => {
+    const isOwner = (record: { fileRef: string }): boolean => record.fileRef === fileRef;
+    const photo = selectProjectRecords(getState(), "photos", scopeId).find(isOwner);
+    const document = selectProjectRecords(getState(), "documents", scopeId).find(isOwner);
+    if (photo) {
+      await dispatch(deletePhoto(photo));
+    }
+    if (document) {
+      await dispatch(deleteDocument(document));
+    }
+    await dispatch(discardUpload(fileRef));
+  };
+}
