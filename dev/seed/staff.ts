@@ -1,4 +1,5 @@
 import { ApiUser } from "./apiUser";
+import { type Point, RasterCanvas } from "./rasterCanvas";
 import type { Schemas } from "../../types/records";
 
 export const DEMO_PASSWORD = "lotwerk-demo";
@@ -22,6 +23,7 @@ const COMPANY_DATA: Schemas["CompanyUpdate"] = {
   phone: "069 90009 100",
   email: "buero@becker-ausbau.example",
   website: "becker-ausbau.example",
+  legalNotice: "Amtsgericht Frankfurt am Main, HRB 000000 · Geschäftsführerin: Anna Becker",
   taxNumber: "045 812 34567",
   vatId: "DE123456788",
   bankName: "Musterbank Frankfurt",
@@ -30,6 +32,32 @@ const COMPANY_DATA: Schemas["CompanyUpdate"] = {
   hourlyRate: "58.00",
   materialMarkupPct: "20",
 };
+
+/** A house of tiles with one accent tile, above a stroke of paint. */
+function drawLogo(): File {
+  const [darkColor, tileColor, accentColor] = ["#17404F", "#2A8C8C", "#F08A24"];
+  const canvas = new RasterCanvas(640, 640, "#FFFFFF");
+  const roofCorners: Point[] = [
+    [320, 30],
+    [610, 240],
+    [30, 240],
+  ];
+  canvas.fillConvexPolygon(roofCorners, darkColor);
+  for (const top of [258, 406]) {
+    for (const left of [107, 255, 403]) {
+      canvas.fillRectangle([left, top], [left + 130, top + 130], tileColor);
+    }
+  }
+  canvas.fillRectangle([403, 258], [533, 388], accentColor);
+  const strokeCorners: Point[] = [
+    [60, 562],
+    [610, 562],
+    [580, 610],
+    [30, 610],
+  ];
+  canvas.fillConvexPolygon(strokeCorners, accentColor);
+  return canvas.toPngFile("Logo.png");
+}
 
 /** `subdomain` separates the logins of several demo companies in one database. */
 export function getDemoEmail(key: StaffKey, subdomain?: string): string {
@@ -44,7 +72,7 @@ export async function seedStaff(apiUrl: string, subdomain?: string): Promise<Dem
     email: getDemoEmail(ownerProfile.key, subdomain),
     password: DEMO_PASSWORD,
   });
-  await owner.patch("/company", COMPANY_DATA);
+  await owner.patch("/company", { ...COMPANY_DATA, logoRef: await owner.uploadFile(drawLogo()) });
 
   const staff: Partial<DemoStaff> = { [ownerProfile.key]: owner };
   for (const { key, role, name } of colleagues) {

@@ -1,3 +1,4 @@
+import { redactError } from "../../domain/crashReports";
 import type { CrashReporting } from "../../types/device";
 
 let isReportingEnabled = false;
@@ -9,7 +10,7 @@ export const crashReporting: CrashReporting = {
 
   reportCrash(error) {
     if (isReportingEnabled) {
-      console.info("Crash report:", error);
+      console.info("Crash report:", redactError(error).stack);
     }
   },
 };

@@ -7,5 +7,21 @@ export const auth = {
   yourName: "Ihr Name",
   password: "Passwort",
   passwordHint: "Mindestens {{limit}} Zeichen",
+  joinWithCode: "Mit Einladungscode beitreten",
+  joinTitle: "Dem Team beitreten",
+  join: "Beitreten",
+  inviteCode: "Einladungscode",
+  inviteCodeHint: "Sie erhalten ihn vom Inhaber oder vom Büro",
+  forgotPassword: "Passwort vergessen?",
+  forgotPasswordHint:
+    "Wir senden Ihnen per E-Mail einen Code für ein neues Passwort. Auch der Inhaber Ihres Betriebs kann Ihnen einen geben.",
+  sendCode: "Code senden",
+  haveCode: "Ich habe schon einen Code",
+  codeSent:
+    "Falls es ein Konto für {{email}} gibt, ist ein Code unterwegs. Sehen Sie auch im Spam-Ordner nach.",
+  resetTitle: "Neues Passwort wählen",
+  code: "Code",
+  newPassword: "Neues Passwort",
+  saveAndSignIn: "Speichern und anmelden",
   sessionExpired: "Bitte melden Sie sich erneut an. Nicht Gesendetes bleibt auf diesem Gerät.",
 };

@@ -1,1 +1,11 @@
-export const accountRoutes = {};
+import { ChangePasswordScreen } from "./ChangePasswordScreen";
+import { DataProtectionScreen } from "./DataProtectionScreen";
+import { DeleteAccountScreen } from "./DeleteAccountScreen";
+import { DeleteCompanyScreen } from "./DeleteCompanyScreen";
+
+export const accountRoutes = {
+  ChangePassword: ChangePasswordScreen,
+  DataProtection: DataProtectionScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DeleteCompany: DeleteCompanyScreen,
+};

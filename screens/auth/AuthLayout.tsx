@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
+import { type FieldValues, FormProvider, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,14 +16,22 @@ import { useTheme } from "../../hooks/useTheme";
 /** Keeps the submit button below the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
 
-interface AuthLayoutProps {
+interface AuthLayoutProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
   title: string;
-  onBack?(): void;
+  hasBackButton?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, onBack, footer, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout<Input extends FieldValues, Output>({
+  form,
+  title,
+  hasBackButton,
+  footer,
+  children,
+}: AuthLayoutProps<Input, Output>): ReactElement {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -33,12 +43,14 @@ export function AuthLayout({ title, onBack, footer, children }: AuthLayoutProps)
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        <BrandPanel onBack={onBack} />
+        <BrandPanel onBack={hasBackButton ? navigation.goBack : undefined} />
         <View style={[styles.form, layout.readableWidth]}>
           <AppText role="heading" variant="headline">
             {title}
           </AppText>
-          <FocusChain>{children}</FocusChain>
+          <FormProvider {...form}>
+            <FocusChain>{children}</FocusChain>
+          </FormProvider>
           <View style={styles.footer}>{footer}</View>
         </View>
       </KeyboardAwareScrollView>

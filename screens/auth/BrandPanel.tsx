@@ -1,19 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
+import { DraftingGrid } from "./DraftingGrid";
 import { AppText, IconButton, Logo } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
-const GRID_CELL_SIZE = 26;
-const GRID_LINE_COUNT = 60;
-const GRID_SIZE = GRID_CELL_SIZE * GRID_LINE_COUNT;
-const GRID_PATH = Array.from({ length: GRID_LINE_COUNT }, (_, index) => index * GRID_CELL_SIZE)
-  .map((offset) => `M${offset} 0v${GRID_SIZE}M0 ${offset}h${GRID_SIZE}`)
-  .join("");
 const MIN_WINDOW_HEIGHT_FOR_FULL_PANEL = 740;
 
 /** The app's name on drafting paper. It is compact with a back button or on a short screen. */
@@ -25,9 +19,7 @@ export function BrandPanel({ onBack }: { onBack?(): void }): ReactElement {
 
   return (
     <View style={{ backgroundColor: colors.brand }}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
-        <Path d={GRID_PATH} stroke={colors.onBrand} strokeOpacity={0.06} />
-      </Svg>
+      <DraftingGrid />
       <View style={[layout.readableWidth, isCompact ? styles.compact : styles.full]}>
         {onBack && (
           <View style={styles.backButton}>

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 
+import { CurrentPasswordField, EmailField, SubmitButton } from "./AuthFields";
 import { AuthLayout } from "./AuthLayout";
 import { useAuthSubmit } from "./useAuthSubmit";
-import { Button, FormTextField, Notice } from "../../components";
+import { AppText, Button, Notice, Touchable } from "../../components";
+import { spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { authenticateMember } from "../../store/thunks/sessionThunks";
@@ -24,38 +27,45 @@ export function SignInScreen(): ReactElement {
     (body) => dispatch(authenticateMember({ path: "/auth/signin", body })),
     { invalid_credentials: "password" },
   );
-  const rootError = form.formState.errors.root?.message;
 
+  const footer = (
+    <>
+      <Button
+        variant="tonal"
+        icon="domain"
+        label={t("auth.createCompany")}
+        onPress={() => navigation.navigate("SignUp")}
+      />
+      <Button
+        variant="text"
+        label={t("auth.joinWithCode")}
+        onPress={() => navigation.navigate("Join")}
+      />
+    </>
+  );
   return (
-    <AuthLayout
-      title={t("auth.signIn")}
-      footer={
-        <Button
-          variant="tonal"
-          icon="domain"
-          label={t("auth.createCompany")}
-          onPress={() => navigation.navigate("SignUp")}
-        />
-      }
-    >
+    <AuthLayout form={form} title={t("auth.signIn")} footer={footer}>
       {expiredEmail !== null && <Notice tone="warning" message={t("auth.sessionExpired")} />}
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("common.email")}
-        kind="email"
-        autoComplete="email"
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t("auth.password")}
-        kind="password"
-        autoComplete="current-password"
-        onSubmitEditing={signIn}
-      />
-      {rootError !== undefined && <Notice tone="error" message={rootError} />}
-      <Button label={t("auth.signIn")} isBusy={isSubmitting} onPress={signIn} />
+      <EmailField />
+      <CurrentPasswordField label={t("auth.password")} onSubmitEditing={signIn} />
+      <Touchable
+        style={styles.link}
+        onPress={() => navigation.navigate("ForgotPassword", { email: form.getValues("email") })}
+      >
+        <AppText variant="small" weight="semibold" color="primary">
+          {t("auth.forgotPassword")}
+        </AppText>
+      </Touchable>
+      <SubmitButton label={t("auth.signIn")} isBusy={isSubmitting} onPress={signIn} />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {
+    alignSelf: "flex-end",
+    justifyContent: "center",
+    minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: -spacing.md,
+  },
+});

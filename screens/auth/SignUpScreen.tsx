@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { EmailField, NewPasswordField, OwnNameField, SubmitButton } from "./AuthFields";
 import { AuthLayout } from "./AuthLayout";
 import { useAuthSubmit } from "./useAuthSubmit";
-import { Button, FormTextField, Notice } from "../../components";
-import { MIN_PASSWORD_LENGTH } from "../../constants/limits";
+import { FormTextField } from "../../components";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { toLanguage } from "../../locales";
@@ -22,7 +21,6 @@ const signUpSchema = z.object({
 
 export function SignUpScreen(): ReactElement {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const form = useValidatedForm(signUpSchema, {
     companyName: "",
@@ -30,50 +28,18 @@ export function SignUpScreen(): ReactElement {
     email: "",
     password: "",
   });
-  const [signUp, isSubmitting] = useAuthSubmit(
-    form,
-    (values) => {
-      const body = { ...values, language: toLanguage(i18n.language) };
-      return dispatch(authenticateMember({ path: "/auth/signup", body }));
-    },
-    { email_taken: "email", validation_failed: "email" },
-  );
-  const { control } = form;
-  const rootError = form.formState.errors.root?.message;
+  const [signUp, isSubmitting] = useAuthSubmit(form, (values) => {
+    const body = { ...values, language: toLanguage(i18n.language) };
+    return dispatch(authenticateMember({ path: "/auth/signup", body }));
+  });
 
   return (
-    <AuthLayout title={t("auth.createCompany")} onBack={() => navigation.goBack()}>
-      <FormTextField
-        control={control}
-        name="companyName"
-        label={t("auth.companyName")}
-        kind="name"
-      />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t("auth.yourName")}
-        kind="name"
-        autoComplete="name"
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t("common.email")}
-        kind="email"
-        autoComplete="email"
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t("auth.password")}
-        hint={t("auth.passwordHint", { limit: MIN_PASSWORD_LENGTH })}
-        kind="password"
-        autoComplete="new-password"
-        onSubmitEditing={signUp}
-      />
-      {rootError !== undefined && <Notice tone="error" message={rootError} />}
-      <Button label={t("auth.signUp")} isBusy={isSubmitting} onPress={signUp} />
+    <AuthLayout form={form} title={t("auth.createCompany")} hasBackButton>
+      <FormTextField name="companyName" label={t("auth.companyName")} kind="name" />
+      <OwnNameField />
+      <EmailField />
+      <NewPasswordField label={t("auth.password")} onSubmitEditing={signUp} />
+      <SubmitButton label={t("auth.signUp")} isBusy={isSubmitting} onPress={signUp} />
     </AuthLayout>
   );
 }

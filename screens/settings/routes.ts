@@ -1,7 +1,17 @@
-import { declareScreen } from "../placeholder";
+import { AboutScreen } from "./AboutScreen";
+import { BillingSettingsFormScreen } from "./BillingSettingsFormScreen";
+import { CompanyCorrectionScreen } from "./CompanyCorrectionScreen";
+import { CompanyFormScreen } from "./CompanyFormScreen";
+import { NumberingFormScreen } from "./NumberingFormScreen";
+import { SettingsScreen } from "./SettingsScreen";
+import { TermsFormScreen } from "./TermsFormScreen";
 
 export const settingsRoutes = {
-  Settings: declareScreen<undefined>(),
-  CompanyForm: declareScreen<undefined>(),
-  BillingSettingsForm: declareScreen<undefined>(),
+  Settings: SettingsScreen,
+  CompanyForm: CompanyFormScreen,
+  BillingSettingsForm: BillingSettingsFormScreen,
+  TermsForm: TermsFormScreen,
+  NumberingForm: NumberingFormScreen,
+  CompanyCorrection: CompanyCorrectionScreen,
+  About: AboutScreen,
 };

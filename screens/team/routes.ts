@@ -1,1 +1,4 @@
-export const teamRoutes = {};
+import { MemberScreen } from "./MemberScreen";
+import { TeamScreen } from "./TeamScreen";
+
+export const teamRoutes = { Team: TeamScreen, Member: MemberScreen };

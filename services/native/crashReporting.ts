@@ -1,27 +1,43 @@
+/** firebase.json keeps collection off until the stored preference has been applied. */
 import { getApps } from "@react-native-firebase/app";
 import {
+  type Crashlytics,
+  deleteUnsentReports,
   getCrashlytics,
   recordError,
   setCrashlyticsCollectionEnabled,
 } from "@react-native-firebase/crashlytics";
 
+import { redactError } from "../../domain/crashReports";
 import type { CrashReporting } from "../../types/device";
 
-/** A build without the Firebase configuration files has no Firebase app. */
-function isFirebaseConfigured(): boolean {
-  return getApps().length > 0;
+let startedCrashlytics: Crashlytics | undefined;
+
+function startCrashlytics(): Crashlytics {
+  // This installs a global handler that sends each error's message, so ours must run before it.
+  const crashlytics = getCrashlytics();
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+  return crashlytics;
 }
 
 export const crashReporting: CrashReporting = {
   async setEnabled(isEnabled) {
-    if (isFirebaseConfigured()) {
-      await setCrashlyticsCollectionEnabled(getCrashlytics(), isEnabled);
+    // A build without the Firebase configuration files has no Firebase app.
+    if (getApps().length === 0) {
+      return;
+    }
+    startedCrashlytics ??= startCrashlytics();
+    await setCrashlyticsCollectionEnabled(startedCrashlytics, isEnabled);
+    if (!isEnabled) {
+      // The SDK keeps reports while collection is off, and would send them once it is on again.
+      await deleteUnsentReports(startedCrashlytics);
     }
   },
 
   reportCrash(error) {
-    if (isFirebaseConfigured()) {
-      recordError(getCrashlytics(), error);
+    if (startedCrashlytics?.isCrashlyticsCollectionEnabled) {
+      recordError(startedCrashlytics, redactError(error));
     }
   },
 };

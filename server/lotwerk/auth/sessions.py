@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lotwerk.auth.models import AuthSession
 from lotwerk.auth.schemas import SessionResponse
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token, encode_token
+from lotwerk.events.bus import Event, EventName, publish_event
 from lotwerk.members.models import Member
 from lotwerk.members.schemas import MemberRead
 from lotwerk.records.transactions import SessionEndedError
@@ -57,7 +58,16 @@ async def end_session(resources: Resources, *, refresh_token: str) -> None:
 async def revoke_sessions(
     session: AsyncSession, member: Member, *, kept_session_id: UUID | None
 ) -> None:
+    """Delete the sessions and notify their phones, which then remove the company's data."""
     statement = delete(AuthSession).where(
         AuthSession.member_id == member.id, AuthSession.id.is_distinct_from(kept_session_id)
     )
-    await session.execute(statement)
+    for session_id in await session.scalars(statement.returning(AuthSession.id)):
+        event = Event(
+            name=EventName.SESSION_ENDED,
+            company_id=member.company_id,
+            project_id=None,
+            revision=member.revision,
+            record_id=session_id,
+        )
+        await publish_event(session, event)

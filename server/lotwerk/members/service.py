@@ -8,9 +8,11 @@ from lotwerk.auth.sessions import revoke_sessions
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.invites.models import Invite
 from lotwerk.members.models import Member, Role
-from lotwerk.records.queries import count_visible_records, get_visible_record
+from lotwerk.records.queries import count_visible_records, find_visible_records, get_visible_record
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import update_record
+from lotwerk.time_entries.models import TimeEntry
+from lotwerk.time_entries.timers import stop_timer
 
 
 async def get_member_with_account(transaction: Transaction, member_id: UUID) -> Member:
@@ -31,6 +33,12 @@ async def revoke_codes(transaction: WriteTransaction, member: Member) -> None:
     await transaction.session.execute(delete(ResetCode).where(is_own_code))
 
 
+async def stop_member_timer(transaction: WriteTransaction, member: Member) -> None:
+    is_running_timer = (TimeEntry.member_id == member.id) & TimeEntry.end.is_(None)
+    for timer in await find_visible_records(transaction, TimeEntry, is_running_timer):
+        await stop_timer(transaction, timer, end=transaction.now)
+
+
 async def change_role(transaction: WriteTransaction, member: Member, *, role: Role) -> None:
     if role is not Role.OWNER:
         await require_other_owner(transaction, member)
@@ -44,6 +52,7 @@ async def deactivate_member(
     await require_other_owner(transaction, member)
     await revoke_codes(transaction, member)
     await revoke_sessions(transaction.session, member, kept_session_id=kept_session_id)
+    await stop_member_timer(transaction, member)
     await update_record(transaction, member, {"active": False})
 
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 import pytest
 
 from lotwerk.auth.throttling import MAX_ATTEMPT_COUNT
+from lotwerk.resources import get_resources
 from tests.auth.requests import (
     NEW_PASSWORD,
     create_reset_code,
@@ -98,7 +99,8 @@ def test_mails_per_account_are_limited(owner_client, sent_mails):
 
 
 def test_server_without_smtp_reports_it(anonymous_client, owner_client, resources, monkeypatch):
-    monkeypatch.setattr(anonymous_client.app.state, "resources", replace(resources, send_mail=None))
+    overrides = anonymous_client.app.dependency_overrides
+    monkeypatch.setitem(overrides, get_resources, lambda: replace(resources, send_mail=None))
 
     assert read_error(request_reset_mail(owner_client)) == (503, "mail_unavailable")
 

@@ -10,7 +10,7 @@ from tests.auth.requests import (
     post_sign_in,
 )
 from tests.clients import join_company, read_success
-from tests.factories import create_record, list_records, read_error
+from tests.factories import create_project, create_record, list_records, read_error
 
 parametrize_access_loss = pytest.mark.parametrize(
     "changes", [{"role": "office"}, {"active": False}], ids=["demotion", "deactivation"]
@@ -83,6 +83,16 @@ def test_deactivated_member_cannot_sign_in(owner_client, worker_client):
     patch_member(owner_client, worker_client, active=False)
 
     assert read_error(post_sign_in(worker_client)) == (401, "account_deactivated")
+
+
+def test_deactivation_stops_the_running_timer(owner_client, worker_client):
+    project = create_project(owner_client, member_ids=[worker_client.member_id])
+    timer = {"start": "2027-01-12T07:00:00Z", "source": "timer"}
+    create_record(worker_client, "/time-entries", project_id=project["id"], **timer)
+
+    patch_member(owner_client, worker_client, active=False)
+
+    assert list_records(owner_client, "/time-entries")[0]["end"] == "2027-01-12T10:00:00Z"
 
 
 def test_sessions_stay_revoked_after_reactivation(owner_client, worker_client):

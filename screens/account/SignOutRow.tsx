@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLocalChangeCount } from "./useLocalChangeCount";
+import { ListRow, useConfirm } from "../../components";
+import { useAction } from "../../hooks/useAction";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { selectIsOnline } from "../../store/connectionSlice";
+import { signOut } from "../../store/thunks/sessionThunks";
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const isOnline = useAppSelector(selectIsOnline);
+  const count = useLocalChangeCount();
+
+  function confirmSignOut(): Promise<boolean> {
+    return confirm({
+      title: t("account.signOut.title"),
+      message: count > 0 ? t("account.localChanges", { count }) : t("account.signOut.offline"),
+      confirmLabel: t("account.signOut.confirm"),
+      isDestructive: true,
+    });
+  }
+
+  const [requestSignOut] = useAction(async () => {
+    const isHarmless = count === 0 && isOnline;
+    if (isHarmless || (await confirmSignOut())) {
+      await dispatch(signOut());
+    }
+  });
+
+  return (
+    <ListRow
+      icon="logout"
+      tone="neutral"
+      title={t("account.signOut.action")}
+      trailing={null}
+      onPress={requestSignOut}
+    />
+  );
+}
