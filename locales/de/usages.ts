@@ -1,1 +1,21 @@
-export const usages = {};
+export const usages = {
+  title: "Material und Maschinen",
+  log: "Material erfassen",
+  edit: "Eintrag bearbeiten",
+  item: "Position",
+  freeItem: "Freie Position",
+  name: "Bezeichnung",
+  kind: "Art",
+  kinds: { material: "Material", machine: "Maschine" },
+  quantity: "Menge",
+  hours: "Einsatzstunden",
+  unitPrice: "Preis je {{unit}}, netto",
+  cost: "Kosten, netto",
+  noPrice: "Ohne Preis",
+  promoteHint: "Nach dem Speichern, für das nächste Mal.",
+  empty: {
+    title: "Noch kein Material erfasst",
+    message: "Erfassen Sie verbrauchtes Material und die Einsatzstunden Ihrer Maschinen.",
+  },
+  deletion: { title: "Eintrag löschen?", message: "Der Eintrag für „{{name}}“ wird gelöscht." },
+};

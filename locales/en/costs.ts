@@ -1,1 +1,12 @@
-export const costs = {};
+export const costs = {
+  soFar: "Costs so far",
+  quoted: "Quoted, net",
+  noQuote: "No quote yet",
+  leftOfQuote: "Left of the quote",
+  overQuote: "Over the quote",
+  exceeded: "{{amount}} over the quote.",
+  noHourlyRate: "Hours count once the company has an hourly rate in Settings.",
+  unpriced_one: "{{count}} item has no price yet.",
+  unpriced_other: "{{count}} items have no price yet.",
+  categories: { labour: "Labour", material: "Material", machine: "Machines" },
+};

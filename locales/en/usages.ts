@@ -1,1 +1,21 @@
-export const usages = {};
+export const usages = {
+  title: "Material and machines",
+  log: "Log material",
+  edit: "Edit entry",
+  item: "Item",
+  freeItem: "Free item",
+  name: "Name",
+  kind: "Type",
+  kinds: { material: "Material", machine: "Machine" },
+  quantity: "Quantity",
+  hours: "Hours in use",
+  unitPrice: "Price per {{unit}}, net",
+  cost: "Cost, net",
+  noPrice: "No price",
+  promoteHint: "After saving, so that it can be picked next time.",
+  empty: {
+    title: "No material logged yet",
+    message: "Log the material you use and the hours your machines run.",
+  },
+  deletion: { title: "Delete entry?", message: "The entry for “{{name}}” will be deleted." },
+};

@@ -1,7 +1,7 @@
-import type { RecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { StepTemplateFormScreen } from "./StepTemplateFormScreen";
+import { StepTemplatesScreen } from "./StepTemplatesScreen";
 
 export const stepRoutes = {
-  StepTemplates: declareScreen<undefined>(),
-  StepTemplateForm: declareScreen<RecordEditorParams>(),
+  StepTemplates: StepTemplatesScreen,
+  StepTemplateForm: StepTemplateFormScreen,
 };

@@ -11,20 +11,17 @@ import {
   FormSegmentedControl,
   FormSelectField,
   FormTextField,
-  useConfirm,
 } from "../../components";
 import { addDays } from "../../domain/calendar";
 import { buildTaskCreation, buildTaskUpdate, TASK_STATUSES } from "../../domain/tasks";
+import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
 import { useMemberOptions } from "../../hooks/useMemberOptions";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
 import { useCompanyRecord, useCompanyTable } from "../../hooks/useRecords";
 import { useCurrentMember } from "../../hooks/useSession";
-import { useAppDispatch } from "../../hooks/useStore";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import { deleteRecord } from "../../store/thunks/writeThunks";
 import type { ProjectRecordEditorParams } from "../../types/navigation";
-import type { Task } from "../../types/records";
 import { requiredText } from "../../utils/validators";
 
 const taskSchema = z.object({
@@ -79,13 +76,15 @@ export function TaskFormScreen({
 }: StaticScreenProps<ProjectRecordEditorParams>): ReactElement {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const { id: memberId } = useCurrentMember();
   const project = useCompanyRecord("projects", projectId);
   const editor = useRecordEditor("tasks", route.params);
   const form = useValidatedForm(taskSchema, editor.initialRecord ?? EMPTY_TASK);
   const { recordId, savedRecord } = editor;
+  const deleteTask = useConfirmedDeletion("tasks", savedRecord, {
+    title: t("tasks.deletion.title"),
+    message: t("tasks.deletion.message", { title: savedRecord?.title }),
+  });
 
   function saveTask(values: TaskValues): Promise<void> {
     const context = { memberId, now: new Date().toISOString() };
@@ -96,19 +95,6 @@ export function TaskFormScreen({
     );
   }
 
-  async function deleteTask(task: Task): Promise<boolean> {
-    const isConfirmed = await confirm({
-      title: t("tasks.deletion.title"),
-      message: t("tasks.deletion.message", { title: task.title }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteRecord("tasks", task));
-    }
-    return isConfirmed;
-  }
-
   return (
     <FormScreen
       form={form}
@@ -116,7 +102,7 @@ export function TaskFormScreen({
       subtitle={project?.name}
       isDeletedElsewhere={editor.isDeletedElsewhere}
       onSubmit={saveTask}
-      onDelete={savedRecord && (() => deleteTask(savedRecord))}
+      onDelete={deleteTask}
     >
       <FormTextField
         control={form.control}

@@ -1,7 +1,92 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { UsageRow } from "./UsageRow";
+import {
+  type Action,
+  AppText,
+  Card,
+  EmptyState,
+  FloatingButton,
+  RecordList,
+} from "../../components";
+import { layout } from "../../constants/styles";
+import { sumUsageCosts } from "../../domain/costs";
+import { getItemName } from "../../domain/measurements";
+import { USAGE_KINDS } from "../../domain/usages";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useCompanyTable, useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
+import { usePermissions } from "../../hooks/useSession";
+import { useToday } from "../../hooks/useToday";
 import type { ProjectProps } from "../../types/navigation";
+import type { Usage } from "../../types/records";
+import { groupBy, sortBy, sortByName } from "../../utils/collections";
 
-export function MaterialsTab(_props: ProjectProps): ReactElement | null {
-  return null;
+function CostTotals({ usages }: { usages: readonly Usage[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  return (
+    <Card style={styles.totals}>
+      {USAGE_KINDS.map((kind) => (
+        <View key={kind} style={layout.fill}>
+          <AppText variant="caption" color="textSecondary">
+            {t(`costs.categories.${kind}`)}
+          </AppText>
+          <AppText variant="headline">{formatMoney(sumUsageCosts(usages, kind))}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
 }
+
+export function MaterialsTab({ projectId }: ProjectProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const { canManage } = usePermissions();
+  const today = useToday();
+  const isWritable = useIsProjectWritable(projectId);
+  const usages = useProjectRecords("usages", projectId);
+  const catalogItems = useCompanyTable("catalogItems");
+  const sections = useMemo(() => {
+    const usagesByName = sortByName(usages, (usage) => getItemName(usage, catalogItems));
+    const latestFirst = sortBy(usagesByName, (usage) => -Date.parse(usage.date));
+    return [...groupBy(latestFirst, (usage) => usage.date)].map(([date, items]) => ({
+      key: date,
+      header: { title: date === today ? t("common.today") : formatDate(date, "weekdayLong") },
+      items,
+    }));
+  }, [catalogItems, formatDate, t, today, usages]);
+  const logAction: Action = {
+    label: t("usages.log"),
+    icon: "plus",
+    onPress: () => navigation.navigate("UsageForm", { projectId }),
+  };
+
+  if (usages.length === 0) {
+    return (
+      <EmptyState
+        illustration="package-variant-closed"
+        title={t("usages.empty.title")}
+        message={t("usages.empty.message")}
+        action={isWritable && logAction}
+      />
+    );
+  }
+  return (
+    <>
+      <RecordList
+        sections={sections}
+        header={canManage && <CostTotals usages={usages} />}
+        renderItem={(usage) => <UsageRow usage={usage} />}
+      />
+      {isWritable && <FloatingButton {...logAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: "row" },
+});

@@ -1,6 +1,3 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { UsageFormScreen } from "./UsageFormScreen";
 
-export const usageRoutes = {
-  UsageForm: declareScreen<ProjectRecordEditorParams>(),
-};
+export const usageRoutes = { UsageForm: UsageFormScreen };

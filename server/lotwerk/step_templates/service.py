@@ -16,7 +16,7 @@ async def create_default_step_templates(transaction: WriteTransaction) -> None:
 
 async def require_trade_without_template(transaction: Transaction, *, trade: str) -> None:
     if await count_visible_records(transaction, StepTemplate, StepTemplate.trade == trade):
-        raise ConflictError(ErrorCode.DUPLICATE_ID, f"trade={trade!r} has a step template")
+        raise ConflictError(ErrorCode.STEP_TEMPLATE_EXISTS, f"trade={trade!r} has a step template")
 
 
 async def list_template_titles(transaction: Transaction, *, trades: list[str]) -> list[str]:

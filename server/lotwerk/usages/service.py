@@ -13,8 +13,11 @@ from lotwerk.usages.models import Usage, UsageKind
 from lotwerk.usages.schemas import UsageCreate
 
 
-def require_item_or_name(usage: Usage) -> None:
-    if usage.item_id is None and usage.free_name is None:
+def align_name(usage: Usage) -> None:
+    """Require exactly one source of the name. A catalogue item replaces the free name."""
+    if usage.item_id is not None:
+        usage.free_name = None
+    elif usage.free_name is None:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "expected itemId or freeName")
 
 
@@ -38,7 +41,7 @@ async def get_catalog_price(transaction: WriteTransaction, usage: Usage) -> Deci
 
 async def insert_usage(transaction: WriteTransaction, *, payload: UsageCreate) -> Usage:
     usage = Usage(**payload.model_dump(), member_id=transaction.member.id)
-    require_item_or_name(usage)
+    align_name(usage)
     align_hours(usage, has_new_hours=payload.hours is not None)
     catalog_price = await get_catalog_price(transaction, usage)
     if payload.unit_price is None:
@@ -55,7 +58,7 @@ async def apply_usage_changes(
         require_office(transaction.member)
     previous_price_basis = (usage.item_id, usage.unit)
     await update_record(transaction, usage, changes)
-    require_item_or_name(usage)
+    align_name(usage)
     align_hours(usage, has_new_hours=changes.get("hours") is not None)
     if (usage.item_id, usage.unit) != previous_price_basis:
         catalog_price = await get_catalog_price(transaction, usage)

@@ -1,0 +1,45 @@
+/** A report day is one member's work on one project and date. It has at most one report. */
+import type { DailyReport, TimeEntry } from "../../types/records";
+import { groupEntriesByDate } from "../time/days";
+
+export type ReportDay = Pick<DailyReport, "projectId" | "memberId" | "date">;
+
+export interface ReportDayWithStatus extends ReportDay {
+  id: string;
+  /** A worked day without a report is "pending" on that day, and "missing" afterwards. */
+  status: DailyReport["status"] | "pending" | "missing";
+}
+
+function getDayId({ projectId, memberId, date }: ReportDay): string {
+  return `${projectId}/${memberId}/${date}`;
+}
+
+export function findReport(
+  reports: readonly DailyReport[],
+  day: ReportDay,
+): DailyReport | undefined {
+  return reports.find((report) => getDayId(report) === getDayId(day));
+}
+
+/** Returns each day that has a report or a time entry, in no specified order. */
+export function listReportDays(
+  { reports, entries }: { reports: readonly DailyReport[]; entries: readonly TimeEntry[] },
+  { today, timeZone }: { today: string; timeZone: string },
+): ReportDayWithStatus[] {
+  const daysById = new Map<string, ReportDayWithStatus>();
+
+  function setStatus(day: ReportDay, status: ReportDayWithStatus["status"]): void {
+    const { projectId, memberId, date } = day;
+    daysById.set(getDayId(day), { id: getDayId(day), projectId, memberId, date, status });
+  }
+
+  for (const [date, dayEntries] of groupEntriesByDate(entries, timeZone)) {
+    for (const { projectId, memberId } of dayEntries) {
+      setStatus({ projectId, memberId, date }, date < today ? "missing" : "pending");
+    }
+  }
+  for (const report of reports) {
+    setStatus(report, report.status);
+  }
+  return [...daysById.values()];
+}

@@ -1,0 +1,121 @@
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { RecordedSection } from "./RecordedSection";
+import { reportSchema, type ReportValues } from "./reportSchema";
+import { ReportStatusChip } from "./ReportStatusChip";
+import { SignatureField } from "./SignatureField";
+import { useDaySubtitle } from "./useDaySubtitle";
+import { type ReportEditorParams, useReportEditor } from "./useReportEditor";
+import { WEATHER_ICONS } from "./weatherIcons";
+import {
+  ActionMenu,
+  AppText,
+  ChipRow,
+  FormScreen,
+  FormTextField,
+  SectionHeader,
+  showToast,
+} from "../../components";
+import { WEATHER_KEYS } from "../../domain/dailyReports/weather";
+import { useAction } from "../../hooks/useAction";
+import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import type { Schemas } from "../../types/records";
+
+type DailyReportFormParams = ReportEditorParams & {
+  /** Handed back by the signature screen. */
+  signature?: Schemas["ReportSignature"];
+};
+
+function WeatherField(): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = useController<ReportValues, "weather">({ name: "weather" }).field;
+  const options = WEATHER_KEYS.map((key) => ({
+    value: key,
+    label: t(`dailyReports.weathers.${key}`),
+    icon: WEATHER_ICONS[key],
+  }));
+  return (
+    <ChipRow<string>
+      label={t("dailyReports.weather")}
+      options={options}
+      value={value}
+      onChange={(weather) => onChange(weather === value ? "" : weather)}
+    />
+  );
+}
+
+export function DailyReportFormScreen({
+  route,
+}: StaticScreenProps<DailyReportFormParams>): ReactElement {
+  const { signature } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { day, report, initialValues, ...editor } = useReportEditor(route.params);
+  const form = useValidatedForm(reportSchema, initialValues);
+  const subtitle = useDaySubtitle(day);
+  const deleteDraft = useConfirmedDeletion(
+    "dailyReports",
+    report?.status === "draft" ? report : undefined,
+    { title: t("dailyReports.deletion.title"), message: t("dailyReports.deletion.message") },
+  );
+
+  useEffect(() => {
+    if (signature) {
+      form.setValue("signature", signature, { shouldDirty: true });
+    }
+  }, [form, signature]);
+
+  const [saveDraft] = useAction(() =>
+    form.handleSubmit(async (values) => {
+      await editor.saveDraft(values);
+      form.reset(values);
+      showToast(t("dailyReports.draftSaved"));
+    })(),
+  );
+
+  const barActions = (
+    <>
+      {!deleteDraft && <ReportStatusChip status={report?.status ?? "draft"} />}
+      <ActionMenu
+        title={t("dailyReports.report")}
+        actions={[
+          {
+            label: t("dailyReports.saveDraft"),
+            description: t("dailyReports.saveDraftHint"),
+            icon: "content-save-outline",
+            onPress: saveDraft,
+          },
+        ]}
+      />
+    </>
+  );
+  const lockHint = (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t("dailyReports.submitHint")}
+    </AppText>
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("dailyReports.report")}
+      subtitle={subtitle}
+      actions={barActions}
+      summary={lockHint}
+      submitLabel={t("dailyReports.submit")}
+      onSubmit={editor.submitReport}
+      onSaved={() => navigation.dispatch(StackActions.replace("DailyReportDetail", day))}
+      onDelete={deleteDraft}
+    >
+      <SectionHeader title={t("dailyReports.weather")} />
+      <WeatherField />
+      <RecordedSection day={day} />
+      <FormTextField control={form.control} name="notes" label={t("common.notes")} multiline />
+      <SignatureField day={day} />
+    </FormScreen>
+  );
+}

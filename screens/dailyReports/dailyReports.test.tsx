@@ -1,0 +1,129 @@
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { DailyReportDetailScreen } from "./DailyReportDetailScreen";
+import { DailyReportFormScreen } from "./DailyReportFormScreen";
+import { DailyReportListScreen } from "./DailyReportListScreen";
+import { SignatureScreen } from "./SignatureScreen";
+import { renderScreen } from "../../test/renderScreen";
+import {
+  buildDailyReport,
+  buildShift,
+  buildUsage,
+  listQueuedRequests,
+  REPORT_DAY,
+  SITE,
+} from "../../test/siteWorkFactories";
+
+const CLOSED_SITE = { ...SITE, status: "done" };
+
+function renderDay(Screen, records = {}, role = "worker") {
+  return renderScreen(Screen, {
+    params: REPORT_DAY,
+    records: { projects: [SITE], ...records },
+    role,
+  });
+}
+
+function pressButton(name) {
+  return fireEventAsync.press(screen.getByRole("button", { name }));
+}
+
+describe("form", () => {
+  it("is pre-filled with the day's time and material", async () => {
+    await renderDay(DailyReportFormScreen, { timeEntries: [buildShift()], usages: [buildUsage()] });
+
+    expect(screen.getByText("07:32–16:17 · 45 min break")).toBeVisible();
+    expect(screen.getByText("Tile adhesive")).toBeVisible();
+  });
+
+  it("saves into the day's existing draft", async () => {
+    const draft = buildDailyReport({ status: "draft", content: null, submittedAt: null });
+    const phone = await renderDay(DailyReportFormScreen, { dailyReports: [draft] });
+
+    await fireEventAsync.press(screen.getByRole("radio", { name: "Rain" }));
+    await pressButton("More actions");
+    await pressButton(/Save as draft/);
+
+    expect(listQueuedRequests(phone)).toEqual([
+      { method: "PATCH", path: `/daily-reports/${draft.id}`, body: { weather: "rain" } },
+    ]);
+  });
+
+  it("submits nothing when the member keeps the timer running", async () => {
+    const timeEntries = [buildShift({ end: null })];
+    const phone = await renderDay(DailyReportFormScreen, { timeEntries });
+
+    await pressButton("Submit report");
+    await pressButton("Cancel");
+
+    expect(listQueuedRequests(phone)).toEqual([]);
+  });
+
+  it("submits nothing when another phone has submitted the report", async () => {
+    const phone = await renderDay(DailyReportFormScreen, { dailyReports: [buildDailyReport()] });
+
+    await pressButton("Submit report");
+
+    expect(listQueuedRequests(phone)).toEqual([]);
+  });
+});
+
+describe("submitted report", () => {
+  it("shows its stored content instead of the current records", async () => {
+    const usages = [
+      { name: "Tile adhesive", kind: "material", qty: "25", unit: "kg", hours: null },
+    ];
+    const report = buildDailyReport({ content: { ...buildDailyReport().content, usages } });
+
+    await renderDay(DailyReportDetailScreen, { dailyReports: [report], usages: [buildUsage()] });
+
+    expect(screen.getByText(/ kg$/)).toHaveTextContent("25 kg");
+  });
+
+  it.each([
+    ["office", "active", true],
+    ["office", "done", false],
+    ["worker", "active", false],
+  ])("offers reopening to role %s in status %s: %s", async (role, status, isExpected) => {
+    const records = { projects: [{ ...SITE, status }], dailyReports: [buildDailyReport()] };
+
+    await renderDay(DailyReportDetailScreen, records, role);
+
+    expect(screen.queryByRole("button", { name: "Reopen report" }) !== null).toBe(isExpected);
+  });
+});
+
+describe("list", () => {
+  it("shows a worked day without a report as missing", async () => {
+    const timeEntries = [buildShift({ start: "2020-01-07T06:32:00Z" })];
+
+    await renderDay(DailyReportListScreen, { timeEntries }, "office");
+
+    expect(screen.getByRole("button", { name: /Anna Becker/ })).toHaveTextContent(/Missing/);
+  });
+
+  it("asks for no report in a closed project", async () => {
+    const records = { projects: [CLOSED_SITE], timeEntries: [buildShift()] };
+
+    await renderDay(DailyReportListScreen, records, "office");
+
+    expect(screen.getByText("No reports yet")).toBeVisible();
+  });
+});
+
+describe("signature", () => {
+  it("cannot be used while the pad is empty", async () => {
+    await renderDay(SignatureScreen);
+
+    expect(screen.getByRole("button", { name: "Use signature" })).toBeDisabled();
+  });
+
+  it("can be used after a stroke", async () => {
+    await renderDay(SignatureScreen);
+
+    await act(async () => fireGestureHandler(getByGestureTestId("signature"), [{ x: 0, y: 0 }]));
+
+    expect(screen.getByRole("button", { name: "Use signature" })).toBeEnabled();
+  });
+});
