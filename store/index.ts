@@ -6,6 +6,8 @@ import { rootReducer } from "./rootReducer";
 import type { ApiClientOptions } from "../services/apiClient";
 import type { KeyValueStore } from "../services/storage/jsonStorage";
 import type { DeviceServices } from "../types/device";
+import type { ChatMessage } from "../domain/chat";
+import { receiveMessage } from "./thunks/chatHistoryThunks";
 import { requestPull } from "./thunks/pullThunks";
 import { expireSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";
@@ -44,6 +46,7 @@ export function createRuntime(options: RuntimeOptions): Runtime {
 
   const { socket } = services.realtime;
   socket.on("changed", () => void store.dispatch(requestPull()));
+  socket.on("message", (message: ChatMessage) => void store.dispatch(receiveMessage(message)));
   socket.on("disconnect", () => store.dispatch(socketConnectionChanged(false)));
   socket.on("connect", () => {
     store.dispatch(socketConnectionChanged(true));

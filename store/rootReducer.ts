@@ -1,5 +1,6 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
+import { chatSlice } from "./chatSlice";
 import { connectionSlice } from "./connectionSlice";
 import { fileQueueSlice } from "./fileQueueSlice";
 import { preferencesSlice } from "./preferencesSlice";
@@ -8,6 +9,7 @@ import { sessionSlice } from "./sessionSlice";
 import { writeQueueSlice } from "./writeQueueSlice";
 
 export const rootReducer = combineSlices(
+  chatSlice,
   connectionSlice,
   fileQueueSlice,
   preferencesSlice,

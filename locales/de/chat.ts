@@ -1,1 +1,30 @@
-export const chat = {};
+export const chat = {
+  emptyTitle: "Noch keine Nachrichten",
+  emptyMessage:
+    "Schreiben Sie dem Projektteam und dem Büro oder senden Sie ein Foto von der Baustelle.",
+  message: "Nachricht",
+  send: "Senden",
+  sending: "Wird gesendet …",
+  notSent: "Nicht gesendet",
+  resend: "Erneut senden",
+  offline: "Chat ist offline. Ihr Text bleibt erhalten.",
+  missingMessages: "Neue Nachrichten konnten nicht geladen werden.",
+  newMessages: "Neue Nachrichten",
+  loadOlder: "Ältere Nachrichten laden",
+  showLatest: "Zur neuesten Nachricht",
+  unread_one: "1 ungelesene Nachricht",
+  unread_other: "{{count}} ungelesene Nachrichten",
+  photo: "Foto",
+  openPhoto: "Foto öffnen",
+  attachPhoto: "Foto anhängen",
+  takePhoto: "Foto aufnehmen",
+  choosePhoto: "Aus der Galerie wählen",
+  photoAttached: "Dieses Foto wird mitgesendet.",
+  removePhoto: "Foto entfernen",
+  cameraDenied: {
+    title: "Kein Zugriff auf die Kamera",
+    message:
+      "Erlauben Sie die Kamera in den Einstellungen oder wählen Sie ein Foto aus der Galerie.",
+    openSettings: "Einstellungen öffnen",
+  },
+};

@@ -36,7 +36,11 @@ export function DragPreview({ tile, width, pointer }: DragPreviewProps): ReactEl
     ],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.preview, { width, boxShadow }, positionStyle]}>
+    <Animated.View
+      aria-hidden
+      testID="drag-preview"
+      style={[styles.preview, { width, boxShadow }, positionStyle]}
+    >
       <BoardTile tile={tile} />
     </Animated.View>
   );

@@ -1,0 +1,34 @@
+import { sendChatMessages } from "../../dev/seed/chat";
+import { addColleague, createProject } from "../support/factories";
+import { expect, test } from "../support/screenshotFixtures";
+
+test("chat", async ({ phone, demo, t, captureScreen }) => {
+  await phone.openAs(demo.staff.anna);
+  await expect(phone.getControl("img", t("chat.unread", { count: 6 }))).toBeVisible();
+  await captureScreen("chat-unread");
+  await phone.openProject(demo.projects.bathroom.name, t("projects.tabs.chat"));
+  await expect(phone.getControl("button", t("chat.openPhoto")).locator("img")).toBeVisible();
+  await captureScreen("chat");
+  await phone.tapButton(t("chat.attachPhoto"));
+  await captureScreen("chat-attach");
+});
+
+test("empty chat, then offline with long text", async ({ phone, owner, t, captureScreen }) => {
+  const colleague = await addColleague(
+    owner,
+    "office",
+    "Hans-Maximilian von Oberhausen-Sterkrade zu Niederrad",
+  );
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openProject(project.name, t("projects.tabs.chat"));
+  await captureScreen("chat-empty");
+
+  const text = "Wärmedämmverbundsystemfassadeninstandsetzung".repeat(3);
+  await sendChatMessages(owner, project, { text: "Was steht im Leistungsverzeichnis?" });
+  await sendChatMessages(colleague, project, { text: "👍" }, { text });
+  await expect(phone.getText(text)).toBeVisible();
+  await phone.goOffline();
+  await phone.getField(t("chat.message")).fill("Danke, ich rufe gleich beim Bauleiter an.");
+  await captureScreen("chat-offline");
+});

@@ -1,0 +1,66 @@
+import { dragProjectOver, getCell, listCurrentWeekDates } from "../support/board";
+import { addColleague, createContact, createProject } from "../support/factories";
+import { expect, test } from "../support/screenshotFixtures";
+
+test("planning board", async ({ phone, demo, t, captureScreen }) => {
+  await phone.openAs(demo.staff.anna);
+  await phone.openTab(t("common.tabs.Planning"));
+  await expect(phone.page.getByRole("alert")).toContainText("Murat");
+  await captureScreen("planning-board");
+  await dragProjectOver(phone, demo.projects.bathroom.name, getCell(phone, "Murat Aydin", 3));
+  await captureScreen("planning-drag");
+  await phone.page.mouse.move(0, 0);
+  await phone.page.mouse.up();
+  await phone.tapButton(t("common.moreActions"));
+  await captureScreen("planning-menu");
+  await phone.tapButton(t("planning.absence.add"));
+  await captureScreen("planning-absence-form");
+  await phone.goBack();
+  await getCell(phone, "Murat Aydin", 0).click();
+  await captureScreen("planning-cell");
+  await phone.page.getByRole("dialog").getByText(demo.projects.stairwell.name).click();
+  await captureScreen("planning-assignment-form");
+  await phone.goBack();
+  await phone.chooseMenuAction(t("planning.reserve"));
+  await phone.getControl("radio", t("planning.form.material")).click();
+  await phone.tapButton(t("common.save"));
+  await captureScreen("planning-reservation-form");
+});
+
+test("worker's plan", async ({ phone, demo, t, captureScreen }) => {
+  await phone.openAs(demo.staff.jonas);
+  await phone.openTab(t("common.tabs.Planning"));
+  await expect(phone.getText(/Flexkleber/)).toBeVisible();
+  await captureScreen("planning-my-week");
+  await phone.tapButton(t("planning.nextWeek"));
+  await captureScreen("planning-my-next-week");
+  await phone.tapButton(t("planning.nextWeek"));
+  await captureScreen("planning-my-week-empty");
+});
+
+test("empty board, then long and similar names", async ({ phone, owner, t, captureScreen }) => {
+  await phone.openAs(owner);
+  await phone.openTab(t("common.tabs.Planning"));
+  await captureScreen("planning-empty");
+
+  const { memberId } = await addColleague(owner, "worker", "Hans-Maximilian von Oberhausen");
+  const contact = await createContact(owner, { name: "Wohnungsbaugesellschaft Rhein-Main" });
+  const dates = listCurrentWeekDates();
+  const names = [
+    "Wohnungsrenovierung 3. OG links nach Mieterwechsel",
+    "Wohnungsrenovierung 3. OG rechts nach Mieterwechsel",
+    "Fassadenanstrich",
+    "Fassadendämmung",
+  ];
+  for (const [index, name] of names.entries()) {
+    const { id: projectId } = await createProject(owner, { name, contactId: contact.id });
+    const machine = { machineName: "Hubarbeitsbühne 12 m", date: dates[index % 2] };
+    await owner.post("/assignments", { projectId, memberId, date: dates[index] });
+    await owner.post("/assignments", { projectId, ...machine });
+  }
+  const moreConflicts = t("planning.conflicts.more", { count: 1 });
+  await expect(phone.getText(moreConflicts)).toBeVisible();
+  await captureScreen("planning-long-names");
+  await phone.tapButton(moreConflicts);
+  await captureScreen("planning-conflicts");
+});

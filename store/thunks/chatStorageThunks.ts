@@ -1,0 +1,114 @@
+/** Keeps each channel below its project's scope prefix, so that it is removed with the project. */
+import type { OutgoingMessage } from "../../domain/chat";
+import { getScopePrefix } from "../../services/storage/keys";
+import { type Channel, channelChanged, channelLoaded, readSequenceAdvanced } from "../chatSlice";
+import { selectMemberId } from "../selectors/sessionSelectors";
+import type { AppThunk, RootState } from "../types";
+
+const MAX_STORED_MESSAGE_COUNT = 200;
+
+type StoredValues = Channel & { readSequence: number };
+
+function selectStorageKey(state: RootState, channelId: string, name: keyof StoredValues): string {
+  return `${getScopePrefix(selectMemberId(state), channelId)}chat/${name}`;
+}
+
+/** A corrupt value counts as missing, so that it cannot keep the chat from opening. */
+function readValue<Name extends keyof StoredValues>(
+  channelId: string,
+  name: Name,
+): AppThunk<Promise<StoredValues[Name] | null>> {
+  return (_dispatch, getState, { jsonStorage }) =>
+    jsonStorage
+      .readValue<StoredValues[Name]>(selectStorageKey(getState(), channelId, name))
+      .catch(() => null);
+}
+
+/** Never rejects: on a full disk the chat keeps working from memory. */
+function writeValue<Name extends keyof StoredValues>(
+  channelId: string,
+  name: Name,
+  value: StoredValues[Name],
+): AppThunk {
+  return async (_dispatch, getState, { jsonStorage }) => {
+    const state = getState();
+    // Without a read position, the project or the session has gone, and so has its storage.
+    if (channelId in state.chat.readSequences) {
+      await jsonStorage
+        .writeValue(selectStorageKey(state, channelId, name), value)
+        .catch(() => undefined);
+    }
+  };
+}
+
+export function loadReadSequence(channelId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const { account } = getState().session;
+    const sequence = (await dispatch(readValue(channelId, "readSequence"))) ?? 0;
+    if (getState().session.account === account) {
+      dispatch(readSequenceAdvanced({ channelId, sequence }));
+    }
+  };
+}
+
+export function loadChannel(channelId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const { account } = getState().session;
+    const [history, outbox, draft] = await Promise.all([
+      dispatch(readValue(channelId, "history")),
+      dispatch(readValue(channelId, "outbox")),
+      dispatch(readValue(channelId, "draft")),
+      dispatch(loadReadSequence(channelId)),
+    ]);
+    if (getState().session.account === account) {
+      const channel: Channel = {
+        history: history ?? [],
+        // The app was closed before these were confirmed.
+        outbox: outbox?.map((message) => ({ ...message, deliveryState: "failed" })) ?? [],
+        draft: draft ?? "",
+      };
+      dispatch(channelLoaded({ channelId, channel }));
+    }
+  };
+}
+
+export function markChannelRead(channelId: string, sequence: number): AppThunk {
+  return async (dispatch, getState) => {
+    if (sequence > (getState().chat.readSequences[channelId] ?? 0)) {
+      dispatch(readSequenceAdvanced({ channelId, sequence }));
+      await dispatch(writeValue(channelId, "readSequence", sequence));
+    }
+  };
+}
+
+export function saveDraft(channelId: string, draft: string): AppThunk {
+  return (dispatch) => {
+    dispatch(channelChanged({ channelId, draft }));
+    return dispatch(writeValue(channelId, "draft", draft));
+  };
+}
+
+export function storeMessages(channelId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const channel = getState().chat.channels[channelId];
+    if (channel) {
+      await Promise.all([
+        dispatch(
+          writeValue(channelId, "history", channel.history.slice(-MAX_STORED_MESSAGE_COUNT)),
+        ),
+        dispatch(writeValue(channelId, "outbox", channel.outbox)),
+      ]);
+    }
+  };
+}
+
+export function updateOutbox(
+  channelId: string,
+  getNextOutbox: (outbox: readonly OutgoingMessage[]) => OutgoingMessage[],
+): AppThunk {
+  return (dispatch, getState) => {
+    const outbox = getNextOutbox(getState().chat.channels[channelId]?.outbox ?? []);
+    dispatch(channelChanged({ channelId, outbox }));
+    return dispatch(writeValue(channelId, "outbox", outbox));
+  };
+}
