@@ -9,7 +9,10 @@ export function listCurrentWeekDates(): string[] {
 }
 
 export function getCell({ page }: Phone, rowName: string, dayIndex: number): Locator {
-  return page.locator(`[aria-label^="${rowName}, "]`).filter({ visible: true }).nth(dayIndex);
+  return page
+    .locator(`[role=button][aria-label^="${rowName}, "]`)
+    .filter({ visible: true })
+    .nth(dayIndex);
 }
 
 export async function movePointerTo({ page }: Phone, target: Locator): Promise<void> {

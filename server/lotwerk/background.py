@@ -6,6 +6,7 @@ from functools import partial
 
 import socketio
 
+from lotwerk.calcdocs.files import retry_unrendered_calcdocs
 from lotwerk.chat.sockets import emit_message
 from lotwerk.events.bus import Event, EventListener, EventName
 from lotwerk.events.sockets import broadcast_missed_changes, emit_changed, emit_session_ended
@@ -17,7 +18,10 @@ EVENT_EMITTERS = {
     EventName.MESSAGE: emit_message,
     EventName.SESSION_ENDED: emit_session_ended,
 }
-PERIODIC_JOBS = [(delete_expired_data, timedelta(hours=1))]
+PERIODIC_JOBS = [
+    (delete_expired_data, timedelta(hours=1)),
+    (retry_unrendered_calcdocs, timedelta(minutes=1)),
+]
 
 
 async def run_background_tasks(resources: Resources, socket_server: socketio.AsyncServer) -> None:

@@ -21,7 +21,9 @@ from lotwerk.error_handlers import register_error_handlers
 from lotwerk.errors import ErrorResponse
 from lotwerk.events.sockets import create_socket_server
 from lotwerk.files.store import create_file_store
+from lotwerk.log_format import configure_logging
 from lotwerk.mail import create_smtp_transport
+from lotwerk.request_log import RequestLogMiddleware
 from lotwerk.resources import Clock, FileStore, MailTransport, Resources, get_system_time
 from lotwerk.routers import ROUTERS
 from lotwerk.settings import Settings
@@ -46,6 +48,7 @@ def add_middleware(app: FastAPI, settings: Settings) -> None:
             allow_methods=["*"],
             allow_headers=["*"],
         )
+    app.add_middleware(RequestLogMiddleware)
 
 
 def create_app(
@@ -56,6 +59,7 @@ def create_app(
     clock: Clock = get_system_time,
 ) -> FastAPI:
     settings = settings or Settings()
+    configure_logging(settings.log_level)
     engine = create_engine(settings)
     snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
     resources = Resources(
