@@ -3,7 +3,7 @@ const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
 const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "test/**", "e2e/**", "playwright.config.ts"];
-const TOOL_FILES = ["dev/**", "benchmarks/**", "*.config.js", "app.config.ts"];
+const TOOL_FILES = ["dev/**", "benchmarks/**", "scripts/**", "*.config.js", "app.config.ts"];
 
 /** From the top down. A layer may import only from its own level and from those below it. */
 const LAYERS = [

@@ -6,7 +6,6 @@ import { accountRoutes } from "../screens/account/routes";
 import { authRoutes } from "../screens/auth/routes";
 import { calcdocRoutes } from "../screens/calcdocs/routes";
 import { catalogRoutes } from "../screens/catalog/routes";
-import { chatRoutes } from "../screens/chat/routes";
 import { contactRoutes } from "../screens/contacts/routes";
 import { dailyReportRoutes } from "../screens/dailyReports/routes";
 import { documentRoutes } from "../screens/documents/routes";
@@ -53,7 +52,6 @@ export const RootStack = createNativeStackNavigator({
         ...accountRoutes,
         ...calcdocRoutes,
         ...catalogRoutes,
-        ...chatRoutes,
         ...contactRoutes,
         ...dailyReportRoutes,
         ...documentRoutes,

@@ -8,10 +8,12 @@ import type { DeviceServices } from "../types/device";
 import { restorePreferences } from "./thunks/preferenceThunks";
 import { restoreSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";
+import { watchTimerReminder } from "./timerReminder";
 
 /** Creates the runtime, restores the stored session, and synchronizes on the system's events. */
 export function startRuntime(apiUrl: string, device: DeviceServices): Runtime {
   const runtime = createRuntime({ apiUrl, device, keyValueStore: AsyncStorage });
+  watchTimerReminder(runtime);
   const { store, services } = runtime;
   const restoration = store
     .dispatch(restorePreferences())

@@ -57,6 +57,8 @@ export interface Formatter {
   formatNumber(value: Numeric): string;
   /** The text of a number field: no grouping, and at least `minDecimalPlaces`. */
   formatInput(value: Numeric | null | undefined, minDecimalPlaces?: number): string;
+  /** The text of a price field. It avoids three decimal places, which would be ambiguous. */
+  formatPriceInput(price: string | null | undefined): string;
   formatDate(date: string, style?: DateStyle): string;
   /** "11–22 Jan" or "28 Jan – 3 Feb". */
   formatDateRange(startDate: string, endDate: string): string;
@@ -86,10 +88,20 @@ export function createFormatter(language: Language, timeZone: string): Formatter
     return format(parseISO(date), datePatterns[style], { locale: dateLocale });
   }
 
+  function formatInput(value: Numeric | null | undefined, minDecimalPlaces = 0): string {
+    if (value === null || value === undefined) {
+      return "";
+    }
+    const decimalPlaces = String(Number(value)).split(".")[1]?.length ?? 0;
+    const text = Number(value).toFixed(Math.max(decimalPlaces, minDecimalPlaces));
+    return text.replace(".", decimalSeparator);
+  }
+
   return {
     language,
     timeZone,
     formatDate,
+    formatInput,
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
     formatNumber: (value) => numberFormat.format(Number(value)),
     formatTime: (instant) => toLocalTime(instant, timeZone),
@@ -100,14 +112,7 @@ export function createFormatter(language: Language, timeZone: string): Formatter
       return `${quantityFormat.format(Number(quantity))} ${t(`common.units.${unit}`)}`;
     },
 
-    formatInput(value, minDecimalPlaces = 0) {
-      if (value === null || value === undefined) {
-        return "";
-      }
-      const decimalPlaces = String(Number(value)).split(".")[1]?.length ?? 0;
-      const text = Number(value).toFixed(Math.max(decimalPlaces, minDecimalPlaces));
-      return text.replace(".", decimalSeparator);
-    },
+    formatPriceInput: (price) => formatInput(price, 2).replace(/[.,]\d{3}$/, "$&0"),
 
     formatDateRange(startDate, endDate) {
       const end = formatDate(endDate, "dayMonth");

@@ -1,5 +1,4 @@
-import { declareScreen } from "../placeholder";
+import { ImportScreen } from "./ImportScreen";
+import { SupplierArticlesScreen } from "./SupplierArticlesScreen";
 
-export const importRoutes = {
-  Import: declareScreen<{ target: "contacts" | "catalogItems" | "supplierArticles" }>(),
-};
+export const importRoutes = { Import: ImportScreen, SupplierArticles: SupplierArticlesScreen };

@@ -1,6 +1,7 @@
 /** How the Sync screen names a record of each collection, and where the user corrects it. */
 import type { IconName } from "../../components";
 import { toLocalDate } from "../../domain/calendar";
+import { getItemName } from "../../domain/measurements";
 import type { CatalogItem, CollectionName, RecordOf, RecordTable } from "../../types/records";
 import type { Formatter } from "../../utils/formatter";
 
@@ -13,13 +14,6 @@ export interface RecordPresenter<C extends CollectionName> {
   describeRecord(record: RecordOf<C>, context: PresenterContext): string;
   /** A screen that takes `RecordEditorParams`, with `projectId` for a project's record. */
   editorRoute?: keyof ReactNavigation.RootParamList;
-}
-
-function getItemName(
-  { itemId, freeName }: { itemId: string | null; freeName: string | null },
-  { catalogItems }: PresenterContext,
-): string {
-  return catalogItems[itemId ?? ""]?.name ?? freeName ?? "";
 }
 
 function describeByDate({ date }: { date: string }, { formatDate }: PresenterContext): string {
@@ -57,7 +51,7 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
   measurements: {
     icon: "ruler",
     describeRecord: (measurement, context) =>
-      `${getItemName(measurement, context)}, ${context.formatQuantity(measurement.quantity, measurement.unit)}`,
+      `${getItemName(measurement, context.catalogItems)}, ${context.formatQuantity(measurement.quantity, measurement.unit)}`,
     editorRoute: "MeasurementEditor",
   },
   members: { icon: "account-outline", describeRecord: ({ name }) => name },
@@ -76,6 +70,7 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
   stepTemplates: {
     icon: "format-list-checks",
     describeRecord: ({ trade }, { formatTrade }) => formatTrade(trade),
+    editorRoute: "StepTemplateForm",
   },
   steps: { icon: "format-list-checks", describeRecord: ({ title }) => title },
   structureNodes: { icon: "file-tree-outline", describeRecord: ({ label }) => label },
@@ -98,7 +93,7 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
   usages: {
     icon: "package-variant-closed",
     describeRecord: (usage, context) =>
-      `${getItemName(usage, context)}, ${context.formatQuantity(usage.qty, usage.unit)}`,
+      `${getItemName(usage, context.catalogItems)}, ${context.formatQuantity(usage.qty, usage.unit)}`,
     editorRoute: "UsageForm",
   },
 };

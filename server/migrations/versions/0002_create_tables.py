@@ -237,6 +237,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_suppliers_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+        sa.UniqueConstraint("company_id", "name", name=op.f("uq_suppliers_company_id_name")),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -452,6 +466,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_stored_responses_created_at"), "stored_responses", ["created_at"], unique=False
+    )
+    op.create_table(
+        "supplier_articles",
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("article_number", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("unit_label", sa.Text(), nullable=False),
+        sa.Column("text_key", sa.Text(), nullable=True),
+        sa.Column("price_quantity", sa.BigInteger(), nullable=False),
+        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("net_price", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"],
+            ["suppliers.id"],
+            name=op.f("fk_supplier_articles_supplier_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("supplier_id", "article_number", name=op.f("pk_supplier_articles")),
+    )
+    op.create_index(
+        op.f("ix_supplier_articles_search_text"),
+        "supplier_articles",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "assignments",
@@ -1284,6 +1326,13 @@ def downgrade() -> None:
     op.drop_table("calcdocs")
     op.drop_index(op.f("ix_assignments_project_id_revision_id"), table_name="assignments")
     op.drop_table("assignments")
+    op.drop_index(
+        op.f("ix_supplier_articles_search_text"),
+        table_name="supplier_articles",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("supplier_articles")
     op.drop_index(op.f("ix_stored_responses_created_at"), table_name="stored_responses")
     op.drop_table("stored_responses")
     op.drop_table("stored_files")
@@ -1301,6 +1350,7 @@ def downgrade() -> None:
         op.f("ix_tombstones_company_id_scope_id_revision_record_id"), table_name="tombstones"
     )
     op.drop_table("tombstones")
+    op.drop_table("suppliers")
     op.drop_index(op.f("ix_step_templates_company_id_revision_id"), table_name="step_templates")
     op.drop_table("step_templates")
     op.drop_index(op.f("ix_members_company_id_revision_id"), table_name="members")
