@@ -13,8 +13,8 @@ type Interval = Pick<TimeEntry, "start" | "end">;
 type Timing = Interval & Pick<TimeEntry, "breakMin" | "breakStartedAt">;
 
 export type EntryProblem =
-  | { name: "startInFuture" | "endBeforeStart" | "breakTooLong" }
-  | { name: "overlap"; entry: TimeEntry };
+  | { code: "start_in_future" | "end_before_start" | "break_too_long" }
+  | { code: "time_entry_overlap"; entry: TimeEntry };
 
 /** A running timer occupies the time from its start until now. */
 function getEndMs({ end }: Interval, nowMs: number): number {
@@ -29,10 +29,10 @@ export function findEntryProblem(
   const startMs = Date.parse(entry.start);
   const endMs = getEndMs(entry, nowMs);
   if (endMs <= startMs) {
-    return { name: entry.end ? "endBeforeStart" : "startInFuture" };
+    return { code: entry.end ? "end_before_start" : "start_in_future" };
   }
   if (entry.breakMin * MINUTE_MS >= endMs - startMs) {
-    return { name: "breakTooLong" };
+    return { code: "break_too_long" };
   }
   const [overlappedEntry] = sortByStart(
     otherEntries.filter(
@@ -40,7 +40,7 @@ export function findEntryProblem(
         Math.max(startMs, Date.parse(other.start)) < Math.min(endMs, getEndMs(other, nowMs)),
     ),
   );
-  return overlappedEntry && { name: "overlap", entry: overlappedEntry };
+  return overlappedEntry && { code: "time_entry_overlap", entry: overlappedEntry };
 }
 
 export function findEntryAt(

@@ -1,7 +1,7 @@
 export const time = {
   add: "Zeit nachtragen",
   break: "Pause",
-  breakMinutes: "{{minutes}} Min. Pause",
+  breakMinutes: "{{minutes}}\u00A0Min.\u00A0Pause",
   myHours: "Meine Stunden",
   nextPeriod: "Nächster Zeitraum",
   person: "Person",
@@ -48,10 +48,10 @@ export const time = {
     deleteMessage: "{{duration}} am {{date}} werden gelöscht.",
   },
   problems: {
-    endBeforeStart:
+    end_before_start:
       "Das Ende muss nach dem Beginn liegen. Bei Arbeit über Mitternacht ändern Sie das Enddatum.",
-    startInFuture: "Eine laufende Stoppuhr kann nicht in der Zukunft beginnen.",
-    breakTooLong: "$t(errors.codes.break_too_long)",
+    start_in_future: "Eine laufende Stoppuhr kann nicht in der Zukunft beginnen.",
+    break_too_long: "$t(errors.codes.break_too_long)",
     breakInvalid: "Bitte ganze Minuten eingeben, etwa 30.",
     timerOverlap:
       "Überschneidet sich mit der Stoppuhr auf {{projectName}}, die seit {{startTime}} läuft.",

@@ -1,7 +1,7 @@
 export const time = {
   add: "Add time",
   break: "Break",
-  breakMinutes: "{{minutes}} min break",
+  breakMinutes: "{{minutes}}\u00A0min\u00A0break",
   myHours: "My hours",
   nextPeriod: "Next period",
   person: "Person",
@@ -48,10 +48,10 @@ export const time = {
     deleteMessage: "{{duration}} on {{date}} will be deleted.",
   },
   problems: {
-    endBeforeStart:
+    end_before_start:
       "The end must be after the start. If you worked past midnight, change the end date.",
-    startInFuture: "A running timer can't start in the future.",
-    breakTooLong: "$t(errors.codes.break_too_long)",
+    start_in_future: "A running timer can't start in the future.",
+    break_too_long: "$t(errors.codes.break_too_long)",
     breakInvalid: "Enter whole minutes, such as 30.",
     timerOverlap: "Overlaps the timer on {{projectName}}, running since {{startTime}}.",
   },

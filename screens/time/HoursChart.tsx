@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { usePeriodFormatter } from "./usePeriodFormatter";
 import { AppText, Card } from "../../components";
 import { layout } from "../../constants/styles";
-import { radii, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { type DateRange, listBarPeriods, type Period } from "../../domain/time/periods";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useTheme } from "../../hooks/useTheme";
@@ -15,6 +15,7 @@ import { sumBy } from "../../utils/collections";
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
+const BAR_RADIUS = 4;
 /** With more bars, there is room for neither their hours nor more than an initial. */
 const MAX_LABELLED_BAR_COUNT = 7;
 const AXIS_TEXT_PROPS = {
@@ -144,8 +145,8 @@ const styles = StyleSheet.create({
     flexDirection: "column-reverse",
     gap: 1.5,
     overflow: "hidden",
-    borderTopLeftRadius: radii.chip,
-    borderTopRightRadius: radii.chip,
+    borderTopLeftRadius: BAR_RADIUS,
+    borderTopRightRadius: BAR_RADIUS,
   },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xs },
   legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },

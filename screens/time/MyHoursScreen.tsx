@@ -6,17 +6,19 @@ import { type ChartSeries, HoursChart } from "./HoursChart";
 import { PeriodNavigator } from "./PeriodNavigator";
 import { TimeEntryList } from "./TimeEntryList";
 import { useClock } from "./useClock";
+import { useSiteOptions } from "./useSiteOptions";
 import { WorkingTimeNotices } from "./WorkingTimeNotices";
 import { EmptyState, FloatingButton, ScreenLayout, TopBar } from "../../components";
+import { chooseCurrentSite } from "../../domain/time/currentSite";
 import { groupEntriesByDate, sumWorkedMinutes } from "../../domain/time/days";
 import { listWorkingTimeHints } from "../../domain/time/hints";
 import { containsDate, getPeriod, type Period } from "../../domain/time/periods";
-import { MINUTE_MS, TIME_ENTRY_KINDS } from "../../domain/time/rules";
+import { TIME_ENTRY_KINDS } from "../../domain/time/rules";
 import { useCompany, useCurrentMember } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
 import { useToday } from "../../hooks/useToday";
-import { selectMemberEntriesByDate } from "../../store/selectors/timeSelectors";
+import { selectLatestEntry, selectMemberEntriesByDate } from "../../store/selectors/timeSelectors";
 import type { TimeEntry } from "../../types/records";
 
 function WeekSummary({
@@ -29,7 +31,7 @@ function WeekSummary({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { timeZone } = useCompany();
-  const nowMs = useClock(MINUTE_MS);
+  const nowMs = useClock();
   const days = useMemo(() => [...groupEntriesByDate(entries, timeZone)], [entries, timeZone]);
 
   const series = TIME_ENTRY_KINDS.map((kind): ChartSeries => ({
@@ -63,10 +65,12 @@ export function MyHoursScreen(): ReactElement {
   const entries = useAppSelector((state) =>
     selectMemberEntriesByDate(state, memberId, week.start, week.end),
   );
+  const latestEntry = useAppSelector(selectLatestEntry);
+  const projectId = chooseCurrentSite(useSiteOptions(), [latestEntry?.projectId])?.id;
   const date = containsDate(week, today) ? today : week.start;
   const addAction = {
     label: t("time.add"),
-    onPress: (): void => navigation.navigate("TimeEntryForm", { date }),
+    onPress: (): void => navigation.navigate("TimeEntryForm", { projectId, date }),
   };
 
   const topBar = (

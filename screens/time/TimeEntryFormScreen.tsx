@@ -51,19 +51,20 @@ function useEntryDraft(
 ): EntryDraft {
   const { timeZone } = useCompany();
   const describeProblem = useProblemMessage();
-  const minuteStartMs = useClock(MINUTE_MS);
+  const nowMs = useClock();
   const memberEntries = useAppSelector((state) => selectMemberEntries(state, values.memberId));
   const otherEntries = memberEntries.filter(({ id }) => id !== initialEntry.id);
   const entry = applyFormValues(values, { initialEntry, otherEntries, timeZone });
   if (!entry.end && !isRunningTimer) {
     return { entry };
   }
-  const problem = findEntryProblem(entry, otherEntries, minuteStartMs + MINUTE_MS);
+  // `nowMs` is rounded down, and a timer that has just started must not count as a future one.
+  const problem = findEntryProblem(entry, otherEntries, nowMs + MINUTE_MS);
   if (!problem) {
-    return { entry, workedMinutes: calculateWorkedMinutes(entry, minuteStartMs) };
+    return { entry, workedMinutes: calculateWorkedMinutes(entry, nowMs) };
   }
   const message = describeProblem(problem);
-  return problem.name === "breakTooLong"
+  return problem.code === "break_too_long"
     ? { entry, breakError: message }
     : { entry, intervalError: message };
 }

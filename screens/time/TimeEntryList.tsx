@@ -4,7 +4,6 @@ import { type EntryLabel, TimeEntryRow } from "./TimeEntryRow";
 import { useClock } from "./useClock";
 import { RecordList } from "../../components";
 import { groupEntriesByDate, sumWorkedMinutes } from "../../domain/time/days";
-import { MINUTE_MS } from "../../domain/time/rules";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { TimeEntry } from "../../types/records";
 
@@ -23,7 +22,7 @@ export function TimeEntryList({
   footer,
 }: TimeEntryListProps): ReactElement {
   const { formatDate, formatDuration, timeZone } = useFormatter();
-  const nowMs = useClock(MINUTE_MS);
+  const nowMs = useClock();
   const days = useMemo(
     () => [...groupEntriesByDate(entries, timeZone)].reverse(),
     [entries, timeZone],

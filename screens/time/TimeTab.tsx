@@ -9,7 +9,6 @@ import { useTimer } from "./useTimer";
 import { EmptyState, FloatingButton, ListRow, RowGroup } from "../../components";
 import { isProjectClosed } from "../../domain/projects";
 import { sumWorkedMinutes } from "../../domain/time/days";
-import { MINUTE_MS } from "../../domain/time/rules";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useProjectRecords } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
@@ -20,7 +19,7 @@ function ProjectTotal({ entries }: { entries: readonly TimeEntry[] }): ReactElem
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { canManage } = usePermissions();
-  const nowMs = useClock(MINUTE_MS);
+  const nowMs = useClock();
   const travelEntries = entries.filter((entry) => entry.kind === "travel");
   const duration = formatDuration(sumWorkedMinutes(travelEntries, nowMs));
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +7,8 @@ import { type Action, Button } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import type { Project, TimeEntry } from "../../types/records";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface TimerButtonsProps {
   project: Project;
@@ -47,13 +49,27 @@ function useTimerActions({ project, timer }: TimerButtonsProps): [left: Action, 
   return [{ label: t("time.break"), icon: "coffee-outline", onPress }, stop];
 }
 
+/** Ignores the second tap of a double tap, because Start turns into Stop under the finger. */
+function ToggleButton({ onPress, ...props }: ComponentProps<typeof Button>): ReactElement {
+  const latestTapMs = useRef(0);
+
+  function handlePress(): void {
+    if (Math.abs(Date.now() - latestTapMs.current) > DOUBLE_TAP_INTERVAL_MS) {
+      latestTapMs.current = Date.now();
+      onPress();
+    }
+  }
+
+  return <Button {...props} onPress={handlePress} style={layout.fill} />;
+}
+
 export function TimerButtons(props: TimerButtonsProps): ReactElement {
   const [leftAction, rightAction] = useTimerActions(props);
   const isOnBreak = Boolean(props.timer?.breakStartedAt);
   return (
     <View style={styles.row}>
-      <Button {...leftAction} variant={isOnBreak ? "accent" : "onBrand"} style={layout.fill} />
-      <Button {...rightAction} variant={isOnBreak ? "onBrand" : "accent"} style={layout.fill} />
+      <ToggleButton {...leftAction} variant={isOnBreak ? "accent" : "onBrand"} />
+      <ToggleButton {...rightAction} variant={isOnBreak ? "onBrand" : "accent"} />
     </View>
   );
 }

@@ -11,7 +11,6 @@ import { AppText, Icon, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { sumWorkedMinutes } from "../../domain/time/days";
-import { MINUTE_MS } from "../../domain/time/rules";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useAppSelector } from "../../hooks/useStore";
@@ -25,7 +24,7 @@ function TodayTotal(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const today = useToday();
-  const nowMs = useClock(MINUTE_MS);
+  const nowMs = useClock();
   const entries = useAppSelector((state) =>
     selectMemberEntriesByDate(state, selectMemberId(state), today),
   );

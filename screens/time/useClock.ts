@@ -1,6 +1,9 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
+/** Totals are rounded to minutes, so at half a minute they never trail the timer's clock. */
+const TOTALS_RESOLUTION_MS = 30_000;
+
 function subscribeToClock(resolutionMs: number, onTick: () => void): () => void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -20,7 +23,7 @@ function subscribeToClock(resolutionMs: number, onTick: () => void): () => void 
 }
 
 /** Returns the current time rounded down to `resolutionMs`, and re-renders when that changes. */
-export function useClock(resolutionMs: number): number {
+export function useClock(resolutionMs = TOTALS_RESOLUTION_MS): number {
   const subscribe = useCallback(
     (onTick: () => void) => subscribeToClock(resolutionMs, onTick),
     [resolutionMs],

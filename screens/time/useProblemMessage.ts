@@ -10,8 +10,8 @@ export function useProblemMessage(): (problem: EntryProblem) => string {
   const projectsById = useCompanyTable("projects");
 
   return (problem) => {
-    if (problem.name !== "overlap") {
-      return t(`time.problems.${problem.name}`);
+    if (problem.code !== "time_entry_overlap") {
+      return t(`time.problems.${problem.code}`);
     }
     const { projectId, start, end } = problem.entry;
     const details = { projectName: projectsById[projectId]?.name, startTime: formatTime(start) };

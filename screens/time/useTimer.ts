@@ -49,7 +49,7 @@ export function useTimer(): TimerControls {
     const now = new Date();
     const entry = findEntryAt(selectMemberEntries(store.getState(), memberId), now.getTime());
     if (entry) {
-      showToast(describeProblem({ name: "overlap", entry }), { isError: true });
+      showToast(describeProblem({ code: "time_entry_overlap", entry }), { isError: true });
       return;
     }
     const timer = buildNewEntry({

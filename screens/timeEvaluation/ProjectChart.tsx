@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Theme } from "../../constants/theme";
+import type { Theme, Tint } from "../../constants/theme";
 import { sumChartMinutes } from "../../domain/time/chart";
 import type { DateRange } from "../../domain/time/periods";
 import { useCompanyTable } from "../../hooks/useRecords";
@@ -9,15 +9,16 @@ import { getTint, useTheme } from "../../hooks/useTheme";
 import type { Schemas } from "../../types/records";
 import { type ChartSeries, HoursChart } from "../time/HoursChart";
 
-/** A project has its own tint, unless one before it in the chart has the same. */
-function assignColors(theme: Theme, projectIds: readonly string[]): string[] {
-  const colors: string[] = [];
-  for (const projectId of projectIds) {
+/** A project has its own tint, unless another in the chart has the same and a lower id. */
+function assignTints(theme: Theme, projectIds: readonly string[]): Record<string, Tint> {
+  const tintsById: Record<string, Tint> = {};
+  for (const projectId of [...projectIds].sort()) {
     const ownTint = getTint(theme, projectId);
-    const freeTint = [ownTint, ...theme.tints].find(({ solid }) => !colors.includes(solid));
-    colors.push((freeTint ?? ownTint).solid);
+    const usedTints = Object.values(tintsById);
+    tintsById[projectId] =
+      [ownTint, ...theme.tints].find((tint) => !usedTints.includes(tint)) ?? ownTint;
   }
-  return colors;
+  return tintsById;
 }
 
 export function ProjectChart({
@@ -30,11 +31,11 @@ export function ProjectChart({
   const { t } = useTranslation();
   const theme = useTheme();
   const projectsById = useCompanyTable("projects");
-  const colors = assignColors(theme, chart.projectIds);
+  const tintsById = assignTints(theme, chart.projectIds);
   const series = [...chart.projectIds, "others"].map((key, seriesIndex): ChartSeries => ({
     key,
     label: projectsById[key]?.name ?? t("timeEvaluation.otherProjects"),
-    color: colors[seriesIndex] ?? theme.colors.fieldOutline,
+    color: tintsById[key]?.solid ?? theme.colors.fieldOutline,
     sumMinutes: (barRange) => sumChartMinutes(chart, barRange, seriesIndex),
   }));
   return <HoursChart range={range} series={series} />;

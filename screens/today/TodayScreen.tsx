@@ -15,6 +15,7 @@ import {
 } from "../../components";
 import { usePermissions } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
+import { selectLatestEntry } from "../../store/selectors/timeSelectors";
 import { TodayReportSection } from "../dailyReports/TodayReportSection";
 import { PlannedTodaySection } from "../planning/PlannedTodaySection";
 import { MyTasksSection } from "../tasks/MyTasksSection";
@@ -26,6 +27,7 @@ function NoSite(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canManage } = usePermissions();
+  const hasEntries = useAppSelector(selectLatestEntry) !== undefined;
   return (
     <EmptyState
       illustration="timer-outline"
@@ -37,6 +39,9 @@ function NoSite(): ReactElement {
           icon: "plus",
           onPress: () => navigation.navigate("ProjectForm", {}),
         }
+      }
+      secondaryAction={
+        hasEntries && { label: t("time.myHours"), onPress: () => navigation.navigate("MyHours") }
       }
     />
   );

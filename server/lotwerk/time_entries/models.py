@@ -58,8 +58,8 @@ class TimeEntry(ProjectRecord):
     kind: Mapped[TimeEntryKind]
     note: Mapped[str]
     long_duration_confirmed: Mapped[bool]
-    # True while `end` is the server's estimate, which the phone that ran the timer may replace.
-    is_end_estimated: Mapped[bool] = mapped_column(server_default=false())
+    # True until a member enters the `end`. A timer start that arrives late may move such an end.
+    is_end_automatic: Mapped[bool] = mapped_column(server_default=false())
 
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:

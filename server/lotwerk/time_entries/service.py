@@ -48,7 +48,7 @@ async def build_entry(transaction: WriteTransaction, payload: TimeEntryCreate) -
         kind=payload.kind,
         note=payload.note,
         long_duration_confirmed=payload.long_duration_confirmed,
-        is_end_estimated=False,
+        is_end_automatic=False,
     )
 
 
@@ -101,7 +101,7 @@ async def apply_entry_changes(
         break_min = (
             calculate_break_minutes(entry, until=end) if entry.break_started_at else entry.break_min
         )
-        derived = {"break_min": break_min, "break_started_at": None, "is_end_estimated": False}
+        derived = {"break_min": break_min, "break_started_at": None, "is_end_automatic": False}
         changes = derived | changes
         is_confirmed = changes.get("long_duration_confirmed", entry.long_duration_confirmed)
         validate_interval(start=start, end=end, break_min=changes["break_min"])

@@ -29,7 +29,7 @@ async def stop_timer(transaction: WriteTransaction, timer: TimeEntry, *, end: da
         "break_min": calculate_break_minutes(timer, until=end),
         "break_started_at": None,
         "long_duration_confirmed": False,
-        "is_end_estimated": True,
+        "is_end_automatic": True,
     }
     await update_record(transaction, timer, changes)
 
@@ -52,23 +52,17 @@ async def stop_previous_timer(
     statement = select(TimeEntry).where(
         TimeEntry.company_id == transaction.company.id,
         TimeEntry.member_id == new_timer.member_id,
-        TimeEntry.end.is_(None) | TimeEntry.is_end_estimated,
+        TimeEntry.end.is_(None) | TimeEntry.is_end_automatic,
         TimeEntry.start == previous.start,
         TimeEntry.start < new_timer.start,
     )
     timer = await transaction.session.scalar(statement)
     if timer is None:
         return
-    if await find_overlapping_entry(transaction, timer, start=timer.start, end=new_timer.start):
-        return
-    validate_interval(start=timer.start, end=new_timer.start, break_min=previous.break_min)
-    changes = {
-        "end": new_timer.start,
-        "break_min": previous.break_min,
-        "break_started_at": None,
-        "is_end_estimated": False,
-    }
-    await update_record(transaction, timer, changes)
+    if not await find_overlapping_entry(transaction, timer, start=timer.start, end=new_timer.start):
+        changes = {"break_min": previous.break_min, "break_started_at": None}
+        await update_record(transaction, timer, changes)
+        await stop_timer(transaction, timer, end=new_timer.start)
 
 
 async def find_later_timer_start(
@@ -86,12 +80,19 @@ async def find_later_timer_start(
 
 async def resolve_timer_conflicts(transaction: WriteTransaction, new_timer: TimeEntry) -> None:
     """Of two timers, end the earlier where the later starts, whichever of them arrived first."""
-    running_timer = await find_running_timer(transaction, member_id=new_timer.member_id)
-    if running_timer is not None and running_timer.start <= new_timer.start:
-        await stop_timer(transaction, running_timer, end=new_timer.start)
-
     start = new_timer.start
-    await check_overlap(transaction, new_timer, start=start, end=start + datetime.resolution)
+    running_timer = await find_running_timer(transaction, member_id=new_timer.member_id)
+    if running_timer is not None and running_timer.start <= start:
+        await stop_timer(transaction, running_timer, end=start)
+
+    entry_at_start = await find_overlapping_entry(
+        transaction, new_timer, start=start, end=start + datetime.resolution
+    )
+    if entry_at_start is not None and entry_at_start.is_end_automatic:
+        await stop_timer(transaction, entry_at_start, end=start)
+    else:
+        await reject_overlap(transaction, entry_at_start)
+
     later_start = await find_later_timer_start(transaction, new_timer)
     if later_start is not None:
         await stop_timer(transaction, new_timer, end=later_start)

@@ -936,7 +936,7 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("long_duration_confirmed", sa.Boolean(), nullable=False),
         sa.Column(
-            "is_end_estimated", sa.Boolean(), server_default=sa.text("false"), nullable=False
+            "is_end_automatic", sa.Boolean(), server_default=sa.text("false"), nullable=False
         ),
         postgresql.ExcludeConstraint(
             (sa.column("member_id"), "="),

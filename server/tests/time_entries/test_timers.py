@@ -70,6 +70,16 @@ def test_earlier_start_that_arrives_late_ends_where_the_later_starts(
     assert list_intervals(worker_client) == [("07:00", "09:00", 0), ("09:00", later_end, 0)]
 
 
+def test_start_that_arrives_late_divides_two_other_timers(worker_client, bathroom, stairwell):
+    start_timer(worker_client, bathroom, "07:00")
+    start_timer(worker_client, bathroom, "12:00")
+
+    start_timer(worker_client, stairwell, "09:00")
+
+    expected = [("07:00", "09:00", 0), ("09:00", "12:00", 0), ("12:00", None, 0)]
+    assert list_intervals(worker_client) == expected
+
+
 def test_two_starts_at_the_same_instant_leave_one_running(worker_client, bathroom, stairwell):
     start_timer(worker_client, bathroom, "07:00")
 

@@ -1,0 +1,29 @@
+import { screen } from "@testing-library/react-native";
+
+import { TimeTab } from "./TimeTab";
+import { buildProject } from "../../test/factories";
+import { renderScreen } from "../../test/renderScreen";
+import { buildTimeEntry } from "../../test/timeFactories";
+
+function renderTab(project) {
+  const entry = buildTimeEntry("07:32", "16:17", { projectId: project.id, breakMin: 45 });
+  return renderScreen(TimeTab, {
+    params: { projectId: project.id },
+    records: { projects: [project], timeEntries: [entry] },
+  });
+}
+
+it("lists an entry with its person, times, break and hours", async () => {
+  await renderTab(buildProject());
+
+  expect(screen.getByRole("button", { name: /Anna Becker/ })).toHaveTextContent(
+    /07:32–16:17 · 45\smin\sbreak8:00 h/,
+  );
+});
+
+it("offers no control in a closed project", async () => {
+  await renderTab(buildProject({ status: "done" }));
+
+  expect(screen.getByText("Anna Becker")).toBeOnTheScreen();
+  expect(screen.queryAllByRole("button")).toEqual([]);
+});
