@@ -3,13 +3,13 @@ import { isTradeKey, type TradeKey } from "../../constants/trades";
 import type { ItemKind } from "../../domain/catalog";
 import type { CatalogItem } from "../../types/records";
 
-const KIND_ICONS: Record<ItemKind, IconName> = {
+export const KIND_ICONS: Record<ItemKind, IconName> = {
   service: "hammer-wrench",
   material: "package-variant-closed",
   machine: "engine-outline",
 };
 
-const TRADE_ICONS: Record<TradeKey, IconName> = {
+export const TRADE_ICONS: Record<TradeKey, IconName> = {
   painting: "format-paint",
   tiling: "view-grid-outline",
   drywall: "view-column-outline",
