@@ -2,12 +2,15 @@ import { calculateWorkedMinutes } from "./duration";
 import { listWorkingTimeHints } from "./hints";
 import { alignStart, calculateBreakMinutes, findEntryProblem, needsConfirmation } from "./rules";
 import { buildTimeEntry, getInstant, getTimeMs, TIME_ZONE } from "../../test/timeFactories";
-import vectors from "../../test/vectors/timeRules.json";
+import timeDurations from "../../test/vectors/timeDurations.json";
+import timeIntervals from "../../test/vectors/timeIntervals.json";
+import timerBreaks from "../../test/vectors/timerBreaks.json";
+import workingTimeHints from "../../test/vectors/workingTimeHints.json";
 
 const NOW_MS = getTimeMs("18:00");
 
 describe("findEntryProblem", () => {
-  it.each(vectors.intervals)("reports $error for $name", ({ start, end, breakMin, error }) => {
+  it.each(timeIntervals)("reports $error for $name", ({ start, end, breakMin, error }) => {
     const problem = findEntryProblem(buildTimeEntry(start, end, { breakMin }), [], NOW_MS);
 
     expect(problem?.code ?? null).toBe(error);
@@ -42,13 +45,13 @@ describe("findEntryProblem", () => {
   });
 });
 
-it.each(vectors.durations)("asks to confirm $start to $end: $needsConfirmation", (vector) => {
+it.each(timeDurations)("asks to confirm $start to $end: $needsConfirmation", (vector) => {
   expect(needsConfirmation(buildTimeEntry(vector.start, vector.end))).toBe(
     vector.needsConfirmation,
   );
 });
 
-it.each(vectors.breaks)("counts $name", ({ start, breakMin, breakStartedAt, until, expected }) => {
+it.each(timerBreaks)("counts $name", ({ start, breakMin, breakStartedAt, until, expected }) => {
   const timer = buildTimeEntry(start, null, {
     breakMin,
     breakStartedAt: getInstant(breakStartedAt),
@@ -72,7 +75,7 @@ it("counts elapsed time across the daylight-saving change", () => {
   expect(calculateWorkedMinutes(entry, NOW_MS)).toBe(26);
 });
 
-it.each(vectors.hints)("gives the hints $expected for $name", ({ entries, expected }) => {
+it.each(workingTimeHints)("gives the hints $expected for $name", ({ entries, expected }) => {
   const dayEntries = entries.map(([start, end, breakMin]) =>
     buildTimeEntry(start, end, { breakMin }),
   );

@@ -9,7 +9,12 @@ from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import WriteTransaction
 from lotwerk.records.writes import update_record
 from lotwerk.time_entries.models import TimeEntry, TimeEntrySource
-from lotwerk.time_entries.overlaps import check_overlap, find_overlapping_entry, find_running_timer
+from lotwerk.time_entries.overlaps import (
+    check_overlap,
+    find_overlapping_entry,
+    find_running_timer,
+    reject_overlap,
+)
 from lotwerk.time_entries.rules import calculate_break_minutes, validate_interval
 from lotwerk.time_entries.schemas import PreviousTimer
 

@@ -13,12 +13,10 @@ from tests.time_entries.factories import (
     to_datetime,
     to_instant,
 )
-from tests.vectors import load_vectors
-
-VECTORS = load_vectors("timeRules")
+from tests.vectors import parametrize_vectors
 
 
-@pytest.mark.parametrize("vector", VECTORS["intervals"], ids=lambda vector: vector["name"])
+@parametrize_vectors("timeIntervals.json")
 def test_create_validates_the_interval(worker_client, bathroom, vector):
     response = post_entry(
         worker_client, bathroom, vector["start"], vector["end"], break_min=vector["breakMin"]
@@ -27,7 +25,7 @@ def test_create_validates_the_interval(worker_client, bathroom, vector):
     assert read_error(response) == (422 if vector["error"] else 201, vector["error"])
 
 
-@pytest.mark.parametrize("vector", VECTORS["durations"])
+@parametrize_vectors("timeDurations.json")
 def test_create_requires_confirmation_above_14_hours(worker_client, bathroom, vector):
     response = post_entry(worker_client, bathroom, vector["start"], vector["end"])
 
@@ -35,7 +33,7 @@ def test_create_requires_confirmation_above_14_hours(worker_client, bathroom, ve
     assert read_error(response) == expected
 
 
-@pytest.mark.parametrize("vector", VECTORS["breaks"], ids=lambda vector: vector["name"])
+@parametrize_vectors("timerBreaks.json")
 def test_calculate_break_minutes(vector):
     timer = TimeEntry(
         start=to_datetime(vector["start"]),

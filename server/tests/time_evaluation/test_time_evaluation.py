@@ -5,7 +5,7 @@ from lotwerk.time_evaluation.hints import WorkInterval, list_day_hints
 from tests.clients import join_company, read_success
 from tests.factories import build_payload, create_project, create_record, read_error
 from tests.time_entries.factories import create_entry, start_timer, to_datetime, to_instant
-from tests.vectors import load_vectors
+from tests.vectors import parametrize_vectors
 
 HOUR = 3600
 RESOURCES = ["totals", "chart", "workdays", "entries", "entries.csv", "sums.csv"]
@@ -120,9 +120,7 @@ def test_chart_combines_all_but_the_four_largest_projects(owner_client):
     assert chart["days"][0]["seconds"] == [360, 300, 240, 180, 120 + 60]
 
 
-@pytest.mark.parametrize(
-    "vector", load_vectors("timeRules")["hints"], ids=lambda vector: vector["name"]
-)
+@parametrize_vectors("workingTimeHints.json")
 def test_list_day_hints(vector):
     intervals = [
         WorkInterval(to_datetime(start), to_datetime(end), break_min)
