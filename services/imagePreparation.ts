@@ -10,6 +10,8 @@ import { createRefusal, StorageError } from "./apiErrors";
 import { runExternalActivity } from "./externalActivity";
 
 const MAX_IMAGE_SIDE = 2048;
+/** The size of the server's thumbnails. */
+const THUMBNAIL_SIDE = 640;
 const JPEG_QUALITY = 0.8;
 
 export interface PreparedImage {
@@ -64,6 +66,14 @@ export async function prepareImage(
   } finally {
     image.release();
   }
+}
+
+export async function createThumbnailBase64(sourceUri: string): Promise<string> {
+  const image = await decodeImage(sourceUri, THUMBNAIL_SIDE);
+  const { base64 } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
+    .finally(() => image.release());
+  return base64 ?? "";
 }
 
 /** Returns the originals' URIs, for `prepareImage`. The system's picker needs no permission. */

@@ -2,6 +2,7 @@
 import { buildImageDataUri } from "../../domain/files";
 import { ConnectionError, StorageError } from "../../services/apiErrors";
 import { downloadToLocalFile } from "../../services/fileTransferService";
+import { createThumbnailBase64 } from "../../services/imagePreparation";
 import { getFilePath } from "../../services/storage/keys";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk, RootState } from "../types";
@@ -62,9 +63,14 @@ export function loadFile(file: StoredFile): AppThunk<Promise<LocatedFile>> {
 
 /** Returns an image as a data URI, because iOS prints no image from a local URL. */
 export function loadImageDataUri(file: StoredFile): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { device }) => {
-    const { path } = await dispatch(loadFile(file));
-    return buildImageDataUri(await device.fileStorage.readBase64(path));
+  return async (dispatch, getState, { device }) => {
+    const { path, uri } = await dispatch(loadFile(file));
+    // Of a photo that was taken on this phone, there is only the much larger original.
+    const isRequestedVariant = path === selectFilePath(getState(), file);
+    const base64 = isRequestedVariant
+      ? device.fileStorage.readBase64(path)
+      : createThumbnailBase64(uri);
+    return buildImageDataUri(await base64);
   };
 }
 

@@ -5,12 +5,14 @@ from dataclasses import replace
 import pytest
 from obstore.store import LocalStore, MemoryStore
 
+from lotwerk.resources import get_resources
+
 
 @pytest.fixture(autouse=True, params=["memory", "local"])
-def file_store(request, anonymous_client, tmp_path, monkeypatch):
+def file_store(request, anonymous_client, resources, tmp_path, monkeypatch):
     file_store = MemoryStore() if request.param == "memory" else LocalStore(tmp_path)
-    state = anonymous_client.app.state
-    monkeypatch.setattr(state, "resources", replace(state.resources, file_store=file_store))
+    overrides = anonymous_client.app.dependency_overrides
+    monkeypatch.setitem(overrides, get_resources, lambda: replace(resources, file_store=file_store))
     return file_store
 
 

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+
+import { buildRecord, MEMBER_ID } from "./factories";
+import { getMemberDirectory } from "../services/storage/keys";
+
+export function buildPhoto(project, fields = {}) {
+  return buildRecord({
+    projectId: project.id,
+    nodeId: null,
+    fileRef: randomUUID(),
+    note: "",
+    takenAt: "2025-03-12T08:30:00Z",
+    uploadState: "uploaded",
+    createdBy: MEMBER_ID,
+    ...fields,
+  });
+}
+
+export function buildDocument(project, fields = {}) {
+  return buildRecord({
+    projectId: project.id,
+    name: "Floor plan.pdf",
+    fileRef: randomUUID(),
+    mime: "application/pdf",
+    sizeBytes: 2048,
+    uploadedAt: "2025-03-12T08:30:00Z",
+    uploadState: "uploaded",
+    isOfficeOnly: false,
+    calcdocId: null,
+    ...fields,
+  });
+}
+
+/** Makes the server answer every upload with `{ status, body }`. */
+export function answerUploads(phone, { status, body } = { status: 201, body: {} }) {
+  phone.device.fileStorage.uploadFile.mockResolvedValue({ status, body: JSON.stringify(body) });
+}
+
+/** Returns the names of the files on the phone: a ref, with ".thumbnail" for that variant. */
+export async function listLocalFileNames(phone) {
+  const files = await phone.device.fileStorage.listFiles(getMemberDirectory(MEMBER_ID));
+  return files.map(({ path }) => path.split("/").at(-1));
+}
