@@ -1,4 +1,4 @@
-import { generateEmail, PASSWORD } from "../support/factories";
+import { addColleague, generateEmail, PASSWORD } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -41,4 +41,18 @@ test("a wrong password is reported", async ({ phone, owner }) => {
   await phone.tapButton("Sign in");
 
   await expect(phone.getText("Wrong e-mail address or password.")).toBeVisible();
+});
+
+test("a worker sets a new password with a code from the owner", async ({ phone, owner }) => {
+  const worker = await addColleague(owner);
+  const { code } = await owner.post(`/members/${worker.memberId}/reset-code`);
+  await phone.page.goto("/");
+
+  await phone.fillFields({ "E-mail": worker.session.member.email });
+  await phone.tapButton("Forgot password?");
+  await phone.tapButton("I already have a code");
+  await phone.fillFields({ Code: code.toLowerCase(), "New password": "a different password" });
+  await phone.tapButton("Save and sign in");
+
+  await expect(phone.getControl("tab", "More")).toBeVisible();
 });

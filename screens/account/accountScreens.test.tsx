@@ -1,0 +1,52 @@
+import { screen } from "@testing-library/react-native";
+
+import { ChangePasswordScreen } from "./ChangePasswordScreen";
+import { DataProtectionScreen } from "./DataProtectionScreen";
+import { DeleteAccountScreen } from "./DeleteAccountScreen";
+import { DeleteCompanyScreen } from "./DeleteCompanyScreen";
+import { buildContact, buildErrorResponse, buildProject } from "../../test/factories";
+import { fillFields, pressButton } from "../../test/formInput";
+import { renderScreen } from "../../test/renderScreen";
+
+it("reports a wrong current password at its field", async () => {
+  const phone = await renderScreen(ChangePasswordScreen);
+  phone.handleRequest.mockReturnValue(buildErrorResponse(403, "wrong_password"));
+
+  await fillFields({ "Current password": "wrong", "New password": "a different password" });
+  await pressButton("Change password");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("This password is wrong.");
+});
+
+it("offers the office neither the company's export nor its deletion", async () => {
+  await renderScreen(DataProtectionScreen, { role: "office" });
+
+  expect(screen.queryByText(/Export company data|Delete company/)).toBeNull();
+});
+
+it("asks the last owner to hand the company over before leaving", async () => {
+  await renderScreen(DeleteAccountScreen);
+
+  expect(screen.getByRole("button", { name: /Hand over the company/ })).toBeVisible();
+});
+
+it("stays signed in when the deletion does not reach the server", async () => {
+  const phone = await renderScreen(DeleteAccountScreen, { role: "worker" });
+
+  await fillFields({ Password: "correct horse battery" });
+  await pressButton("Delete account");
+  await pressButton("Delete for good");
+
+  expect(phone.handleRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ path: "/account/delete" }),
+  );
+  expect(phone.state.session.account).not.toBeNull();
+});
+
+it("counts what deleting the company removes", async () => {
+  const records = { projects: [buildProject(), buildProject()], contacts: [buildContact()] };
+
+  await renderScreen(DeleteCompanyScreen, { records });
+
+  expect(screen.getByText(/^2 projects, 1 contact and/)).toBeVisible();
+});
