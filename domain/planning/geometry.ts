@@ -10,13 +10,13 @@ export const CELL_PADDING = 2;
 
 const MIN_WIDE_BOARD_WIDTH = 700;
 const SIZES = {
-  narrow: { nameWidth: 60, visibleDayCount: 5, fontSize: 11 },
+  narrow: { nameWidth: 64, visibleDayCount: 5, fontSize: 11 },
   wide: { nameWidth: 148, visibleDayCount: 7, fontSize: 13 },
 };
 const MIN_DAY_WIDTH = 56;
 const MIN_ROW_HEIGHT = 56;
 /** The mean advance of a label's character, in em. */
-const CHARACTER_WIDTH = 0.58;
+const CHARACTER_WIDTH = 0.64;
 const SCROLL_EDGE_WIDTH = 24;
 
 export interface Point {

@@ -13,6 +13,9 @@ interface LabelSource {
 /** Words that identify no project. */
 const STOP_WORD_PATTERN =
   /^(am|an|and|at|bei|der|die|dr\.|fam\.|familie|family|frau|für|gmbh|herr|im|in|of|the|und)$/i;
+/** The consonants with which a German syllable can begin. */
+const SYLLABLE_START_PATTERN =
+  /(sch[lmnrw]?|c[hk]|[bfgkp][lr]|[dt]r|[b-df-hj-np-tv-z])(?=[aeiouäöü])/g;
 
 function splitWords(text: string): string[] {
   return text
@@ -37,11 +40,21 @@ function countFittingWords(words: readonly string[], maxLength: number): number 
   return overflowIndex === -1 ? words.length : Math.max(overflowIndex, 1);
 }
 
-export function buildLabel(name: string, maxLength: number): Label {
+function buildLabel(name: string, maxLength: number): Label {
   const words = splitWords(name);
   const takeLine = (): string =>
     abbreviateText(words.splice(0, countFittingWords(words, maxLength)).join(" "), maxLength);
   return words.length > 0 ? [takeLine(), takeLine()] : [abbreviateText(name, maxLength), ""];
+}
+
+/** Hyphenates a name that is one long word, because a compound's end says what the thing is. */
+export function buildReservationLabel(name: string, maxLength: number): Label {
+  const breakIndexes = [...name.matchAll(SYLLABLE_START_PATTERN)].map((match) => match.index);
+  const breakIndex = breakIndexes.filter((index) => index > 1 && index < maxLength).at(-1);
+  if (breakIndex === undefined || name.length <= maxLength || /[\s-]/.test(name)) {
+    return buildLabel(name.replaceAll("-", " "), maxLength);
+  }
+  return [`${name.slice(0, breakIndex)}-`, abbreviateText(name.slice(breakIndex), maxLength)];
 }
 
 /** Returns "-dämmung" for "Fassadendämmung" beside "Fassadenanstrich". */

@@ -26,7 +26,7 @@ test("empty chat, then offline with long text", async ({ phone, owner, t, captur
 
   const text = "Wärmedämmverbundsystemfassadeninstandsetzung".repeat(3);
   await sendChatMessages(owner, project, { text: "Was steht im Leistungsverzeichnis?" });
-  await sendChatMessages(colleague, project, { text: "👍" }, { text });
+  await sendChatMessages(colleague, project, { text: "Moment" }, { text });
   await expect(phone.getText(text)).toBeVisible();
   await phone.goOffline();
   await phone.getField(t("chat.message")).fill("Danke, ich rufe gleich beim Bauleiter an.");

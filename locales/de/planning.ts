@@ -9,6 +9,7 @@ export const planning = {
   remove: "{{name}} entfernen",
   removed: "Aus der Planung entfernt",
   navigateTo: "Route nach {{address}}",
+  withColleagues: "Mit {{names}}",
   board: {
     title: "Plantafel",
     reservations: "Maschinen und Material",

@@ -9,6 +9,7 @@ export const planning = {
   remove: "Remove {{name}}",
   removed: "Removed from the plan",
   navigateTo: "Navigate to {{address}}",
+  withColleagues: "With {{names}}",
   board: {
     title: "Planning board",
     reservations: "Machines and material",

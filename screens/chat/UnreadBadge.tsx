@@ -2,9 +2,9 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../components";
+import { AppText, Icon } from "../../components";
 import { layout } from "../../constants/styles";
-import { radii } from "../../constants/theme";
+import { radii, spacing } from "../../constants/theme";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
@@ -42,6 +42,7 @@ export function UnreadBadge({ projectId }: ProjectProps): ReactElement | null {
       aria-label={t("chat.unread", { count })}
       style={[styles.badge, layout.centered, { backgroundColor: colors.primary }]}
     >
+      <Icon name="message-outline" size={12} color="onPrimary" />
       <AppText variant="caption" weight="semibold" color="onPrimary" isNumeric>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
@@ -50,5 +51,11 @@ export function UnreadBadge({ projectId }: ProjectProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 20, minHeight: 20, paddingHorizontal: 6, borderRadius: radii.full },
+  badge: {
+    flexDirection: "row",
+    gap: 3,
+    minHeight: 24,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+  },
 });

@@ -22,7 +22,7 @@ import {
   getResourceKey,
   getResourceKind,
 } from "../../domain/planning/assignments";
-import { useCompanyRecord } from "../../hooks/useRecords";
+import { useCompanyRecord, useCompanyTable } from "../../hooks/useRecords";
 import type { Assignment } from "../../types/records";
 import { sortBy } from "../../utils/collections";
 import { useNavigateToAddress } from "../maps/useNavigateToAddress";
@@ -44,6 +44,7 @@ export function PlannedSiteCard({
   const getAssignmentName = useAssignmentName();
   const [navigateToAddress, isLocating] = useNavigateToAddress();
   const project = useCompanyRecord("projects", assignment.projectId);
+  const membersById = useCompanyTable("members");
 
   if (!project) {
     return null;
@@ -52,6 +53,10 @@ export function PlannedSiteCard({
   const sortedAssignments = sortBy(siteAssignments, getResourceKey);
   const reservations = sortedAssignments.filter(({ memberId }) => memberId === null);
   const crewIds = [...new Set(sortedAssignments.flatMap(({ memberId }) => memberId ?? []))];
+  const colleagueNames = crewIds
+    .filter((id) => id !== assignment.memberId)
+    .map((id) => membersById[id]?.name)
+    .join(", ");
   const annotated = [assignment, ...reservations].filter(({ note }) => note !== "");
   return (
     <Card>
@@ -83,6 +88,11 @@ export function PlannedSiteCard({
       {(reservations.length > 0 || crewIds.length > 1) && (
         <View style={layout.row}>
           <View style={styles.chips}>
+            {reservations.length === 0 && (
+              <AppText variant="small" color="textSecondary">
+                {t("planning.withColleagues", { names: colleagueNames })}
+              </AppText>
+            )}
             {reservations.map((item) => (
               <StatusChip
                 key={item.id}

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     minHeight: TOUCH_TARGET_SIZE,
-    maxWidth: 240,
+    maxWidth: 216,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
     borderRadius: radii.tile,

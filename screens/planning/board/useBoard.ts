@@ -54,7 +54,8 @@ export function useBoard(weekStart: string): Board {
     const rows = buildRows({ ...plan, projects, members: listRowMembers(allMembers, plan) });
     const labelSources = projects.map(({ id, name, contactId, address }) => {
       const contact = contactsById[contactId];
-      return { id, name, context: [contact?.company || contact?.name, address].join(" ") };
+      const customer = contact?.company || contact?.name.split(" ").at(-1);
+      return { id, name, context: [customer, contact?.name, address].join(" ") };
     });
     return {
       plan,

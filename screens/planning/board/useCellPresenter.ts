@@ -4,7 +4,7 @@ import type { Tile } from "./BoardTile";
 import type { Board } from "./useBoard";
 import { getReservationName } from "../../../domain/planning/assignments";
 import type { Cell, DragItem } from "../../../domain/planning/board";
-import { abbreviateText, buildLabel, type Label } from "../../../domain/planning/labels";
+import { abbreviateText, buildReservationLabel, type Label } from "../../../domain/planning/labels";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { Absence } from "../../../types/records";
 import { useAssignmentName } from "../useAssignmentName";
@@ -30,7 +30,7 @@ export function useCellPresenter({ plan, geometry, projectLabels }: Board): Cell
     const name = getReservationName(assignment);
     return qty && unit
       ? [abbreviateText(name, maxLabelLength), `${formatNumber(qty)} ${t(`common.units.${unit}`)}`]
-      : buildLabel(name, maxLabelLength);
+      : buildReservationLabel(name, maxLabelLength);
   }
 
   function buildTile(item: DragItem): Tile {
