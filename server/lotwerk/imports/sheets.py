@@ -76,8 +76,9 @@ def read_workbook_grids(content: bytes) -> dict[str, Grid]:
     try:
         if content.startswith(ZIP_SIGNATURE):
             check_unpacked_size(ZipFile(io.BytesIO(content)))
-        workbook = CalamineWorkbook.from_filelike(io.BytesIO(content), load_merged_cells=False)
-        for sheet in map(workbook.get_sheet_by_name, workbook.sheet_names):
+        workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
+        for sheet_name in workbook.sheet_names:
+            sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
             check_row_count(sheet.total_height, limit=MAX_GRID_ROW_COUNT)
             if sheet.height > 0:
                 rows = sheet.to_python(skip_empty_area=False)

@@ -13,8 +13,8 @@ ValueT = TypeVar("ValueT")
 
 DECORATION_PATTERN = re.compile(r"[\s€'’]|euro?|(?<=[.,])[-–]+", re.IGNORECASE)
 NUMBER_PATTERNS_BY_DECIMAL_SEPARATOR = {
-    ",": re.compile(r"[-+]?(([1-9]\d{0,2}(\.\d{3})+|\d+)(,\d*)?|,\d+)", re.ASCII),
-    ".": re.compile(r"[-+]?(([1-9]\d{0,2}(,\d{3})+|\d+)(\.\d*)?|\.\d+)", re.ASCII),
+    ",": re.compile(r"[-+]?(([1-9]\d{0,2}(\.\d{3})+|\d+)(,\d*)?|,\d+)(E[-+]?\d\d?)?", re.ASCII),
+    ".": re.compile(r"[-+]?(([1-9]\d{0,2}(,\d{3})+|\d+)(\.\d*)?|\.\d+)(E[-+]?\d\d?)?", re.ASCII),
 }
 UMLAUT_TRANSCRIPTIONS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
 
@@ -53,9 +53,9 @@ UNITS = build_vocabulary(
 
 def list_number_readings(text: str) -> dict[str, Decimal]:
     """Return the value of `text` for each decimal separator under which it is a number."""
-    plain_text = DECORATION_PATTERN.sub("", text).replace("−", "-")
+    plain_text = DECORATION_PATTERN.sub("", unicodedata.normalize("NFKC", text).replace("−", "-"))
     return {
-        separator: Decimal(re.sub(rf"[^-\d{separator}]", "", plain_text).replace(",", "."))
+        separator: Decimal(re.sub(rf"[^-\dE{separator}]", "", plain_text).replace(",", "."))
         for separator, pattern in NUMBER_PATTERNS_BY_DECIMAL_SEPARATOR.items()
         if pattern.fullmatch(plain_text)
     }

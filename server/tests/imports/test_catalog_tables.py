@@ -27,7 +27,13 @@ def test_unit_is_read_as_people_write_it(owner_client, text, expected_unit):
 
 @pytest.mark.parametrize(
     ("text", "expected_price"),
-    [("15,38", "15.38"), ("15.38", "15.38"), ("1.234,56 €", "1234.56"), ("EUR 12,-", "12.00")],
+    [
+        ("15,38", "15.38"),
+        ("15.38", "15.38"),
+        ("1.234,56 €", "1234.56"),
+        ("EUR 12,-", "12.00"),
+        ("3,25E+01", "32.50"),
+    ],
 )
 def test_price_is_read_as_people_write_it(owner_client, text, expected_price):
     import_rows(owner_client, f"1;Fliesen;m;{text}")

@@ -32,6 +32,7 @@ def test_mobile_number_is_read_from_each_version(owner_client, version, line):
     ("line", "expected_name"),
     [
         ("N:Weber;Anna;;;", "Anna Weber"),
+        ("FN:Anna We\r\r\n ber", "Anna Weber"),
         ("FN:Weber, Anna", "Weber, Anna"),
         ("FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=BC=\r\nller", "Müller"),
         ("FN;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:M=FCller", "Müller"),

@@ -56,7 +56,7 @@ def read_contact(row: Row, *, default_country_code: str) -> ContactCreate:
     email, *further_emails = split_values(row.list_texts(ContactField.EMAIL)) or [""]
     address, *further_addresses = split_addresses(row) or [Row(row.number, {})]
     name = read_person_name(row) or company or email
-    if not name:
+    if not normalize_keyword(name):
         raise RowError(RowProblem.MISSING_NAME)
 
     # A contact has one e-mail and one postal address; the others are kept in its notes.

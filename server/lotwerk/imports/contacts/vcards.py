@@ -98,7 +98,9 @@ def repair_content_line(line: str) -> str:
 def read_card(number: int, card_text: str) -> Row:
     cells_by_field: defaultdict[ImportField, list[MappedCell]] = defaultdict(list)
     try:
-        lines = getLogicalLines(io.StringIO(card_text, newline=None), allowQP=True)
+        # Some exports end a line with CR CR LF.
+        stream = io.StringIO(re.sub(r"\r*\n|\r", "\n", card_text))
+        lines = getLogicalLines(stream, allowQP=True)
         card = vobject.readOne("\n".join(repair_content_line(line) for line, _ in lines))
         for field, column, text in list_card_values(defaultdict(list, card.contents)):
             cells_by_field[field].append(MappedCell(column, text, normalize_text(text)))
