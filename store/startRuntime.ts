@@ -5,6 +5,7 @@ import { createRuntime, type Runtime } from ".";
 import { networkChanged } from "./connectionSlice";
 import { subscribeToNetwork } from "../services/networkService";
 import type { DeviceServices } from "../types/device";
+import { prefetchAfterPulls } from "./prefetchAfterPulls";
 import { restorePreferences } from "./thunks/preferenceThunks";
 import { restoreSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";
@@ -15,6 +16,7 @@ export function startRuntime(apiUrl: string, device: DeviceServices): Runtime {
   const runtime = createRuntime({ apiUrl, device, keyValueStore: AsyncStorage });
   watchTimerReminder(runtime);
   const { store, services } = runtime;
+  prefetchAfterPulls(store);
   const restoration = store
     .dispatch(restorePreferences())
     .then(() => store.dispatch(restoreSession()));

@@ -12,8 +12,9 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { describeErrorResponse } from "../../services/errorMessages";
 import { selectWrites } from "../../store/selectors/queueSelectors";
+import { discardFailedUpload } from "../../store/thunks/fileDeletionThunks";
 import { discardRejectedWrite, retryRejectedWrite } from "../../store/thunks/rejectionThunks";
-import { discardUpload, retryUpload } from "../../store/thunks/uploadThunks";
+import { retryUpload } from "../../store/thunks/uploadThunks";
 import type { ErrorResponse } from "../../types/records";
 import type { QueuedUpload, QueuedWrite } from "../../types/replication";
 
@@ -130,7 +131,7 @@ export function FailedUploadRow({
       summary={`${upload.name}, ${formatFileSize(upload.sizeBytes)}`}
       error={error}
       onRetry={() => dispatch(retryUpload(upload.fileRef))}
-      onDiscard={() => dispatch(discardUpload(upload.fileRef))}
+      onDiscard={() => dispatch(discardFailedUpload(upload))}
     />
   );
 }

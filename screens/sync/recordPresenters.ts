@@ -36,7 +36,11 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
     describeRecord: ({ name }) => name,
     editorRoute: "CatalogItemForm",
   },
-  companies: { icon: "domain", describeRecord: ({ name }) => name },
+  companies: {
+    icon: "domain",
+    describeRecord: ({ name }) => name,
+    editorRoute: "CompanyCorrection",
+  },
   contacts: {
     icon: "account-outline",
     describeRecord: ({ name }) => name,
@@ -60,7 +64,7 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
     describeRecord: ({ amount }, { formatMoney }) => formatMoney(amount),
     editorRoute: "PaymentForm",
   },
-  photos: { icon: "camera-outline", describeRecord: ({ note }) => note },
+  photos: { icon: "camera-outline", describeRecord: ({ note }) => note, editorRoute: "PhotoForm" },
   projects: {
     icon: "briefcase-outline",
     describeRecord: ({ name }) => name,
