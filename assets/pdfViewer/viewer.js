@@ -102,6 +102,10 @@ async function openDocument() {
 
 function handleMessage(event) {
   const { chunk, isLast } = JSON.parse(event.data);
+  // Other scripts, such as an accessibility checker, may post messages too.
+  if (chunk === undefined) {
+    return;
+  }
   chunks.push(decodeBase64(chunk));
   if (isLast) {
     openDocument().catch(reportFailure);
