@@ -27,6 +27,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
@@ -39,5 +40,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Lets a long word wrap inside a row instead of pushing its neighbours out.
+  text: { minWidth: 0 },
   numeric: { fontVariant: ["tabular-nums"] },
 });

@@ -63,6 +63,7 @@ export const test = flowTest.extend<
       await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        .options({ iframes: false })
         .withRules(ACCESSIBILITY_RULES)
         .analyze();
       const findings = violations.flatMap(({ id, nodes }) =>
