@@ -1,5 +1,15 @@
-import { declareScreen } from "../placeholder";
+import { CalcDocDetailsFormScreen } from "./CalcDocDetailsFormScreen";
+import { CalcDocRecoveryScreen } from "./CalcDocRecoveryScreen";
+import { CalcDocScreen } from "./CalcDocScreen";
+import { CalcLineFormScreen } from "./CalcLineFormScreen";
+import { CompanyCalcDocsScreen } from "./CompanyCalcDocsScreen";
+import { ProjectCalcDocsScreen } from "./ProjectCalcDocsScreen";
 
 export const calcdocRoutes = {
-  CompanyCalcDocs: declareScreen<undefined>(),
+  CalcDoc: CalcDocScreen,
+  CalcDocDetailsForm: CalcDocDetailsFormScreen,
+  CalcDocRecovery: CalcDocRecoveryScreen,
+  CalcLineForm: CalcLineFormScreen,
+  CompanyCalcDocs: CompanyCalcDocsScreen,
+  ProjectCalcDocs: ProjectCalcDocsScreen,
 };

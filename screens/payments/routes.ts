@@ -1,6 +1,3 @@
-import type { ProjectRecordEditorParams } from "../../types/navigation";
-import { declareScreen } from "../placeholder";
+import { PaymentFormScreen } from "./PaymentFormScreen";
 
-export const paymentRoutes = {
-  PaymentForm: declareScreen<ProjectRecordEditorParams>(),
-};
+export const paymentRoutes = { PaymentForm: PaymentFormScreen };

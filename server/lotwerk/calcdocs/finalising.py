@@ -12,7 +12,7 @@ from lotwerk.calcdocs.schemas import CalcDocRead
 from lotwerk.calcdocs.sources import reject_billed_sources
 from lotwerk.companies.numbering import take_next_number
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
-from lotwerk.letters.renderer import render_letter
+from lotwerk.letters.renderer import require_printable
 from lotwerk.payments.service import transfer_payments
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import get_visible_record, get_writable_project
@@ -70,7 +70,7 @@ async def finalise_draft(
         )
 
     # Content that cannot be printed must fail here: before it has a number, and without the lock.
-    await render_letter(rendered_content, logo=None)
+    await require_printable(rendered_content)
 
     async with begin_write(resources, claims) as transaction:
         calcdoc = await get_visible_record(transaction, CalcDoc, calcdoc_id)

@@ -55,3 +55,17 @@ def compile_letter(content: CalcDocContent, logo: bytes | None) -> bytes:
 async def render_letter(content: CalcDocContent, *, logo: bytes | None) -> bytes:
     loop = asyncio.get_running_loop()
     return await loop.run_in_executor(RENDER_POOL, compile_letter, content, logo)
+
+
+async def require_printable(content: CalcDocContent) -> None:
+    """Render `content` as a trial, and raise `UnprintableCharacterError` for a missing glyph.
+
+    Laying out table rows takes most of the time, so one row carries the words of all lines.
+    """
+    words = (
+        word for line in content.lines for word in f"{line.name} {line.description}".split(" ")
+    )
+    merged_line = content.lines[0].model_copy(
+        update={"description": " ".join(dict.fromkeys(words))}
+    )
+    await render_letter(content.model_copy(update={"lines": [merged_line]}), logo=None)

@@ -1,0 +1,98 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import { CalcDocScreen } from "./CalcDocScreen";
+import {
+  buildDraftOf,
+  buildFinalQuote,
+  buildIssuedInvoice,
+  buildMeasurement,
+  buildPayment,
+  buildReplica,
+  buildSourcedLines,
+  buildTimeEntry,
+  PROJECT,
+} from "../../test/billingFactories";
+import { renderScreen } from "../../test/renderScreen";
+
+function renderCalcDoc(calcDoc, { calcdocs = [], ...records } = {}) {
+  return renderScreen(CalcDocScreen, {
+    params: { projectId: PROJECT.id, recordId: calcDoc.id },
+    records: buildReplica({ ...records, calcdocs: [calcDoc, ...calcdocs] }),
+  });
+}
+
+function pressButton(name) {
+  return fireEventAsync.press(screen.getByRole("button", { name }));
+}
+
+describe("a draft", () => {
+  it("adds measurements but not hours by default", async () => {
+    const records = { measurements: [buildMeasurement()], timeEntries: [buildTimeEntry()] };
+    await renderCalcDoc(buildDraftOf("quote", { lines: [] }), records);
+
+    await pressButton(/Not in this quote yet/);
+    await pressButton("Add 1 line");
+
+    expect(screen.getByLabelText("Net €477.75")).toBeOnTheScreen();
+  });
+
+  it("offers to update a line whose measurement has changed", async () => {
+    const measurement = buildMeasurement();
+    const draft = buildDraftOf("quote", {
+      lines: buildSourcedLines({ measurements: [measurement] }),
+    });
+    await renderCalcDoc(draft, { measurements: [{ ...measurement, quantity: "16.000" }] });
+
+    await pressButton("Update");
+
+    expect(screen.getByText("16.000 m² × €32.50")).toBeOnTheScreen();
+  });
+
+  it("cannot be finalised without a connection", async () => {
+    await renderCalcDoc(buildDraftOf("quote"));
+
+    expect(screen.getByRole("button", { name: "Finalise" })).toBeDisabled();
+  });
+
+  it("of a final invoice deducts the progress payments", async () => {
+    const progressInvoice = buildIssuedInvoice({ invoiceType: "progress" });
+
+    await renderCalcDoc(buildDraftOf("invoice", { invoiceType: "final" }), {
+      calcdocs: [progressInvoice],
+      payments: [buildPayment(progressInvoice, "19.00")],
+    });
+
+    expect(screen.getByLabelText("Balance €100.00")).toBeOnTheScreen();
+  });
+});
+
+describe("a final document", () => {
+  it("queues the customer's answer", async () => {
+    const phone = await renderCalcDoc(buildFinalQuote());
+
+    await fireEventAsync.press(screen.getByRole("radio", { name: "Accepted" }));
+
+    expect(phone.state.writeQueue.writes[0].request.body).toEqual({ quoteDecision: "accepted" });
+  });
+
+  it("offers no second invoice for a quote", async () => {
+    const quote = buildFinalQuote();
+
+    await renderCalcDoc(quote, { calcdocs: [buildIssuedInvoice({ quoteId: quote.id })] });
+
+    expect(screen.getByText("RE-2027-0001")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Create invoice" })).toBeNull();
+  });
+
+  it("shows the hours of a line by day", async () => {
+    const timeEntries = [buildTimeEntry(), buildTimeEntry()];
+    await renderCalcDoc(buildIssuedInvoice({ lines: buildSourcedLines({ timeEntries }) }), {
+      timeEntries,
+    });
+
+    await pressButton(/Labour/);
+
+    expect(screen.getByText("Mon, 11 Jan")).toBeOnTheScreen();
+    expect(screen.getByText("1:40 h")).toBeOnTheScreen();
+  });
+});

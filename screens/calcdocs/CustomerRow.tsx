@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../../components";
+import { getLegalName } from "../../domain/billing/summaries";
+import { addDays } from "../../domain/calendar";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useCompanyRecord } from "../../hooks/useRecords";
+import { useCompany } from "../../hooks/useSession";
+import { useToday } from "../../hooks/useToday";
+import type { CalcDoc } from "../../types/records";
+
+interface CustomerRowProps {
+  calcDoc: CalcDoc;
+  onPress?(): void;
+}
+
+/** The recipient and the dates. A draft shows those that finalising today would give it. */
+export function CustomerRow({ calcDoc, onPress }: CustomerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDateRange } = useFormatter();
+  const { quoteValidityDays, paymentTermDays } = useCompany();
+  const today = useToday();
+  const project = useCompanyRecord("projects", calcDoc.projectId);
+  const contact = useCompanyRecord("contacts", project?.contactId);
+  const buyer = calcDoc.snapshot?.buyer ?? contact;
+  const { serviceStart, serviceEnd } = calcDoc;
+  const validUntil = formatDate(calcDoc.validUntil ?? addDays(today, quoteValidityDays));
+  const dueDate = formatDate(calcDoc.dueDate ?? addDays(today, paymentTermDays));
+  const isPayable = calcDoc.kind === "invoice" && calcDoc.invoiceType !== "cancellation";
+  const facts = [
+    serviceStart &&
+      t("calcdocs.servicePeriod", {
+        period: formatDateRange(serviceStart, serviceEnd ?? serviceStart),
+      }),
+    calcDoc.kind === "quote" && t("calcdocs.validUntil", { date: validUntil }),
+    isPayable && t("calcdocs.dueOn", { date: dueDate }),
+  ];
+  return (
+    <ListRow
+      icon="account-outline"
+      title={buyer ? getLegalName(buyer) : ""}
+      subtitle={facts.filter(Boolean).join("\n")}
+      onPress={onPress}
+    />
+  );
+}

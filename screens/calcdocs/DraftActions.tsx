@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { getTypeLabel } from "./labels";
+import { MissingDataSheet } from "./MissingDataSheet";
+import { useAmountDue } from "./Totals";
+import { AppText, Button, useConfirm } from "../../components";
+import { layout } from "../../constants/styles";
+import { useAction } from "../../hooks/useAction";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { ApiError } from "../../services/apiErrors";
+import { describeErrorResponse } from "../../services/errorMessages";
+import { selectIsOnline } from "../../store/connectionSlice";
+import { downloadPreview, finaliseDraft } from "../../store/thunks/calcDocThunks";
+import type { CalcDoc, ErrorResponse } from "../../types/records";
+
+const TEXT_FIELDS = [
+  "line",
+  "openingText",
+  "closingText",
+  "customer",
+  "company",
+  "project",
+] as const;
+
+/** Adds where an unprintable character stands. */
+function describeRefusal(error: ErrorResponse, t: TFunction): string {
+  const field = TEXT_FIELDS.find((name) => name === error.details.field);
+  const location =
+    field && t(`calcdocs.unprintable.${field}`, { position: error.details.position });
+  return [describeErrorResponse(error), location].filter(Boolean).join(" ");
+}
+
+interface DraftActionsProps {
+  draft: CalcDoc;
+  isWritable: boolean;
+}
+
+/** Preview and Finalise. The server renders and numbers documents, so both need a connection. */
+export function DraftActions({ draft, isWritable }: DraftActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { formatMoney } = useFormatter();
+  const amountDue = useAmountDue(draft);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [missingKeys, setMissingKeys] = useState<string[] | null>(null);
+
+  async function explainRefusal(error: unknown): Promise<void> {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    if (error.body.code === "calcdoc_incomplete") {
+      setMissingKeys(error.body.details.missing?.split(",") ?? []);
+      return;
+    }
+    const message = describeRefusal(error.body, t);
+    const title = t("calcdocs.finalising.refused");
+    await confirm({ title, message, confirmLabel: t("common.ok"), cancelLabel: null });
+  }
+
+  function showPdf(path: string): void {
+    const name = `${getTypeLabel(draft, t)} (${t("calcdocs.states.draft")}).pdf`;
+    const title = t("calcdocs.preview");
+    navigation.navigate("FileViewer", { title, path, name, mime: "application/pdf" });
+  }
+
+  const [openPreview, isPreviewLoading] = useAction(() =>
+    dispatch(downloadPreview(draft)).then(showPdf, explainRefusal),
+  );
+  const [confirmFinalising, isFinalising] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t(`calcdocs.finalising.title.${draft.kind}`),
+      message: t(`calcdocs.finalising.message.${draft.kind}`, { amount: formatMoney(amountDue) }),
+      confirmLabel: t("calcdocs.finalise"),
+    });
+    if (isConfirmed) {
+      await dispatch(finaliseDraft(draft)).catch(explainRefusal);
+    }
+  });
+
+  const isDisabled = !isOnline || draft.lines.length === 0;
+  return (
+    <>
+      {!isOnline && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t("calcdocs.finalising.offline")}
+        </AppText>
+      )}
+      <View style={layout.row}>
+        <Button
+          variant="tonal"
+          icon="eye-outline"
+          label={t("calcdocs.preview")}
+          isDisabled={isDisabled}
+          isBusy={isPreviewLoading}
+          onPress={openPreview}
+        />
+        <Button
+          icon="lock-outline"
+          label={t("calcdocs.finalise")}
+          isDisabled={isDisabled || !isWritable}
+          isBusy={isFinalising}
+          onPress={confirmFinalising}
+          style={layout.fill}
+        />
+      </View>
+      {missingKeys && (
+        <MissingDataSheet
+          draft={draft}
+          missingKeys={missingKeys}
+          onClose={() => setMissingKeys(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AddLineControls } from "./AddLineControls";
+import { selectSources } from "./billingSelectors";
+import { CustomerRow } from "./CustomerRow";
+import { DraftActions } from "./DraftActions";
+import { LineRow } from "./LineRow";
+import { Totals } from "./Totals";
+import { AppText, BottomBar, ListRow, Notice, RowGroup, SectionHeader } from "../../components";
+import { ReorderableList } from "../../components/lists/ReorderableList";
+import { layout } from "../../constants/styles";
+import { hasChangedSource, mergeLines, refreshLines } from "../../domain/billing/lines";
+import type { CalcLine } from "../../domain/billing/sources";
+import { useAction } from "../../hooks/useAction";
+import { useIsProjectWritable } from "../../hooks/useRecords";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { updateDraft } from "../../store/thunks/calcDocThunks";
+import type { CalcDoc } from "../../types/records";
+
+/** The calculation: a draft's lines, the ways to add more, and its totals. */
+export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { projectId, id: recordId, lines } = draft;
+  const isWritable = useIsProjectWritable(projectId);
+  const [isReordering, setIsReordering] = useState(false);
+  const sources = useAppSelector((state) => selectSources(state, projectId));
+  const outdatedLines = useMemo(
+    () => new Set(lines.filter((line) => hasChangedSource(line, sources))),
+    [lines, sources],
+  );
+  const [saveLines] = useAction((nextLines: CalcLine[]) =>
+    dispatch(updateDraft(draft, { lines: nextLines })),
+  );
+  const openDetails = (): void =>
+    navigation.navigate("CalcDocDetailsForm", { projectId, recordId });
+
+  function getWarning(line: CalcLine): string | undefined {
+    if (outdatedLines.has(line)) {
+      return t("calcdocs.line.outdated");
+    }
+    return Number(line.unitPrice) === 0 ? t("calcdocs.line.noPrice") : undefined;
+  }
+
+  function renderLine(line: CalcLine): ReactElement {
+    const openForm = (): void =>
+      navigation.navigate("CalcLineForm", { projectId, recordId, lineId: line.id });
+    const onPress = isWritable ? openForm : undefined;
+    return <LineRow calcDoc={draft} line={line} warning={getWarning(line)} onPress={onPress} />;
+  }
+
+  const reorderAction = {
+    label: t(isReordering ? "common.done" : "calcdocs.reorder"),
+    onPress: (): void => setIsReordering(!isReordering),
+  };
+  const header = (
+    <View style={layout.stack}>
+      {!isWritable && <Notice icon="lock-outline" message={t("calcdocs.projectClosed")} />}
+      <RowGroup>
+        <CustomerRow calcDoc={draft} onPress={isWritable ? openDetails : undefined} />
+      </RowGroup>
+      {isWritable && outdatedLines.size > 0 && (
+        <Notice
+          tone="warning"
+          message={t("calcdocs.outdatedLines", { count: outdatedLines.size })}
+          action={{
+            label: t("calcdocs.refresh"),
+            onPress: () => saveLines(refreshLines(lines, sources)),
+          }}
+        />
+      )}
+      <SectionHeader
+        title={t("calcdocs.lines")}
+        action={isReordering || (isWritable && lines.length > 1) ? reorderAction : undefined}
+      />
+      {lines.length === 0 && <AppText color="textSecondary">{t("calcdocs.noLines")}</AppText>}
+    </View>
+  );
+  const footer = isWritable && !isReordering && (
+    <AddLineControls
+      draft={draft}
+      sources={sources}
+      onAdd={(addedLines) => saveLines(mergeLines(lines, addedLines, sources))}
+    />
+  );
+  return (
+    <>
+      <ReorderableList
+        items={lines}
+        getLabel={(line) => line.name}
+        renderItem={(line, handle) =>
+          isReordering ? <ListRow title={line.name} accessory={handle} /> : renderLine(line)
+        }
+        onReorder={isReordering ? saveLines : undefined}
+        header={header}
+        footer={footer}
+      />
+      {!isReordering && (
+        <BottomBar>
+          <Totals calcDoc={draft} />
+          <DraftActions draft={draft} isWritable={isWritable} />
+        </BottomBar>
+      )}
+    </>
+  );
+}
