@@ -1,11 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../basics/AppText";
-import { IconButton } from "../basics/IconButton";
-import { layout } from "../../constants/styles";
-import { spacing } from "../../constants/theme";
+import { PeriodStepper } from "./PeriodStepper";
 import { addDays, getIsoWeek } from "../../domain/calendar";
 import { useFormatter } from "../../hooks/useFormatter";
 
@@ -18,27 +14,12 @@ export function WeekStepper({ weekStart, onChange }: WeekStepperProps): ReactEle
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   return (
-    <View style={[layout.row, layout.readableWidth, styles.stepper]}>
-      <IconButton
-        icon="chevron-left"
-        label={t("planning.previousWeek")}
-        onPress={() => onChange(addDays(weekStart, -7))}
-      />
-      <AppText aria-live="polite" color="textSecondary" align="center" style={layout.fill}>
-        <AppText weight="semibold">
-          {t("planning.week", { week: getIsoWeek(weekStart).week })}
-        </AppText>
-        {` · ${formatDateRange(weekStart, addDays(weekStart, 6))}`}
-      </AppText>
-      <IconButton
-        icon="chevron-right"
-        label={t("planning.nextWeek")}
-        onPress={() => onChange(addDays(weekStart, 7))}
-      />
-    </View>
+    <PeriodStepper
+      title={t("planning.week", { week: getIsoWeek(weekStart).week })}
+      dates={formatDateRange(weekStart, addDays(weekStart, 6))}
+      previousLabel={t("planning.previousWeek")}
+      nextLabel={t("planning.nextWeek")}
+      onStep={(direction) => onChange(addDays(weekStart, 7 * direction))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { paddingHorizontal: spacing.xs },
-});

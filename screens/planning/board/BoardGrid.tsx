@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { BoardCell, type CellPressHandler } from "./BoardCell";
@@ -32,7 +32,7 @@ export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps
   const { listTiles, describeCell } = useCellPresenter(board);
   const { height: windowHeight } = useWindowDimensions();
   const [scrollStep, setScrollStep] = useState(0);
-  const { rowsRef, daysRef, scrollX } = viewport;
+  const { rowsRef, daysRef, scrollX, trackRowsScroll, trackDaysScroll } = viewport;
   const { rows, nameWidth, dayWidth, contentHeight } = board.geometry;
 
   const minTop = (scrollStep - 1) * OVERSCAN_HEIGHT;
@@ -61,12 +61,14 @@ export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps
   return (
     <>
       <DayHeader board={board} scrollX={scrollX} />
-      <Animated.ScrollView
+      <ScrollView
         ref={rowsRef}
         refreshControl={refreshControl}
-        onScroll={({ nativeEvent }) =>
-          setScrollStep(Math.floor(nativeEvent.contentOffset.y / OVERSCAN_HEIGHT))
-        }
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          trackRowsScroll(contentOffset.y);
+          setScrollStep(Math.floor(contentOffset.y / OVERSCAN_HEIGHT));
+        }}
         contentContainerStyle={[styles.columns, { height: contentHeight + spacing.lg }]}
       >
         {/* Each cell's accessible name includes the name of its row. */}
@@ -80,6 +82,7 @@ export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps
         <Animated.ScrollView
           ref={daysRef}
           horizontal
+          onScroll={trackDaysScroll}
           bounces={false}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{ width: dayWidth * board.plan.dates.length }}
@@ -92,7 +95,7 @@ export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps
             <SectionHeader title={t("planning.board.reservations")} />
           </View>
         )}
-      </Animated.ScrollView>
+      </ScrollView>
     </>
   );
 }

@@ -1,11 +1,10 @@
 import { type RefObject, useRef } from "react";
-import { useWindowDimensions, type View } from "react-native";
-import type Animated from "react-native-reanimated";
+import { type ScrollView, useWindowDimensions, type View } from "react-native";
 import {
-  type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
-  useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from "react-native-reanimated";
 
 import type { Point, Rectangle, Viewport } from "../../../domain/planning/geometry";
@@ -13,9 +12,11 @@ import type { Point, Rectangle, Viewport } from "../../../domain/planning/geomet
 export interface BoardViewport {
   frameRef: RefObject<View | null>;
   /** The vertical scroll view, and the horizontal one inside it. */
-  rowsRef: AnimatedRef<Animated.ScrollView>;
-  daysRef: AnimatedRef<Animated.ScrollView>;
+  rowsRef: RefObject<ScrollView | null>;
+  daysRef: RefObject<ScrollView | null>;
   scrollX: SharedValue<number>;
+  trackDaysScroll: ScrollHandlerProcessed;
+  trackRowsScroll(offset: number): void;
   measureFrame(): void;
   /** `x` and `y` are the viewport's position on the screen. */
   getViewport(): Viewport & Point;
@@ -27,17 +28,25 @@ export function useBoardViewport(): BoardViewport {
   const { width, height } = useWindowDimensions();
   const frame = useRef<Rectangle>({ x: 0, y: 0, width, height });
   const frameRef = useRef<View>(null);
-  const rowsRef = useAnimatedRef<Animated.ScrollView>();
-  const daysRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(daysRef);
-  const scrollY = useScrollOffset(rowsRef);
+  const rowsRef = useRef<ScrollView>(null);
+  const daysRef = useRef<ScrollView>(null);
+  const scrollX = useSharedValue(0);
+  const scrollY = useRef(0);
+  const trackDaysScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   return {
     frameRef,
     rowsRef,
     daysRef,
     scrollX,
-    getViewport: () => ({ ...frame.current, scrollOffset: { x: scrollX.get(), y: scrollY.get() } }),
+    trackDaysScroll,
+    trackRowsScroll(offset) {
+      scrollY.current = offset;
+    },
+    getViewport: () => ({
+      ...frame.current,
+      scrollOffset: { x: scrollX.get(), y: scrollY.current },
+    }),
     measureFrame() {
       frameRef.current?.measure((_x, _y, frameWidth, frameHeight, pageX, pageY) => {
         frame.current = { x: pageX, y: pageY, width: frameWidth, height: frameHeight };
@@ -45,7 +54,7 @@ export function useBoardViewport(): BoardViewport {
     },
     scrollBy({ x, y }) {
       daysRef.current?.scrollTo({ x: Math.max(0, scrollX.get() + x), animated: false });
-      rowsRef.current?.scrollTo({ y: Math.max(0, scrollY.get() + y), animated: false });
+      rowsRef.current?.scrollTo({ y: Math.max(0, scrollY.current + y), animated: false });
     },
   };
 }
