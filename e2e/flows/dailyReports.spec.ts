@@ -35,7 +35,7 @@ test("four taps stop the timer and submit the pre-filled report", async ({ phone
   await phone.openTab("Today");
   await phone.tapRow("Daily report");
   await phone.tapButton("Submit report");
-  await phone.tapButton("Stop and submit");
+  await phone.tapButton("Stop and continue");
 
   const content = { usages: [{ name: "Tile adhesive" }], tasks: [{ title: "Level the floor" }] };
   await expect

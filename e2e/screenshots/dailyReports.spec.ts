@@ -9,7 +9,11 @@ test("report form and signature", async ({ phone, demo, t, captureScreen }) => {
   await phone.tapButton(t("dailyReports.todayReport"));
   await phone.getControl("radio", t("dailyReports.weathers.cloudy")).click();
   await captureScreen("reports-form");
+  // Offline, the stopped timer does not change the shared demo company.
+  await phone.goOffline();
   await phone.tapRow(t("dailyReports.signature.title"));
+  await captureScreen("reports-running-timer");
+  await phone.tapButton(t("dailyReports.runningTimer.confirm"));
   await drawSignature(phone);
   await captureScreen("reports-signature");
   await phone.tapButton(t("dailyReports.signature.accept"));
@@ -22,9 +26,10 @@ test("office list and submitted report", async ({ phone, demo, t, captureScreen 
   await phone.openTab(t("common.tabs.More"));
   await phone.tapRow(t("dailyReports.title"));
   await captureScreen("reports-list");
-  await phone.getControl("radio", new RegExp(t("dailyReports.filters.submitted"))).click();
-  await phone.tapRow("Jonas");
+  await phone.tapRow(`Jonas Keller Badsanierung ${t("dailyReports.statuses.submitted")}`);
   await captureScreen("reports-submitted");
+  await phone.getControl("button", t("dailyReports.reopen")).scrollIntoViewIfNeeded();
+  await captureScreen("reports-submitted-signature");
   await phone.tapButton(t("dailyReports.reopen"));
   await captureScreen("reports-reopen");
   await phone.tapButton(t("common.cancel"));

@@ -14,6 +14,7 @@ export const dailyReports = {
   recorded: "Erfasst",
   recordedToday: "Heute erfasst",
   recordedBy: "Erfasst von {{memberName}}",
+  signedContent: "Vom Kunden unterschrieben",
   timeKinds: { work: "Arbeitszeit", travel: "Fahrzeit" },
   noTime: "Keine Zeit erfasst",
   photos: "Fotos",
@@ -51,7 +52,7 @@ export const dailyReports = {
   runningTimer: {
     title: "Ihr Timer läuft noch",
     message: "Er wird jetzt gestoppt, damit der Bericht Ihre endgültigen Stunden enthält.",
-    confirm: "Stoppen und abgeben",
+    confirm: "Stoppen und weiter",
   },
   reopening: {
     title: "Bericht wieder öffnen?",
@@ -71,6 +72,9 @@ export const dailyReports = {
     signedBy: "Unterschrieben von {{signerName}}",
     pad: "Unterschriftsfeld",
     signHere: "Mit dem Finger unterschreiben",
+    summary_zero: "{{duration}}, kein Material",
+    summary_one: "{{duration}} und {{count}} Position",
+    summary_other: "{{duration}} und {{count}} Positionen",
     statement: "Die Unterschrift bestätigt Stunden und Material in diesem Bericht.",
     clear: "Unterschrift löschen",
     accept: "Unterschrift übernehmen",

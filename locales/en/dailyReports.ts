@@ -14,6 +14,7 @@ export const dailyReports = {
   recorded: "Recorded",
   recordedToday: "Recorded today",
   recordedBy: "Recorded by {{memberName}}",
+  signedContent: "As signed by the customer",
   timeKinds: { work: "Working time", travel: "Travel time" },
   noTime: "No time recorded",
   photos: "Photos",
@@ -51,7 +52,7 @@ export const dailyReports = {
   runningTimer: {
     title: "Your timer is still running",
     message: "It stops now, so that the report has your final hours.",
-    confirm: "Stop and submit",
+    confirm: "Stop and continue",
   },
   reopening: {
     title: "Reopen this report?",
@@ -71,6 +72,9 @@ export const dailyReports = {
     signedBy: "Signed by {{signerName}}",
     pad: "Signature pad",
     signHere: "Sign with your finger",
+    summary_zero: "{{duration}}, no material",
+    summary_one: "{{duration}} and {{count}} item",
+    summary_other: "{{duration}} and {{count}} items",
     statement: "The signature confirms the hours and material in this report.",
     clear: "Clear signature",
     accept: "Use signature",

@@ -9,7 +9,7 @@ import { USAGE_KINDS } from "../../domain/usages";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompany } from "../../hooks/useSession";
 import type { ProjectProps, ProjectTabName } from "../../types/navigation";
-import { USAGE_ICONS } from "../usages/usageIcons";
+import { KIND_ICONS } from "../catalog/itemIcons";
 
 interface CostSheetProps extends ProjectProps {
   costs: ProjectCosts;
@@ -49,7 +49,7 @@ export function CostSheet({
         {USAGE_KINDS.map((kind) => (
           <ListRow
             key={kind}
-            icon={USAGE_ICONS[kind]}
+            icon={KIND_ICONS[kind]}
             title={t(`costs.categories.${kind}`)}
             value={formatMoney(costs.amounts[kind])}
             trailing={null}

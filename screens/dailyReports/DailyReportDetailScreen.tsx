@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ReportContentRows } from "./ReportContentRows";
-import { ReportPhotoGrid } from "./ReportPhotoGrid";
 import { ReportStatusChip } from "./ReportStatusChip";
 import { SignatureCard } from "./SignatureCard";
+import { StoredContentSection } from "./StoredContentSection";
 import { useDaySubtitle } from "./useDaySubtitle";
 import { usePrefilledContent } from "./usePrefilledContent";
 import { usePrintReport } from "./usePrintReport";
@@ -22,7 +21,6 @@ import {
   RowGroup,
   ScreenLayout,
   ScrollBody,
-  SectionHeader,
   TopBar,
   useConfirm,
 } from "../../components";
@@ -134,6 +132,7 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
     return <MissingRecordScreen title={title} />;
   }
   const content = report.content ?? prefilledContent;
+  const isSubmitted = report.status === "submitted";
   const statusChip = (
     <View style={styles.statusChip}>
       <ReportStatusChip status={report.status} />
@@ -143,11 +142,11 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
     <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={statusChip} />}>
       <ScrollBody>
         <ReportFacts report={report} />
-        <SectionHeader title={t("dailyReports.recorded")} />
-        <ReportContentRows content={content} />
-        {content.photos.length > 0 && (
-          <ReportPhotoGrid projectId={day.projectId} photos={content.photos} />
-        )}
+        <StoredContentSection
+          title={t("dailyReports.recorded")}
+          projectId={day.projectId}
+          content={content}
+        />
         {report.notes !== "" && (
           <Card style={styles.notes}>
             <AppText variant="caption" color="textSecondary">
@@ -157,11 +156,9 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
           </Card>
         )}
         {report.signature && <SignatureCard signature={report.signature} />}
-        {canManage && isWritable && report.status === "submitted" && (
-          <ReopenButton report={report} />
-        )}
+        {canManage && isWritable && isSubmitted && <ReopenButton report={report} />}
       </ScrollBody>
-      {report.content && <PrintBar report={report} content={report.content} />}
+      {isSubmitted && <PrintBar report={report} content={content} />}
     </ScreenLayout>
   );
 }

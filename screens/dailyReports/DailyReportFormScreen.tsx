@@ -1,12 +1,13 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { RecordedSection } from "./RecordedSection";
 import { reportSchema, type ReportValues } from "./reportSchema";
 import { ReportStatusChip } from "./ReportStatusChip";
 import { SignatureField } from "./SignatureField";
+import { StoredContentSection } from "./StoredContentSection";
 import { useDaySubtitle } from "./useDaySubtitle";
 import { type ReportEditorParams, useReportEditor } from "./useReportEditor";
 import { WEATHER_ICONS } from "./weatherIcons";
@@ -23,12 +24,10 @@ import { WEATHER_KEYS } from "../../domain/dailyReports/weather";
 import { useAction } from "../../hooks/useAction";
 import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import type { Schemas } from "../../types/records";
 
-type DailyReportFormParams = ReportEditorParams & {
-  /** Handed back by the signature screen. */
-  signature?: Schemas["ReportSignature"];
-};
+/** The signature screen hands back `signature` and the `content` that it confirms. */
+type DailyReportFormParams = ReportEditorParams &
+  Partial<Pick<ReportValues, "signature" | "content">>;
 
 function WeatherField(): ReactElement {
   const { t } = useTranslation();
@@ -51,11 +50,12 @@ function WeatherField(): ReactElement {
 export function DailyReportFormScreen({
   route,
 }: StaticScreenProps<DailyReportFormParams>): ReactElement {
-  const { signature } = route.params;
+  const { signature, content } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { day, report, initialValues, ...editor } = useReportEditor(route.params);
   const form = useValidatedForm(reportSchema, initialValues);
+  const signedContent = useWatch({ control: form.control, name: "content" });
   const subtitle = useDaySubtitle(day);
   const deleteDraft = useConfirmedDeletion(
     "dailyReports",
@@ -64,10 +64,11 @@ export function DailyReportFormScreen({
   );
 
   useEffect(() => {
-    if (signature) {
+    if (signature && content) {
+      form.setValue("content", content, { shouldDirty: true });
       form.setValue("signature", signature, { shouldDirty: true });
     }
-  }, [form, signature]);
+  }, [content, form, signature]);
 
   const [saveDraft] = useAction(() =>
     form.handleSubmit(async (values) => {
@@ -113,9 +114,17 @@ export function DailyReportFormScreen({
     >
       <SectionHeader title={t("dailyReports.weather")} />
       <WeatherField />
-      <RecordedSection day={day} />
+      {signedContent ? (
+        <StoredContentSection
+          title={t("dailyReports.signedContent")}
+          projectId={day.projectId}
+          content={signedContent}
+        />
+      ) : (
+        <RecordedSection day={day} />
+      )}
       <FormTextField control={form.control} name="notes" label={t("common.notes")} multiline />
-      <SignatureField day={day} />
+      <SignatureField day={day} onBeforeSigning={editor.stopOwnTimer} />
     </FormScreen>
   );
 }

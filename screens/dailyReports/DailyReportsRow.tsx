@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components";
 import { useAppSelector } from "../../hooks/useStore";
 import { useToday } from "../../hooks/useToday";
-import { selectReportDays } from "../../store/selectors/dailyReportSelectors";
+import { selectProjectReportDays } from "../../store/selectors/dailyReportSelectors";
 import type { ProjectProps } from "../../types/navigation";
 
 const COUNTED_STATUSES = ["submitted", "draft", "missing"] as const;
@@ -14,7 +14,7 @@ export function DailyReportsRow({ projectId }: ProjectProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const days = useAppSelector((state) => selectReportDays(state, projectId, today));
+  const days = useAppSelector((state) => selectProjectReportDays(state, projectId, today));
   const countTexts = COUNTED_STATUSES.flatMap((status) => {
     const count = days.filter((day) => day.status === status).length;
     return count > 0 ? t(`dailyReports.counts.${status}`, { count }) : [];

@@ -11,8 +11,8 @@ import { useCurrentMember } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
 import { useToday } from "../../hooks/useToday";
 import { selectDayRecords } from "../../store/selectors/dailyReportSelectors";
+import { KIND_ICONS } from "../catalog/itemIcons";
 import { PhotoStrip } from "../photos/PhotoStrip";
-import { USAGE_ICONS } from "../usages/usageIcons";
 
 /** The pre-filled part of the form, with a way to add what the member forgot to record. */
 export function RecordedSection({ day }: { day: ReportDay }): ReactElement {
@@ -34,7 +34,7 @@ export function RecordedSection({ day }: { day: ReportDay }): ReactElement {
     },
     {
       label: t("usages.log"),
-      icon: USAGE_ICONS.material,
+      icon: KIND_ICONS.material,
       onPress: () => navigation.navigate("UsageForm", { projectId, date }),
     },
     isToday && {

@@ -6,7 +6,7 @@ import { calculateReportedMinutes, type ReportContent } from "../../domain/daily
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Schemas } from "../../types/records";
 import { describeUsageKind } from "../../utils/siteWorkTexts";
-import { USAGE_ICONS } from "../usages/usageIcons";
+import { KIND_ICONS } from "../catalog/itemIcons";
 
 function TimeRow({ entry }: { entry: Schemas["ReportTimeEntry"] }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function ReportContentRows({ content }: { content: ReportContent }): Reac
       {content.usages.map((usage, index) => (
         <ListRow
           key={index}
-          icon={USAGE_ICONS[usage.kind]}
+          icon={KIND_ICONS[usage.kind]}
           title={usage.name}
           subtitle={describeUsageKind(usage, formatter)}
           value={formatter.formatQuantity(usage.qty, usage.unit)}

@@ -11,6 +11,7 @@ import { useAppDispatch } from "../../hooks/useStore";
 import { loadFile } from "../../store/thunks/fileThunks";
 import type { ProjectProps } from "../../types/navigation";
 import type { Schemas } from "../../types/records";
+import { usePhotoLabel } from "../photos/usePhotoLabel";
 
 interface ReportPhotoGridProps extends ProjectProps {
   photos: readonly Schemas["ReportPhoto"][];
@@ -21,7 +22,7 @@ export function ReportPhotoGrid({ projectId, photos }: ReportPhotoGridProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const getPhotoLabel = ({ note }: { note: string }): string => note || t("photos.photo");
+  const getPhotoLabel = usePhotoLabel();
 
   const [openPhoto] = useAction(async (photo: Schemas["ReportPhoto"]) => {
     const { path } = await dispatch(loadFile({ scopeId: projectId, fileRef: photo.fileRef }));

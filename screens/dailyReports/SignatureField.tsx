@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ReportValues } from "./reportSchema";
@@ -9,11 +9,24 @@ import { ListRow, RowGroup, useConfirm } from "../../components";
 import type { ReportDay } from "../../domain/dailyReports/days";
 import { useAction } from "../../hooks/useAction";
 
-export function SignatureField({ day }: { day: ReportDay }): ReactElement {
+interface SignatureFieldProps {
+  day: ReportDay;
+  /** Resolve to `false` to stay on the form. */
+  onBeforeSigning(): Promise<boolean>;
+}
+
+export function SignatureField({ day, onBeforeSigning }: SignatureFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { value, onChange } = useController<ReportValues, "signature">({ name: "signature" }).field;
+  const { control, setValue } = useFormContext<ReportValues>();
+  const signature = useWatch({ control, name: "signature" });
+
+  const [startSigning] = useAction(async () => {
+    if (await onBeforeSigning()) {
+      navigation.navigate("Signature", day);
+    }
+  });
 
   const [removeSignature] = useAction(async () => {
     const isConfirmed = await confirm({
@@ -23,12 +36,13 @@ export function SignatureField({ day }: { day: ReportDay }): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      onChange(null);
+      setValue("signature", null, { shouldDirty: true });
+      setValue("content", null, { shouldDirty: true });
     }
   });
 
-  if (value) {
-    return <SignatureCard signature={value} onRemove={removeSignature} />;
+  if (signature) {
+    return <SignatureCard signature={signature} onRemove={removeSignature} />;
   }
   return (
     <RowGroup>
@@ -36,7 +50,7 @@ export function SignatureField({ day }: { day: ReportDay }): ReactElement {
         icon="signature-freehand"
         title={t("dailyReports.signature.title")}
         subtitle={t("dailyReports.signature.optional")}
-        onPress={() => navigation.navigate("Signature", day)}
+        onPress={startSigning}
       />
     </RowGroup>
   );

@@ -6,6 +6,7 @@ import { z } from "zod";
 
 import { SignaturePad } from "./SignaturePad";
 import { useDaySubtitle } from "./useDaySubtitle";
+import { usePrefilledContent } from "./usePrefilledContent";
 import {
   AppText,
   BottomBar,
@@ -16,11 +17,14 @@ import {
   TopBar,
 } from "../../components";
 import { spacing } from "../../constants/theme";
+import { calculateReportedMinutes, type ReportContent } from "../../domain/dailyReports/content";
 import type { ReportDay } from "../../domain/dailyReports/days";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { sumBy } from "../../utils/collections";
 import { requiredText } from "../../utils/validators";
 
 const signerSchema = z.object({ signerName: requiredText });
@@ -28,11 +32,28 @@ const signerSchema = z.object({ signerName: requiredText });
 /** The pad's height follows its width, so this keeps it on a wide screen without scrolling. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.7;
 
+function SignatureStatement({ content }: { content: ReportContent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const duration = formatDuration(sumBy(content.timeEntries, calculateReportedMinutes));
+  return (
+    <View>
+      <AppText variant="heading">
+        {t("dailyReports.signature.summary", { duration, count: content.usages.length })}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {t("dailyReports.signature.statement")}
+      </AppText>
+    </View>
+  );
+}
+
 /** Hands the signature back to the report form. Nothing scrolls, so no stroke moves the screen. */
 export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const subtitle = useDaySubtitle(route.params);
+  const content = usePrefilledContent(route.params);
   const project = useCompanyRecord("projects", route.params.projectId);
   const customer = useCompanyRecord("contacts", project?.contactId);
   const form = useValidatedForm(signerSchema, { signerName: customer?.name ?? "" });
@@ -45,7 +66,9 @@ export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactE
     form.handleSubmit(({ signerName }) => {
       const signature = { signerName, path, signedAt: new Date().toISOString() };
       allowLeaving();
-      navigation.dispatch(StackActions.popTo("DailyReportForm", { signature }, { merge: true }));
+      navigation.dispatch(
+        StackActions.popTo("DailyReportForm", { signature, content }, { merge: true }),
+      );
     })(),
   );
 
@@ -61,6 +84,7 @@ export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactE
   return (
     <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={clearButton} />}>
       <View style={[styles.content, { maxWidth }]}>
+        <SignatureStatement content={content} />
         <FormTextField
           control={form.control}
           name="signerName"
@@ -70,9 +94,6 @@ export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactE
           submitBehavior="blurAndSubmit"
         />
         <SignaturePad path={path} onChange={setPath} />
-        <AppText variant="small" color="textSecondary" align="center">
-          {t("dailyReports.signature.statement")}
-        </AppText>
       </View>
       <BottomBar>
         <Button

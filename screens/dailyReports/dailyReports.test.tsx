@@ -37,6 +37,16 @@ describe("form", () => {
     expect(screen.getByText("Tile adhesive")).toBeVisible();
   });
 
+  it("leaves out material that was logged after the customer signed", async () => {
+    const signature = { signerName: "Weber", path: "M1 1L2 2", signedAt: "2027-01-05T15:00:00Z" };
+    const dailyReports = [buildDailyReport({ status: "draft", signature, submittedAt: null })];
+
+    await renderDay(DailyReportFormScreen, { dailyReports, usages: [buildUsage()] });
+
+    expect(screen.getByText("As signed by the customer")).toBeVisible();
+    expect(screen.queryByText("Tile adhesive")).toBeNull();
+  });
+
   it("saves into the day's existing draft", async () => {
     const draft = buildDailyReport({ status: "draft", content: null, submittedAt: null });
     const phone = await renderDay(DailyReportFormScreen, { dailyReports: [draft] });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type ReportValues, toReportValues } from "./reportSchema";
 import { useConfirm } from "../../components";
 import { MAX_LIST_LENGTH } from "../../constants/limits";
-import { buildReportContent } from "../../domain/dailyReports/content";
+import { buildReportContent, type ReportContent } from "../../domain/dailyReports/content";
 import type { ReportDay } from "../../domain/dailyReports/days";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
@@ -22,9 +22,7 @@ import { useStopTimer } from "../time/useStopTimer";
 /** Without a record, `date` defaults to today and `memberId` to the current member. */
 export type ReportEditorParams = ProjectRecordEditorParams & Partial<ReportDay>;
 
-type Submission = Pick<DailyReport, "status" | "content" | "submittedAt">;
-
-const NOT_SUBMITTED: Submission = { status: "draft", content: null, submittedAt: null };
+type Submission = Pick<DailyReport, "status" | "submittedAt">;
 
 interface ReportEditor {
   day: ReportDay;
@@ -32,8 +30,14 @@ interface ReportEditor {
   report: DailyReport | undefined;
   initialValues: ReportValues;
   saveDraft(values: ReportValues): Promise<void>;
+  /** Asks first. Resolves to false if the current member's timer still runs for this report. */
+  stopOwnTimer(): Promise<boolean>;
   /** Resolves to false if the user keeps a running timer instead. */
   submitReport(values: ReportValues): Promise<boolean>;
+}
+
+function isTooLong(items: readonly unknown[]): boolean {
+  return items.length > MAX_LIST_LENGTH;
 }
 
 export function useReportEditor(params: ReportEditorParams): ReportEditor {
@@ -54,6 +58,9 @@ export function useReportEditor(params: ReportEditorParams): ReportEditor {
     if (report?.status === "submitted") {
       throw createRefusal("daily_report_submitted");
     }
+    if (fields.content && Object.values(fields.content).some(isTooLong)) {
+      throw createRefusal("limit_exceeded", { limit: String(MAX_LIST_LENGTH) });
+    }
     await saveWrite(
       report
         ? buildUpdateWrite("dailyReports", report, pickChangedFields(report, fields))
@@ -61,7 +68,6 @@ export function useReportEditor(params: ReportEditorParams): ReportEditor {
     );
   }
 
-  /** Resolves to false if the current member's timer still runs for this report. */
   async function stopOwnTimer(): Promise<boolean> {
     const { timeEntries } = selectDayRecords(store.getState(), day);
     const timer = timeEntries.find((entry) => entry.end === null);
@@ -76,17 +82,18 @@ export function useReportEditor(params: ReportEditorParams): ReportEditor {
     return isConfirmed && (await stopTimer(timer)) !== undefined;
   }
 
+  function buildCurrentContent(now: string): ReportContent {
+    const state = store.getState();
+    const catalogItems = selectCompanyTable(state, "catalogItems");
+    return buildReportContent(selectDayRecords(state, day), catalogItems, now);
+  }
+
   async function submitReport(values: ReportValues): Promise<boolean> {
-    if (!(await stopOwnTimer())) {
+    if (!values.signature && !(await stopOwnTimer())) {
       return false;
     }
-    const state = store.getState();
     const submittedAt = new Date().toISOString();
-    const catalogItems = selectCompanyTable(state, "catalogItems");
-    const content = buildReportContent(selectDayRecords(state, day), catalogItems, submittedAt);
-    if (Object.values(content).some((items) => items.length > MAX_LIST_LENGTH)) {
-      throw createRefusal("limit_exceeded", { limit: String(MAX_LIST_LENGTH) });
-    }
+    const content = values.content ?? buildCurrentContent(submittedAt);
     await saveReport({ ...values, status: "submitted", content, submittedAt });
     return true;
   }
@@ -95,7 +102,8 @@ export function useReportEditor(params: ReportEditorParams): ReportEditor {
     day,
     report,
     initialValues: toReportValues(initialRecord ?? report),
-    saveDraft: (values) => saveReport({ ...values, ...NOT_SUBMITTED }),
+    saveDraft: (values) => saveReport({ ...values, status: "draft", submittedAt: null }),
+    stopOwnTimer,
     submitReport,
   };
 }

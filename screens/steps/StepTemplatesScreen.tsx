@@ -11,10 +11,12 @@ import {
   TextPromptSheet,
   TopBar,
 } from "../../components";
+import { isTradeKey } from "../../constants/trades";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecords } from "../../hooks/useRecords";
 import { useTrades } from "../../hooks/useTrades";
 import { sortByName } from "../../utils/collections";
+import { TRADE_ICONS } from "../catalog/itemIcons";
 
 export function StepTemplatesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function StepTemplatesScreen(): ReactElement {
     const count = templates.find((template) => template.trade === trade)?.titles.length;
     return (
       <ListRow
-        icon="format-list-checks"
+        icon={isTradeKey(trade) ? TRADE_ICONS[trade] : "format-list-checks"}
         title={formatTrade(trade)}
         subtitle={count ? t("steps.count", { count }) : t("steps.empty.title")}
         onPress={() => navigation.navigate("StepTemplateForm", { trade })}

@@ -13,21 +13,22 @@ import { usePermissions } from "../../hooks/useSession";
 export function UsageAmountFields(): ReactElement {
   const { t } = useTranslation();
   const { canManage } = usePermissions();
-  const { control } = useFormContext<UsageInput>();
+  const { control, getValues } = useFormContext<UsageInput>();
   const [itemId, kind, unit] = useWatch({ control, name: ["itemId", "kind", "unit"] });
   const isHourly = isHourlyMachine({ kind, unit });
   const isFreeItem = itemId === null;
   const unitLabel = t(`common.units.${unit}`);
 
   return (
-    // Next follows the order of mounting, so the key remounts these fields when others appear.
-    <View key={`${isFreeItem}/${kind}/${isHourly}`} style={layout.stack}>
+    // `autoFocus` and the order of Next depend on mounting, so another item remounts these fields.
+    <View key={`${itemId}/${kind}/${isHourly}`} style={layout.stack}>
       <View style={layout.fieldRow}>
         <FormTextField
           control={control}
           name="qty"
           label={t(isHourly ? "usages.hours" : "usages.quantity")}
           kind="decimal"
+          autoFocus={!isFreeItem && getValues("qty") === ""}
           suffix={isFreeItem ? undefined : unitLabel}
           style={layout.fill}
         />

@@ -62,8 +62,8 @@ export function UsageItemFields({
   isNew,
 }: ProjectProps & { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { formatInput } = useFormatter();
-  const { control, setValue, setFocus } = useFormContext<UsageInput>();
+  const { formatPriceInput } = useFormatter();
+  const { control, setValue } = useFormContext<UsageInput>();
   const itemId = useWatch({ control, name: "itemId" });
   const selectedItem = useCompanyRecord("catalogItems", itemId);
   const recentItemIds = useRecentItemIds(projectId);
@@ -76,10 +76,9 @@ export function UsageItemFields({
     setValue("itemId", item.id, AS_USER_INPUT);
     setValue("kind", item.kind === "machine" ? "machine" : "material");
     setValue("unit", item.unit);
-    setValue("unitPrice", formatInput(item.unitPrice, 2));
+    setValue("unitPrice", formatPriceInput(item.unitPrice));
     setValue("freeName", "");
     setValue("hours", "");
-    setFocus("qty");
   }
 
   function selectFreeItem(name: string): void {

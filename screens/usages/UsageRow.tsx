@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { USAGE_ICONS } from "./usageIcons";
 import { AppText, ListRow } from "../../components";
 import { getItemName } from "../../domain/measurements";
 import { calculateLineTotal } from "../../domain/money";
@@ -12,6 +11,7 @@ import { useCompanyRecord, useCompanyTable, useIsProjectWritable } from "../../h
 import { usePermissions } from "../../hooks/useSession";
 import type { Usage } from "../../types/records";
 import { formatExtraHours } from "../../utils/siteWorkTexts";
+import { KIND_ICONS } from "../catalog/itemIcons";
 
 function UsageCost({ usage: { qty, unitPrice } }: { usage: Usage }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function UsageRow({ usage }: { usage: Usage }): ReactElement {
 
   return (
     <ListRow
-      icon={USAGE_ICONS[usage.kind]}
+      icon={KIND_ICONS[usage.kind]}
       title={getItemName(usage, catalogItems)}
       subtitle={[member?.name, formatExtraHours(usage, formatter)].filter(Boolean).join(" · ")}
       trailing={

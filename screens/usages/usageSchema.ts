@@ -36,7 +36,7 @@ export type UsageInput = z.input<typeof usageSchema>;
 
 export function toUsageInput(
   usage: Partial<Usage> & Pick<Usage, "date">,
-  { formatInput }: Formatter,
+  { formatInput, formatPriceInput }: Formatter,
 ): UsageInput {
   const { date, kind = "material", itemId = null, unit = "pc" } = usage;
   return {
@@ -47,6 +47,6 @@ export function toUsageInput(
     freeName: usage.freeName ?? "",
     qty: formatInput(usage.qty),
     hours: formatInput(usage.hours),
-    unitPrice: formatInput(usage.unitPrice, 2),
+    unitPrice: formatPriceInput(usage.unitPrice),
   };
 }

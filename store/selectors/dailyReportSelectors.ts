@@ -1,13 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import {
-  createCrossProjectSelector,
-  selectCompanyTable,
-  selectProjectRecords,
-} from "./recordSelectors";
+import { selectCompanyRecords, selectCompanyTable, selectProjectRecords } from "./recordSelectors";
 import { selectCompany } from "./sessionSelectors";
 import { filterDayRecords } from "../../domain/dailyReports/content";
-import { findReport, listReportDays, type ReportDay } from "../../domain/dailyReports/days";
+import {
+  findReport,
+  listReportDays,
+  type ReportDay,
+  type ReportDayWithStatus,
+} from "../../domain/dailyReports/days";
 import { isProjectClosed } from "../../domain/projects";
 import type { RootState } from "../types";
 
@@ -36,27 +37,25 @@ export const selectDayRecords = createSelector(
     filterDayRecords({ timeEntries, usages, tasks, photos }, day, timeZone),
 );
 
-function isInScope(record: { projectId: string }, projectId: string | null): boolean {
-  return projectId === null || record.projectId === projectId;
-}
-
-/**
- * Returns the report days of one project, or of all replicated ones if `projectId` is null. A
- * closed project lists only its reports, because a missing one can no longer be written.
- */
-export const selectReportDays = createSelector(
+/** A closed project lists only its reports, because a missing one can no longer be written. */
+export const selectProjectReportDays = createSelector(
   [
-    createCrossProjectSelector("dailyReports", isInScope),
-    createCrossProjectSelector("timeEntries", isInScope),
-    (state: RootState) => selectCompanyTable(state, "projects"),
+    (state: RootState, projectId: string) => selectProjectRecords(state, "dailyReports", projectId),
+    (state: RootState, projectId: string) => selectProjectRecords(state, "timeEntries", projectId),
+    (state: RootState, projectId: string) =>
+      selectCompanyTable(state, "projects")[projectId]?.status,
     (state: RootState) => selectCompany(state).timeZone,
-    (_state: RootState, _projectId: string | null, today: string) => today,
+    (_state: RootState, _projectId: string, today: string) => today,
   ],
-  (reports, allEntries, projects, timeZone, today) => {
-    const entries = allEntries.filter(({ projectId }) => {
-      const project = projects[projectId];
-      return project !== undefined && !isProjectClosed(project);
-    });
-    return listReportDays({ reports, entries }, { today, timeZone });
+  (reports, entries, status, timeZone, today) => {
+    const isOpen = status !== undefined && !isProjectClosed({ status });
+    return listReportDays({ reports, entries: isOpen ? entries : [] }, { today, timeZone });
   },
 );
+
+/** Covers the replicated projects. The array is new on each call, so compare it shallowly. */
+export function selectCompanyReportDays(state: RootState, today: string): ReportDayWithStatus[] {
+  return selectCompanyRecords(state, "projects").flatMap((project) =>
+    selectProjectReportDays(state, project.id, today),
+  );
+}

@@ -33,7 +33,7 @@ class DailyReport(ProjectRecord):
     status: Mapped[DailyReportStatus]
     # A `ReportSignature`.
     signature: Mapped[JsonObject | None]
-    # A `ReportContent`. Like `submitted_at`, it is set exactly while the report is submitted.
+    # A `ReportContent`. It is set exactly while the report is signed or submitted.
     content: Mapped[JsonObject | None]
     submitted_at: Mapped[datetime.datetime | None]
 

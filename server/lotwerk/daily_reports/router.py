@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from lotwerk.daily_reports.models import DailyReport, DailyReportStatus
 from lotwerk.daily_reports.schemas import DailyReportCreate, DailyReportRead, DailyReportUpdate
-from lotwerk.daily_reports.service import apply_daily_report_update, insert_daily_report
+from lotwerk.daily_reports.service import apply_daily_report_changes, insert_daily_report
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
@@ -45,7 +45,7 @@ async def update_daily_report(
 ) -> DailyReportRead:
     """Edit or submit a draft. Owner and office reopen a submitted report with `status=draft`."""
     report = await get_writable_record(transaction, DailyReport, daily_report_id)
-    await apply_daily_report_update(transaction, report, payload=payload)
+    await apply_daily_report_changes(transaction, report, changes=payload.get_changes())
     return serialize_record(transaction, DailyReportRead, report)
 
 

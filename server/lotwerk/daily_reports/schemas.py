@@ -76,7 +76,7 @@ class DailyReportFields(ApiModel):
     notes: Note = ""
     status: DailyReportStatus = DailyReportStatus.DRAFT
     signature: ReportSignature | None = None
-    # Required with `status=submitted`, and ignored for a draft.
+    # Required with a signature or `status=submitted`, and ignored otherwise.
     content: ReportContent | None = None
     submitted_at: Instant | None = None
 

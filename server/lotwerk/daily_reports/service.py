@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import select
 
 from lotwerk.daily_reports.models import DailyReport, DailyReportStatus
-from lotwerk.daily_reports.schemas import DailyReportCreate, DailyReportFields, DailyReportUpdate
+from lotwerk.daily_reports.schemas import DailyReportCreate
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
 from lotwerk.files.models import FileLink
 from lotwerk.files.ownership import FileRefNotFoundError
@@ -14,15 +14,17 @@ from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import insert_record, update_record
 
 
-def build_submission_fields(transaction: Transaction, payload: DailyReportFields) -> dict[str, Any]:
-    """Return `content` and `submitted_at` as the status of `payload` requires them."""
-    if payload.status is DailyReportStatus.DRAFT:
-        return {"content": None, "submitted_at": None}
-    if payload.content is None:
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "status=submitted requires content")
+def derive_submission_fields(transaction: Transaction, fields: dict[str, Any]) -> dict[str, Any]:
+    """Return `content` and `submitted_at` as `status` and `signature` in `fields` require them."""
+    is_submitted = fields.get("status") is DailyReportStatus.SUBMITTED
+    needs_content = is_submitted or fields["signature"] is not None
+    if needs_content and fields["content"] is None:
+        raise InvalidInputError(
+            ErrorCode.VALIDATION_FAILED, "status=submitted and signature each require content"
+        )
     return {
-        "content": payload.content.model_dump(),
-        "submitted_at": payload.submitted_at or transaction.now,
+        "content": fields["content"] if needs_content else None,
+        "submitted_at": (fields.get("submitted_at") or transaction.now) if is_submitted else None,
     }
 
 
@@ -56,7 +58,8 @@ async def reject_second_report(transaction: Transaction, report: DailyReport) ->
 async def insert_daily_report(
     transaction: WriteTransaction, *, payload: DailyReportCreate
 ) -> DailyReport:
-    report = DailyReport(**payload.model_dump() | build_submission_fields(transaction, payload))
+    fields = payload.model_dump()
+    report = DailyReport(**fields | derive_submission_fields(transaction, fields))
     report.member_id = payload.member_id or transaction.member.id
     if report.member_id != transaction.member.id:
         require_office(transaction.member)
@@ -73,13 +76,13 @@ async def reopen_daily_report(transaction: WriteTransaction, report: DailyReport
     await update_record(transaction, report, {"status": DailyReportStatus.DRAFT, **cleared_fields})
 
 
-async def apply_daily_report_update(
-    transaction: WriteTransaction, report: DailyReport, *, payload: DailyReportUpdate
+async def apply_daily_report_changes(
+    transaction: WriteTransaction, report: DailyReport, *, changes: dict[str, Any]
 ) -> None:
-    changes = payload.get_changes()
     if report.status is DailyReportStatus.DRAFT:
-        changes |= build_submission_fields(transaction, payload)
-        await update_record(transaction, report, changes)
+        fields = {"signature": report.signature, "content": report.content} | changes
+        derived_fields = derive_submission_fields(transaction, fields)
+        await update_record(transaction, report, changes | derived_fields)
         await reject_foreign_files(transaction, report)
     elif changes == {"status": DailyReportStatus.DRAFT}:
         await reopen_daily_report(transaction, report)

@@ -91,8 +91,28 @@ def test_submitting_requires_content(worker_client, draft):
     assert read_error(response) == (422, "validation_failed")
 
 
-def test_draft_stores_no_content(worker_client, draft):
+def test_unsigned_draft_stores_no_content(worker_client, draft):
     assert read_success(patch_report(worker_client, draft, content=CONTENT))["content"] is None
+
+
+def test_signing_requires_content(worker_client, draft):
+    response = patch_report(worker_client, draft, signature=SIGNATURE)
+
+    assert read_error(response) == (422, "validation_failed")
+
+
+def test_signed_draft_is_submitted_with_signed_content(worker_client, draft):
+    read_success(patch_report(worker_client, draft, signature=SIGNATURE, content=CONTENT))
+
+    response = patch_report(worker_client, draft, status="submitted")
+
+    assert read_success(response)["content"] == CONTENT
+
+
+def test_removing_signature_clears_content(worker_client, draft):
+    read_success(patch_report(worker_client, draft, signature=SIGNATURE, content=CONTENT))
+
+    assert read_success(patch_report(worker_client, draft, signature=None))["content"] is None
 
 
 def test_content_stores_no_price(owner_client, project):

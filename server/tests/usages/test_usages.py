@@ -1,6 +1,3 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from tests.clients import read_success
@@ -12,9 +9,7 @@ from tests.factories import (
     read_error,
     update_record,
 )
-
-VECTOR_PATH = Path(__file__).parents[3] / "test" / "vectors" / "usageHours.json"
-HOURS_VECTORS = json.loads(VECTOR_PATH.read_text())
+from tests.vectors import parametrize_vectors
 
 
 @pytest.fixture
@@ -142,7 +137,7 @@ def test_update_rejects_item_of_other_company(owner_client, other_company_client
     assert read_error(response) == (404, "not_found")
 
 
-@pytest.mark.parametrize("vector", HOURS_VECTORS, ids=lambda vector: vector["name"])
+@parametrize_vectors("usageHours.json")
 def test_hours_follow_kind_and_unit(owner_client, project, vector):
     usage = create_usage(owner_client, project, **vector["usage"])
 

@@ -1,0 +1,68 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ReportStatusChip } from "./ReportStatusChip";
+import { useOpenReport } from "./useOpenReport";
+import { AppText, Avatar, ListRow, RecordList } from "../../components";
+import type { ReportDayWithStatus } from "../../domain/dailyReports/days";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useCompanyRecord, useCompanyTable } from "../../hooks/useRecords";
+import { usePermissions } from "../../hooks/useSession";
+import { groupBy, sortBy, sortByName } from "../../utils/collections";
+
+function ReportDayRow({ day }: { day: ReportDayWithStatus }): ReactElement {
+  const { canManage } = usePermissions();
+  const { formatDate } = useFormatter();
+  const member = useCompanyRecord("members", day.memberId);
+  const rowProps = {
+    subtitle: useCompanyRecord("projects", day.projectId)?.name,
+    trailing: <ReportStatusChip status={day.status} />,
+    onPress: useOpenReport(day, day.status),
+  };
+  return canManage && member ? (
+    <ListRow {...rowProps} leading={<Avatar person={member} />} title={member.name} />
+  ) : (
+    <ListRow {...rowProps} title={formatDate(day.date, "weekdayLong")} />
+  );
+}
+
+function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+interface ReportDayListProps {
+  days: readonly ReportDayWithStatus[];
+  isCompanyWide: boolean;
+}
+
+/** The office sees the members of each day. A worker sees their own days of each month. */
+export function ReportDayList({ days, isCompanyWide }: ReportDayListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { canManage } = usePermissions();
+  const members = useCompanyTable("members");
+  const sections = useMemo(() => {
+    const daysByMemberName = sortByName(days, (day) => members[day.memberId]?.name ?? "");
+    const latestFirst = sortBy(daysByMemberName, (day) => -Date.parse(day.date));
+    const groups = groupBy(latestFirst, ({ date }) => (canManage ? date : getMonthStart(date)));
+    return [...groups].map(([date, items]) => ({
+      key: date,
+      header: { title: formatDate(date, canManage ? "weekdayLong" : "month") },
+      items,
+    }));
+  }, [canManage, days, formatDate, members]);
+
+  return (
+    <RecordList
+      sections={sections}
+      renderItem={(day) => <ReportDayRow day={day} />}
+      footer={
+        isCompanyWide && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t("dailyReports.olderProjectsHint")}
+          </AppText>
+        )
+      }
+    />
+  );
+}
