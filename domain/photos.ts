@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import { toLocalDate } from "./calendar";
 import { buildDeleteWrite, buildUpdateChange } from "./replication/changes";
 import type { Photo, SurveyEntry } from "../types/records";
@@ -14,6 +16,11 @@ interface PhotoDay {
   rows: PhotoRow[];
 }
 
+/** Converting between time zones is too slow to repeat for all photos whenever one is added. */
+const getPhotoDate = weakMapMemoize((photo: Photo, timeZone: string) =>
+  toLocalDate(photo.takenAt, timeZone),
+);
+
 export function sortNewestFirst(photos: readonly Photo[]): Photo[] {
   return sortBy(photos, (photo) => -Date.parse(photo.takenAt));
 }
@@ -24,7 +31,7 @@ export function groupPhotosByDay(
   timeZone: string,
   columnCount: number,
 ): PhotoDay[] {
-  const photosByDate = groupBy(photos, (photo) => toLocalDate(photo.takenAt, timeZone));
+  const photosByDate = groupBy(photos, (photo) => getPhotoDate(photo, timeZone));
   return Array.from(photosByDate, ([date, dayPhotos]) => ({
     date,
     rows: Array.from({ length: Math.ceil(dayPhotos.length / columnCount) }, (_, rowIndex) => ({

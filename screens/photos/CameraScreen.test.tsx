@@ -1,5 +1,4 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
-import { Camera } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { AppState, Linking } from "react-native";
 
@@ -7,6 +6,8 @@ import { CameraScreen } from "./CameraScreen";
 import { selectProjectRecords } from "../../store/selectors/recordSelectors";
 import { buildProject, buildRecord } from "../../test/factories";
 import { renderScreen } from "../../test/renderScreen";
+
+const mockGetPermission = jest.fn();
 
 jest.mock("expo-image-manipulator", () => jest.requireActual("../../test/fakes/imageManipulator"));
 jest.mock("expo-image-picker");
@@ -19,10 +20,11 @@ jest.mock("expo-camera", () => {
     }));
     return <View testID="camera" {...props} />;
   }
-  return {
-    CameraView,
-    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
-  };
+  const useCameraPermissions = jest.requireActual("expo").createPermissionHook({
+    getMethod: () => mockGetPermission(),
+    requestMethod: () => mockGetPermission(),
+  });
+  return { CameraView, useCameraPermissions };
 });
 
 const project = buildProject();
@@ -35,7 +37,7 @@ const room = buildRecord({
 });
 
 async function renderCamera({ granted = true } = {}) {
-  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  mockGetPermission.mockResolvedValue({ granted });
   const phone = await renderScreen(CameraScreen, {
     params: { projectId: project.id, nodeId: room.id },
     records: { projects: [project], structureNodes: [room] },
@@ -99,7 +101,7 @@ describe("without the permission", () => {
   it("starts the camera when the user returns with the permission", async () => {
     AppState.addEventListener.mockClear();
     await renderCamera({ granted: false });
-    Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    mockGetPermission.mockResolvedValue({ granted: true });
 
     await act(async () =>
       AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),

@@ -1,30 +1,26 @@
-import { Camera, type PermissionResponse } from "expo-camera";
-import { useEffect, useState } from "react";
+import { useCameraPermissions } from "expo-camera";
+import { useEffect } from "react";
 import { AppState } from "react-native";
 
+import { showErrorToast } from "../../components";
 import { runExternalActivity } from "../../services/externalActivity";
 
-type CameraAccess = "unknown" | "granted" | "denied";
-
 /** Asks for the camera, and checks again when the user returns from the system's settings. */
-export function useCameraAccess(): CameraAccess {
-  const [access, setAccess] = useState<CameraAccess>("unknown");
+export function useCameraAccess(): "unknown" | "granted" | "denied" {
+  const [permission, requestPermission, checkPermission] = useCameraPermissions({ get: false });
 
   useEffect(() => {
-    function applyPermission(permission: Promise<PermissionResponse>): void {
-      permission
-        .then(({ granted }) => setAccess(granted ? "granted" : "denied"))
-        .catch(() => setAccess("denied"));
-    }
-
-    applyPermission(runExternalActivity(Camera.requestCameraPermissionsAsync));
+    runExternalActivity(requestPermission).catch(showErrorToast);
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") {
-        applyPermission(Camera.getCameraPermissionsAsync());
+        checkPermission().catch(showErrorToast);
       }
     });
     return () => subscription.remove();
-  }, []);
+  }, [requestPermission, checkPermission]);
 
-  return access;
+  if (!permission) {
+    return "unknown";
+  }
+  return permission.granted ? "granted" : "denied";
 }

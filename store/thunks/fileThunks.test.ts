@@ -19,6 +19,14 @@ it("downloads a file only once", async () => {
   ]);
 });
 
+it("shares one download between concurrent requests", async () => {
+  const { store, device } = await startTestPhone();
+
+  await Promise.all([store.dispatch(loadFile(ORIGINAL)), store.dispatch(loadFile(ORIGINAL))]);
+
+  expect(device.fileStorage.downloadFile).toHaveBeenCalledTimes(1);
+});
+
 it("does not pass a thumbnail off as the original while offline", async () => {
   const { store } = await startTestPhone();
   await store.dispatch(loadFile(THUMBNAIL));

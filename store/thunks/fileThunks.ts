@@ -22,6 +22,9 @@ export interface LocatedFile {
   uri: string;
 }
 
+/** By local path. Screens and the prefetch often ask for the same file at the same time. */
+const runningDownloads = new Map<string, Promise<void>>();
+
 export function selectFilePath(state: RootState, file: StoredFile): string {
   const path = getFilePath(selectMemberId(state), file);
   return file.variant === "thumbnail" ? `${path}.thumbnail` : path;
@@ -47,7 +50,15 @@ function downloadFile(file: StoredFile): AppThunk<Promise<LocatedFile>> {
       throw new ConnectionError(`fileRef=${file.fileRef} is not on the phone`);
     }
     const apiPath = `/files/${file.fileRef}${file.variant === "thumbnail" ? "/thumbnail" : ""}`;
-    await downloadToLocalFile(services, apiPath, selectFilePath(getState(), file));
+    const path = selectFilePath(getState(), file);
+    if (!runningDownloads.has(path)) {
+      const download = downloadToLocalFile(services, apiPath, path).finally(() =>
+        runningDownloads.delete(path),
+      );
+      runningDownloads.set(path, download);
+    }
+    await runningDownloads.get(path);
+
     const downloadedFile = await dispatch(findLocalFile(file));
     if (!downloadedFile) {
       throw new StorageError(`fileRef=${file.fileRef} is missing after its download`);
