@@ -65,8 +65,7 @@ export const time = {
   },
   hints: { break_too_short: "Pause zu kurz", day_too_long: "Über 10 Stunden" },
   hintRules: {
-    break_too_short:
-      "Bei mehr als 6 Stunden sind 30 Minuten vorgeschrieben, bei mehr als 9 Stunden 45.",
+    break_too_short: "Über 6 Stunden sind 30 Minuten Pflicht, über 9 Stunden 45.",
     day_too_long: "Ein Arbeitstag darf höchstens 10 Stunden dauern.",
   },
   reminder: {

@@ -1,5 +1,7 @@
 export const timeEvaluation = {
   title: "Zeitauswertung",
+  absenceDayCount_one: "1 Tag abwesend",
+  absenceDayCount_other: "{{count}} Tage abwesend",
   dayCount_one: "1 Tag",
   dayCount_other: "{{count}} Tage",
   groupBy: "Stunden anzeigen nach",

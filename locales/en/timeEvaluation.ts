@@ -1,5 +1,7 @@
 export const timeEvaluation = {
   title: "Time evaluation",
+  absenceDayCount_one: "1 day absent",
+  absenceDayCount_other: "{{count}} days absent",
   dayCount_one: "1 day",
   dayCount_other: "{{count}} days",
   groupBy: "Show hours by",

@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { TimeEntryFormScreen } from "./TimeEntryFormScreen";
 import { buildMember, buildProject } from "../../test/factories";
 import { renderScreen } from "../../test/renderScreen";
+import { listQueuedRequests } from "../../test/siteWorkFactories";
 import { buildTimeEntry, getInstant, installFakeClock, TEST_DATE } from "../../test/timeFactories";
 
 installFakeClock("18:00");
@@ -32,7 +33,7 @@ async function renderForm({ role = "worker", timeEntries = [], recordId } = {}) 
   return {
     pickTime: (label, time) => pickValue(label, `${TEST_DATE}T${time}`),
     pickDate: (label, date) => pickValue(label, `${date}T12:00`),
-    listRequests: () => phone.state.writeQueue.writes.map(({ request }) => request),
+    listRequests: () => listQueuedRequests(phone),
   };
 }
 

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
+import { useClock } from "./useClock";
 import { useLongEntryConfirmation } from "./useLongEntryConfirmation";
-import { useConfirm } from "../../components";
 import { toInstant, toLocalDate } from "../../domain/calendar";
-import { buildDeleteWrite, buildUpdateWrite } from "../../domain/replication/changes";
+import { buildUpdateWrite } from "../../domain/replication/changes";
 import { sortByStart } from "../../domain/time/days";
 import { calculateWorkedMinutes } from "../../domain/time/duration";
 import { calculateRunningBreakMinutes, isLongEntry } from "../../domain/time/rules";
 import { buildEntryCreation, buildNewEntry, type NewTimeEntry } from "../../domain/time/writes";
+import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
 import { useAppStore } from "../../hooks/useStore";
@@ -67,7 +68,7 @@ export function useTimeEntryEditor(params: TimeEntryFormParams): TimeEntryEditor
   const { formatDate, formatDuration, timeZone } = useFormatter();
   const store = useAppStore();
   const today = useToday();
-  const confirm = useConfirm();
+  const nowMs = useClock();
   const confirmLongEntry = useLongEntryConfirmation();
   const editor = useRecordEditor("timeEntries", params);
   const { savedRecord } = editor;
@@ -98,27 +99,19 @@ export function useTimeEntryEditor(params: TimeEntryFormParams): TimeEntryEditor
     return true;
   }
 
-  async function deleteEntry(entry: TimeEntry): Promise<boolean> {
-    const isConfirmed = await confirm({
-      title: t("time.form.deleteTitle"),
-      message: t("time.form.deleteMessage", {
-        duration: formatDuration(calculateWorkedMinutes(entry, Date.now())),
-        date: formatDate(toLocalDate(entry.start, timeZone), "weekdayLong"),
-      }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await editor.saveWrite(buildDeleteWrite("timeEntries", entry));
-    }
-    return isConfirmed;
-  }
+  const deleteEntry = useConfirmedDeletion("timeEntries", savedRecord, {
+    title: t("time.form.deleteTitle"),
+    message: t("time.form.deleteMessage", {
+      duration: formatDuration(calculateWorkedMinutes(initialEntry, nowMs)),
+      date: formatDate(toLocalDate(initialEntry.start, timeZone), "weekdayLong"),
+    }),
+  });
 
   return {
     initialEntry,
     isRunningTimer: editor.initialRecord?.end === null,
     isDeletedElsewhere: editor.isDeletedElsewhere,
     saveEntry,
-    deleteEntry: savedRecord && (() => deleteEntry(savedRecord)),
+    deleteEntry,
   };
 }

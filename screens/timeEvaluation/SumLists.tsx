@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import type { EvaluationFilter } from "./useEvaluationQuery";
 import { Avatar, ListRow, RecordList } from "../../components";
+import { countAbsenceDays } from "../../domain/time/absenceDays";
 import { sumChartMinutes } from "../../domain/time/chart";
 import { splitRange } from "../../domain/time/periods";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useCompanyTable } from "../../hooks/useRecords";
+import { useCompanyRecords, useCompanyTable } from "../../hooks/useRecords";
 import type { Schemas } from "../../types/records";
 import { sortBy } from "../../utils/collections";
 import { usePeriodFormatter } from "../time/usePeriodFormatter";
@@ -60,11 +61,21 @@ export function PersonSums({
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const membersById = useCompanyTable("members");
+  const absences = useCompanyRecords("absences");
 
-  function describeWorkdays({ dayCount, hints }: Schemas["MemberWorkdays"]): string {
+  function describeAttendance(memberId: string, dayCount: number): string {
+    const memberAbsences = absences.filter((absence) => absence.memberId === memberId);
+    const count = countAbsenceDays(memberAbsences, filter.period);
+    const workedText = t("timeEvaluation.dayCount", { count: dayCount });
+    return count > 0
+      ? `${workedText} · ${t("timeEvaluation.absenceDayCount", { count })}`
+      : workedText;
+  }
+
+  function describeWorkdays({ memberId, dayCount, hints }: Schemas["MemberWorkdays"]): string {
     const [hint] = hints;
     if (!hint) {
-      return t("timeEvaluation.dayCount", { count: dayCount });
+      return describeAttendance(memberId, dayCount);
     }
     if (hints.length > 1) {
       return t("timeEvaluation.hintCount", { hintCount: hints.length });

@@ -4,6 +4,7 @@ import { TodayScreen } from "./TodayScreen";
 import * as AppTextModule from "../../components/basics/AppText";
 import { buildProject, buildRecord, MEMBER_ID } from "../../test/factories";
 import { renderScreen } from "../../test/renderScreen";
+import { listQueuedRequests } from "../../test/siteWorkFactories";
 import {
   buildTimeEntry,
   getInstant,
@@ -34,10 +35,6 @@ function pressButton(name) {
   return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
-function listRequests(phone) {
-  return phone.state.writeQueue.writes.map(({ request }) => request);
-}
-
 it("starts the timer on the planned site with one tap", async () => {
   const assignment = { projectId: stairwell.id, memberId: MEMBER_ID, date: TEST_DATE, note: "" };
   const phone = await renderToday({
@@ -47,7 +44,7 @@ it("starts the timer on the planned site with one tap", async () => {
 
   await pressButton("Start");
 
-  expect(listRequests(phone)).toMatchObject([
+  expect(listQueuedRequests(phone)).toMatchObject([
     { method: "POST", body: { projectId: stairwell.id, start: getInstant("10:44:45"), end: null } },
   ]);
 });
@@ -58,7 +55,7 @@ it("does not stop the timer with the second tap of a double tap", async () => {
   await pressButton("Start");
   await pressButton("Stop");
 
-  expect(listRequests(phone)).toMatchObject([{ method: "POST", path: "/time-entries" }]);
+  expect(listQueuedRequests(phone)).toMatchObject([{ method: "POST", path: "/time-entries" }]);
 });
 
 it("adds today's entries of all projects to the running timer", async () => {
@@ -94,7 +91,7 @@ it("switches the project with one request", async () => {
   await pressButton("Switch project: Bathroom");
   await fireEventAsync.press(screen.getByRole("radio", { name: "Stairwell" }));
 
-  expect(listRequests(phone)).toMatchObject([
+  expect(listQueuedRequests(phone)).toMatchObject([
     { body: { projectId: stairwell.id, previousTimer: { start: runningTimer.start } } },
   ]);
 });
@@ -104,7 +101,9 @@ it("changes from travel to work on arrival", async () => {
 
   await pressButton("On site");
 
-  expect(listRequests(phone)).toMatchObject([{ body: { projectId: bathroom.id, kind: "work" } }]);
+  expect(listQueuedRequests(phone)).toMatchObject([
+    { body: { projectId: bathroom.id, kind: "work" } },
+  ]);
 });
 
 it("starts no timer during an entry that was made in advance", async () => {
@@ -113,7 +112,7 @@ it("starts no timer during an entry that was made in advance", async () => {
 
   await pressButton("Start");
 
-  expect(listRequests(phone)).toEqual([]);
+  expect(listQueuedRequests(phone)).toEqual([]);
 });
 
 it("stops a timer above 14 hours once the member has confirmed it", async () => {
@@ -122,7 +121,7 @@ it("stops a timer above 14 hours once the member has confirmed it", async () => 
   await pressButton("Stop");
   await pressButton("That's right");
 
-  expect(listRequests(phone)).toMatchObject([
+  expect(listQueuedRequests(phone)).toMatchObject([
     { method: "PATCH", body: { longDurationConfirmed: true } },
   ]);
 });

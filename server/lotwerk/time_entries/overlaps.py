@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.projects.models import Project
@@ -12,14 +12,10 @@ from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry
 
-# Every new entry runs this statement, so it is built once.
-SELECT_RUNNING_TIMER = select(TimeEntry).where(
-    TimeEntry.member_id == bindparam("member_id"), TimeEntry.end.is_(None)
-)
-
 
 async def find_running_timer(transaction: Transaction, *, member_id: UUID) -> TimeEntry | None:
-    return await transaction.session.scalar(SELECT_RUNNING_TIMER, {"member_id": member_id})
+    statement = select(TimeEntry).where(TimeEntry.member_id == member_id, TimeEntry.end.is_(None))
+    return await transaction.session.scalar(statement)
 
 
 async def find_overlapping_timer(

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam, exists
 from sqlalchemy.dialects.postgresql import insert
 
 from lotwerk.errors import ConflictError, ErrorCode
@@ -12,16 +13,20 @@ from lotwerk.records.queries import check_reference, get_writable_project, get_w
 from lotwerk.records.transactions import WriteTransaction
 from lotwerk.records.writes import delete_record, stamp_record, update_record
 from lotwerk.time_entries.models import TimeEntry, TimeEntrySource
-from lotwerk.time_entries.overlaps import check_overlap, find_overlapping_timer, reject_overlap
+from lotwerk.time_entries.overlaps import check_overlap
 from lotwerk.time_entries.rules import calculate_break_minutes, validate_duration, validate_interval
 from lotwerk.time_entries.schemas import TimeEntryCreate
 from lotwerk.time_entries.timers import resolve_timer_conflicts, stop_previous_timer
 
+RUNNING_TIMER = TimeEntry.__table__.alias("running_timer")
+HAS_RUNNING_TIMER = exists().where(
+    RUNNING_TIMER.c.member_id == bindparam("timer_member_id"), RUNNING_TIMER.c.end.is_(None)
+)
 # A conflict returns no row instead of aborting the transaction, so its cause can still be queried.
 INSERT_ENTRY = (
     insert(TimeEntry)
     .on_conflict_do_nothing()
-    .returning(TimeEntry.id)
+    .returning(HAS_RUNNING_TIMER.label("has_running_timer"))
     .execution_options(dml_strategy="raw")
 )
 
@@ -53,14 +58,20 @@ async def build_entry(transaction: WriteTransaction, payload: TimeEntryCreate) -
 
 
 async def insert_unless_overlapping(transaction: WriteTransaction, entry: TimeEntry) -> None:
-    """Let the exclusion constraint find an overlap, which saves a query for each valid entry."""
+    """Insert with one statement, and query for an overlap only when there can be one.
+
+    The exclusion constraint finds overlaps with finished entries, but not with a running timer.
+    """
     stamp_record(transaction, entry)
-    row = {column.key: getattr(entry, column.key) for column in TimeEntry.__table__.columns}
-    if await transaction.session.scalar(INSERT_ENTRY, row) is not None:
-        return
-    if entry.end is not None:
+    values = {column.key: getattr(entry, column.key) for column in TimeEntry.__table__.columns}
+    result = await transaction.session.execute(
+        INSERT_ENTRY, values | {"timer_member_id": entry.member_id}
+    )
+    inserted_row = result.first()
+    if entry.end is not None and (inserted_row is None or inserted_row.has_running_timer):
         await check_overlap(transaction, entry, start=entry.start, end=entry.end)
-    raise ConflictError(ErrorCode.DUPLICATE_ID, f"a time entry with id={entry.id} exists")
+    if inserted_row is None:
+        raise ConflictError(ErrorCode.DUPLICATE_ID, f"a time entry with id={entry.id} exists")
 
 
 async def insert_time_entry(
@@ -80,8 +91,6 @@ async def insert_time_entry(
     else:
         validate_interval(start=start, end=end, break_min=entry.break_min)
         validate_duration(start=start, end=end, is_confirmed=entry.long_duration_confirmed)
-        timer = await find_overlapping_timer(transaction, entry, start=start, end=end)
-        await reject_overlap(transaction, timer)
     await insert_unless_overlapping(transaction, entry)
 
     if project.status in (ProjectStatus.DRAFT, ProjectStatus.PLANNED):
