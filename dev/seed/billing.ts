@@ -104,7 +104,7 @@ export async function seedBilling({ staff, projects, today }: DemoCompany): Prom
   await recordPayment(await office.post(`/calcdocs/${draftId}/finalise`), "1500.00");
 
   const bathroom = await loadContext(office, projects.bathroom);
-  const bathroomDraft = buildQuote(bathroom, { "MT-210": "58", "AL-030": "1.5" });
+  const bathroomDraft = buildQuote(bathroom, { "MT-210": "17", "AL-030": "1.5" });
   const bathroomQuote = await issueAcceptedQuote(office, bathroomDraft);
   await recordPayment(await issueDraft(office, buildProgressDraft(bathroomQuote, "30", bathroom)));
 

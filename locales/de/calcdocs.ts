@@ -94,7 +94,7 @@ export const calcdocs = {
     survey_entry_other: "{{count}} Kostenschätzungen",
   },
   totals: {
-    discount: "Nachlass {{percentage}} %",
+    discount: "Nachlass {{percentage}} % auf {{subtotal}}",
     net: "Netto",
     tax: {
       standard: "USt. {{percentage}} %",

@@ -88,7 +88,7 @@ export const calcdocs = {
     survey_entry_other: "{{count}} estimates",
   },
   totals: {
-    discount: "Discount {{percentage}}%",
+    discount: "Discount {{percentage}}% on {{subtotal}}",
     net: "Net",
     tax: {
       standard: "VAT {{percentage}}%",

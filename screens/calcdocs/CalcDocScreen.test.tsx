@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { CalcDocScreen } from "./CalcDocScreen";
 import {
@@ -12,6 +12,7 @@ import {
   buildTimeEntry,
   PROJECT,
 } from "../../test/billingFactories";
+import { listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 function renderCalcDoc(calcDoc, { calcdocs = [], ...records } = {}) {
@@ -19,10 +20,6 @@ function renderCalcDoc(calcDoc, { calcdocs = [], ...records } = {}) {
     params: { projectId: PROJECT.id, recordId: calcDoc.id },
     records: buildReplica({ ...records, calcdocs: [calcDoc, ...calcdocs] }),
   });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 describe("a draft", () => {
@@ -70,9 +67,9 @@ describe("a final document", () => {
   it("queues the customer's answer", async () => {
     const phone = await renderCalcDoc(buildFinalQuote());
 
-    await fireEventAsync.press(screen.getByRole("radio", { name: "Accepted" }));
+    await pressControl("radio", "Accepted");
 
-    expect(phone.state.writeQueue.writes[0].request.body).toEqual({ quoteDecision: "accepted" });
+    expect(listQueuedRequests(phone)[0].body).toEqual({ quoteDecision: "accepted" });
   });
 
   it("offers no second invoice for a quote", async () => {

@@ -28,7 +28,7 @@ function SourceChip({ calcDoc, line }: LineRowProps): ReactElement | null {
   }
   const label =
     row && line.sources.length === 1
-      ? [row.title, row.detail].filter(Boolean).join(" · ")
+      ? [row.shortTitle, row.detail].filter(Boolean).join(" · ")
       : formatSourceCounts(line.sources, t);
   return <StatusChip tone="primary" icon={SOURCE_ICONS[source.kind]} label={label} />;
 }
@@ -42,9 +42,9 @@ export function LineRow({ calcDoc, line, warning, onPress }: LineRowProps): Reac
       </AppText>
       <View style={layout.fill}>
         <View style={layout.fieldRow}>
-          <AppText weight="medium" style={layout.fill}>
-            {line.name}
-          </AppText>
+          <View style={layout.fill}>
+            <AppText weight="medium">{line.name}</AppText>
+          </View>
           <AppText weight="semibold" isNumeric>
             {formatter.formatMoney(line.total)}
           </AppText>

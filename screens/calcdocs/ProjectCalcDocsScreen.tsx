@@ -24,7 +24,7 @@ import {
 } from "../../components";
 import { layout } from "../../constants/styles";
 import { buildDraft } from "../../domain/billing/drafts";
-import { isEffectiveInvoice } from "../../domain/billing/summaries";
+import { sumOutstanding } from "../../domain/billing/summaries";
 import { useCompanyRecord, useIsProjectWritable } from "../../hooks/useRecords";
 import { useAppSelector } from "../../hooks/useStore";
 import type { ProjectProps } from "../../types/navigation";
@@ -61,7 +61,7 @@ function ProjectCalcDocList({ projectId }: ProjectProps): ReactElement {
   }));
   const header = (
     <View style={layout.stack}>
-      {summaries.some(isEffectiveInvoice) && <OutstandingCard summaries={summaries} />}
+      {Number(sumOutstanding(summaries)) > 0 && <OutstandingCard summaries={summaries} />}
       <RowGroup>
         {unbilledSources.length > 0 && (
           <ListRow

@@ -45,7 +45,7 @@ export function useAmountDue(calcDoc: CalcDoc): string {
 
 export function Totals({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatMoney, formatNumber } = useFormatter();
   const amountDue = useAmountDue(calcDoc);
   const deduction = subtractAmount(amountDue, calcDoc.gross);
   const hasDeduction = Number(deduction) !== 0;
@@ -53,7 +53,10 @@ export function Totals({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
     <View style={styles.totals}>
       {Number(calcDoc.discount) !== 0 && (
         <AmountRow
-          label={t("calcdocs.totals.discount", { percentage: formatNumber(calcDoc.discountPct) })}
+          label={t("calcdocs.totals.discount", {
+            percentage: formatNumber(calcDoc.discountPct),
+            subtotal: formatMoney(calcDoc.subtotal),
+          })}
           amount={subtractAmount(calcDoc.net, calcDoc.subtotal)}
         />
       )}

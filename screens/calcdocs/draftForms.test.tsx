@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import { CalcDocDetailsFormScreen } from "./CalcDocDetailsFormScreen";
 import { CalcLineFormScreen } from "./CalcLineFormScreen";
 import { buildDraftOf, buildReplica, PROJECT } from "../../test/billingFactories";
+import { fillFields, listQueuedRequests, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 const draft = buildDraftOf("invoice");
@@ -15,12 +16,12 @@ function renderForm(Screen) {
 }
 
 async function saveField(label, text) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
+  await fillFields({ [label]: text });
+  await pressButton("Save");
 }
 
 function getSentBody(phone) {
-  return phone.state.writeQueue.writes[0].request.body;
+  return listQueuedRequests(phone)[0].body;
 }
 
 describe("the line form", () => {

@@ -4,7 +4,7 @@ import type { CalcLine, Source } from "../../domain/billing/sources";
 import { toLocalDate } from "../../domain/calendar";
 import { formatArithmetic } from "../../domain/measurements";
 import { sumDecimals } from "../../domain/money";
-import { getNodePath } from "../../domain/structure";
+import { findTreeNode } from "../../domain/structure";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyTable, useProjectRecords } from "../../hooks/useRecords";
 import { useAppSelector } from "../../hooks/useStore";
@@ -12,8 +12,9 @@ import { groupBy } from "../../utils/collections";
 
 interface SourceRow {
   id: string;
-  /** A room or a day. */
+  /** A room with its path, or a day. */
   title: string;
+  shortTitle: string;
   /** The arithmetic, or who logged it. */
   detail: string;
   value: string;
@@ -29,11 +30,13 @@ export function useSourceRows(projectId: string, line: CalcLine): SourceRow[] {
   function describeSource({ kind, id, record }: Source): Omit<SourceRow, "value"> {
     if (kind === "measurement" || kind === "survey_entry") {
       const detail = kind === "measurement" ? formatArithmetic(record, formatter.formatInput) : "";
-      return { id, title: getNodePath(nodes, record.nodeId), detail };
+      const node = findTreeNode(nodes, record.nodeId);
+      return { id, title: node?.path ?? "", shortTitle: node?.label ?? "", detail };
     }
     const date = kind === "usage" ? record.date : toLocalDate(record.start, formatter.timeZone);
     const detail = members[record.memberId]?.name ?? "";
-    return { id: date, title: formatter.formatDate(date, "weekdayShort"), detail };
+    const title = formatter.formatDate(date, "weekdayShort");
+    return { id: date, title, shortTitle: title, detail };
   }
 
   function formatValue({ kind, template }: Source, value: string): string {
@@ -53,8 +56,6 @@ export function useSourceRows(projectId: string, line: CalcLine): SourceRow[] {
     const [first] = group;
     const sum = sumDecimals(group.map((entry) => entry.source.value)).toFixed();
     const detail = [...new Set(group.map((entry) => entry.detail))].join(", ");
-    return first
-      ? [{ id: first.id, title: first.title, detail, value: formatValue(first.source, sum) }]
-      : [];
+    return first ? [{ ...first, detail, value: formatValue(first.source, sum) }] : [];
   });
 }

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { PaymentFormScreen } from "./PaymentFormScreen";
 import {
@@ -7,6 +7,7 @@ import {
   buildReplica,
   PROJECT,
 } from "../../test/billingFactories";
+import { fillFields, listQueuedRequests, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 const invoice = buildIssuedInvoice();
@@ -20,8 +21,8 @@ function renderForm(params) {
 }
 
 async function saveAmount(text) {
-  await fireEventAsync.changeText(screen.getByLabelText("Amount"), text);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
+  await fillFields({ Amount: text });
+  await pressButton("Save");
 }
 
 it("proposes the open amount", async () => {
@@ -45,5 +46,5 @@ it("lets an edited payment cover the whole invoice", async () => {
 
   await saveAmount("119");
 
-  expect(phone.state.writeQueue.writes[0].request.body).toEqual({ amount: "119.00" });
+  expect(listQueuedRequests(phone)[0].body).toEqual({ amount: "119.00" });
 });

@@ -8,8 +8,6 @@ from decimal import Decimal
 from PIL import Image, ImageOps
 from segno.helpers import make_epc_qr
 
-from lotwerk.calcdocs.snapshot import Seller
-
 logger = logging.getLogger(__name__)
 
 # The letterhead's 60 × 22 mm at about 380 dpi.
@@ -18,13 +16,11 @@ LOGO_FORMATS = ("PNG", "JPEG", "WEBP", "GIF")
 MAX_EPC_NAME_BYTES = 70
 
 
-def build_payment_code_svg(seller: Seller, *, amount: Decimal, reference: str) -> str:
-    """Return the EPC QR code (GiroCode) of a SEPA credit transfer."""
-    # The payload is line-based, so a line break in the name would shift the IBAN.
-    single_line_name = " ".join(seller.name.split())
-    name = single_line_name.encode()[:MAX_EPC_NAME_BYTES].decode(errors="ignore")
+def build_payment_code_svg(*, name: str, iban: str, amount: Decimal, reference: str) -> str:
+    """Return the EPC QR code (GiroCode) of a SEPA transfer. `name` must have no line break."""
+    short_name = name.encode()[:MAX_EPC_NAME_BYTES].decode(errors="ignore")
     output = io.BytesIO()
-    make_epc_qr(name, seller.iban, amount, text=reference).save(output, kind="svg", light="white")
+    make_epc_qr(short_name, iban, amount, text=reference).save(output, kind="svg", light="white")
     return output.getvalue().decode()
 
 

@@ -15,7 +15,7 @@ import typst
 from lotwerk.calcdocs.content import CalcDocContent
 from lotwerk.letters.images import build_logo_svg
 from lotwerk.letters.template_data import build_template_data
-from lotwerk.letters.unprintable import UnprintableCharacterError, find_unprintable_character
+from lotwerk.letters.unprintable import report_unprintable_character
 
 TEMPLATE_PATH = Path(__file__).with_name("letter.typ")
 FONT_PACKAGES = ("fontpkg_inter", "manimgx_fonts")
@@ -43,18 +43,13 @@ def compile_letter(content: CalcDocContent, logo: bytes | None) -> bytes:
         "logo_svg": build_logo_svg(logo) if logo else "",
     }
     compiler = get_compiler(threading.get_ident())
-    try:
-        pdf = compiler.compile(sys_inputs=inputs, pdf_standards="a-3b", pdf_tags=False)
-    except typst.TypstError as error:
-        if character := find_unprintable_character(error.message):
-            raise UnprintableCharacterError(content, character) from error
-        raise
+    pdf = compiler.compile(sys_inputs=inputs, pdf_standards="a-3b", pdf_tags=False)
     return cast(bytes, pdf)
 
 
 async def render_letter(content: CalcDocContent, *, logo: bytes | None) -> bytes:
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(RENDER_POOL, compile_letter, content, logo)
+    with report_unprintable_character(content):
+        return await asyncio.wrap_future(RENDER_POOL.submit(compile_letter, content, logo))
 
 
 async def require_printable(content: CalcDocContent) -> None:
@@ -68,4 +63,6 @@ async def require_printable(content: CalcDocContent) -> None:
     merged_line = content.lines[0].model_copy(
         update={"description": " ".join(dict.fromkeys(words))}
     )
-    await render_letter(content.model_copy(update={"lines": [merged_line]}), logo=None)
+    trial = content.model_copy(update={"lines": [merged_line]})
+    with report_unprintable_character(content):
+        await asyncio.wrap_future(RENDER_POOL.submit(compile_letter, trial, logo=None))

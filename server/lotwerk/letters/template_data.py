@@ -23,8 +23,13 @@ LABEL_KEYS = (
 )
 
 
+def join_lines(text: str) -> str:
+    """Undo line breaks in a single-line field, which could make the footer taller than the page."""
+    return text.replace("\n", " ")
+
+
 def join_texts(separator: str, *texts: str) -> str:
-    return separator.join(filter(None, texts))
+    return separator.join(join_lines(text) for text in texts if text)
 
 
 def format_town(address: NamedAddress) -> str:
@@ -89,7 +94,7 @@ def list_facts(content: CalcDocContent, wording: Wording) -> list[tuple[str, str
 def list_line_rows(content: CalcDocContent, wording: Wording) -> list[dict[str, str]]:
     return [
         {
-            "name": line.name,
+            "name": join_lines(line.name),
             "description": line.description,
             "quantity": wording.format_quantity(line.qty, line.unit),
             "unit": wording.texts["units"][line.unit],
@@ -144,7 +149,10 @@ def build_payment_data(content: CalcDocContent, wording: Wording) -> dict[str, s
         payment["account"] = format_bank_account(seller)
         if content.number:
             payment["code_svg"] = build_payment_code_svg(
-                seller, amount=content.amount_due, reference=content.number
+                name=join_lines(seller.name),
+                iban=seller.iban,
+                amount=content.amount_due,
+                reference=content.number,
             )
     return payment
 
@@ -156,7 +164,7 @@ def build_template_data(content: CalcDocContent) -> dict[str, object]:
         "language": content.language,
         "labels": {key: wording.get_text(key) for key in LABEL_KEYS},
         "is_draft": content.number is None,
-        "company_name": seller.name,
+        "company_name": join_lines(seller.name),
         "return_address": format_address(seller, separator=" · "),
         "recipient": format_recipient(content, wording),
         "facts": list_facts(content, wording),
@@ -170,5 +178,5 @@ def build_template_data(content: CalcDocContent) -> dict[str, object]:
         "notices": wording.list_private_customer_notices(),
         "closing": wording.get_closing(),
         "footer_columns": list_footer_columns(seller, wording),
-        "legal_notice": seller.legal_notice,
+        "legal_notice": join_lines(seller.legal_notice),
     }

@@ -2,6 +2,9 @@
 
 import re
 from collections.abc import Iterator
+from contextlib import contextmanager
+
+from typst import TypstError
 
 from lotwerk.calcdocs.content import CalcDocContent
 from lotwerk.errors import ErrorCode, InvalidInputError
@@ -44,3 +47,13 @@ class UnprintableCharacterError(InvalidInputError):
             f"no bundled font has character={character!a} in {location}",
             details={"character": character, **location},
         )
+
+
+@contextmanager
+def report_unprintable_character(content: CalcDocContent) -> Iterator[None]:
+    try:
+        yield
+    except TypstError as error:
+        if character := find_unprintable_character(error.message):
+            raise UnprintableCharacterError(content, character) from error
+        raise

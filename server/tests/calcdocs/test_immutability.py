@@ -1,8 +1,14 @@
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from tests.calcdocs.factories import get_calcdoc, issue_invoice, issue_quote, update_company
-from tests.factories import read_error, update_record
+from tests.calcdocs.factories import (
+    download_file,
+    get_calcdoc,
+    issue_invoice,
+    issue_quote,
+    update_company,
+)
+from tests.factories import list_records, read_error, update_record, upload_file
 
 
 @pytest.fixture(name="invoice")
@@ -19,6 +25,23 @@ def test_final_invoice_cannot_be_changed(owner_client, invoice, changes):
 
 def test_final_invoice_cannot_be_deleted(owner_client, invoice):
     assert read_error(owner_client.delete(f"/calcdocs/{invoice['id']}")) == (409, "calcdoc_final")
+
+
+def test_document_of_final_invoice_cannot_be_changed_or_deleted(owner_client, invoice):
+    [document] = list_records(owner_client, "/documents")
+    url = f"/documents/{document['id']}"
+
+    responses = [owner_client.patch(url, json={"name": "x.pdf"}), owner_client.delete(url)]
+
+    assert {read_error(response) for response in responses} == {(409, "calcdoc_final")}
+
+
+def test_upload_cannot_replace_pdf_of_final_invoice(owner_client, invoice):
+    original_pdf = download_file(owner_client, invoice["pdfRef"])
+
+    upload_file(owner_client, file_ref=invoice["pdfRef"])
+
+    assert download_file(owner_client, invoice["pdfRef"]) == original_pdf
 
 
 def test_changes_to_company_and_customer_leave_invoice_unchanged(owner_client, project, invoice):

@@ -78,6 +78,12 @@ def test_unbroken_name_wraps_over_several_lines(owner_client, project):
     assert 0 < max(line.count("x") for line in text_lines) < 70
 
 
+def test_line_breaks_in_company_data_keep_letter_on_one_page(owner_client, project):
+    update_company(owner_client, website="a\n" * 100, legal_notice="b\n" * 100)
+
+    assert len(open_pdf(owner_client, issue_quote(owner_client, project)).pages) == 1
+
+
 def test_private_customer_gets_labour_share_after_discount(owner_client, project):
     lines = [build_line(kind=kind) for kind in ("service", "machine", "material")]
 

@@ -1,10 +1,7 @@
-import json
 from dataclasses import asdict, astuple
 from decimal import Decimal
 from fractions import Fraction
-from pathlib import Path
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -12,17 +9,11 @@ from lotwerk.calcdocs.models import CalcDoc, InvoiceType, TaxTreatment
 from lotwerk.calcdocs.totals import calculate_included_tax, calculate_totals, get_applied_tax_rate
 from lotwerk.money import calculate_line_total
 from lotwerk.payments.service import calculate_open_amount
-
-VECTOR_DIRECTORY = Path(__file__).parents[3] / "test" / "vectors"
+from tests.vectors import parametrize_vectors
 
 AMOUNTS = st.decimals(-(10**6), 10**6, places=2)
 PERCENTAGES = st.decimals(0, 100, places=2)
 without_deadline = settings(deadline=None)
-
-
-def parametrize_vectors(file_name):
-    vectors = json.loads((VECTOR_DIRECTORY / file_name).read_text())
-    return pytest.mark.parametrize("vector", vectors, ids=lambda vector: vector["name"])
 
 
 @parametrize_vectors("totals.json")
