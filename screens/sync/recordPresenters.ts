@@ -30,6 +30,7 @@ const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
   calcdocs: {
     icon: "file-document-outline",
     describeRecord: ({ number, gross }, { formatMoney }) => number ?? formatMoney(gross),
+    editorRoute: "CalcDocRecovery",
   },
   catalogItems: {
     icon: "book-open-outline",
