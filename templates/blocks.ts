@@ -10,9 +10,9 @@ import {
   type TextStyleName,
 } from "./pageStyles";
 import { type Block, keepTogether, repeatHeader } from "./pagination";
-import { wrapText } from "../utils/textLayout";
 import type { ColorName } from "../constants/theme";
 import { sumBy } from "../utils/collections";
+import { wrapText } from "../utils/textLayout";
 
 interface Column {
   /** In CSS pixels, of 664 in total. Columns without a width share the rest. */

@@ -1,7 +1,7 @@
 /** The geometry and the style sheet of site documents. All lengths are CSS pixels. */
 import { type Html, html } from "./html";
-import type { Font } from "../utils/textLayout";
 import { type ColorName, lightTheme } from "../constants/theme";
+import type { Font } from "../utils/textLayout";
 
 /** A4 is 793.7 × 1122.5. A page that exceeded it by rounding would be followed by a blank one. */
 const PAGE = { width: 793, height: 1116, top: 52, right: 53, bottom: 76, left: 76 };

@@ -4,6 +4,7 @@ import type { Shape } from "./vector";
 
 /** The shape under the finger. It is an external store, so a pointer move renders only that shape. */
 export class ShapeDraft {
+  private touchOrigin: Point = { x: 0, y: 0 };
   private dragShape: ShapeDrag | undefined;
   private shape: Shape | undefined;
   private readonly listeners = new Set<() => void>();
@@ -14,6 +15,15 @@ export class ShapeDraft {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  getTouchOrigin(): Point {
+    return this.touchOrigin;
+  }
+
+  /** Keeps the first contact, because a drag is recognized only after the finger has moved. */
+  setTouchOrigin(screenPoint: Point): void {
+    this.touchOrigin = screenPoint;
+  }
 
   startDrag(dragShape: ShapeDrag | undefined, point: Point): void {
     this.dragShape = dragShape;

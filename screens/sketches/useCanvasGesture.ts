@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
 import type { Drawing } from "./useDrawing";
@@ -28,8 +27,6 @@ export function useCanvasGesture(
   draft: ShapeDraft,
   { drawing, viewport, updateViewport, isReadOnly }: CanvasProps,
 ): ComposedGesture {
-  // A pan reports its start only after the finger has moved, so the first contact is kept here.
-  const touchOrigin = useRef<Point>({ x: 0, y: 0 });
   const toolContext = { ...drawing, scale: viewport.scale };
 
   function startDraft(screenPoint: Point): void {
@@ -82,12 +79,10 @@ export function useCanvasGesture(
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(drawing.tool === "pen" ? 1 : TAP_TOLERANCE)
-    .onBegin(({ x, y }) => {
-      touchOrigin.current = { x, y };
-    })
+    .onBegin(({ x, y }) => draft.setTouchOrigin({ x, y }))
     .onStart(({ numberOfPointers }) => {
       if (numberOfPointers === 1 && !isReadOnly) {
-        startDraft(touchOrigin.current);
+        startDraft(draft.getTouchOrigin());
       }
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {

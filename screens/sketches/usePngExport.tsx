@@ -42,6 +42,7 @@ export function usePngExport({ sheet, shapes }: SketchVector, photoUri?: string)
   const exportView = rendering && (
     <View
       ref={viewRef}
+      testID="sketch-export"
       aria-hidden
       collapsable={false}
       onLayout={photoUri === undefined ? rendering.resolve : undefined}

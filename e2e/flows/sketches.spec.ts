@@ -1,0 +1,99 @@
+import { writeFile } from "node:fs/promises";
+
+import type { ApiUser } from "../../dev/seed/apiUser";
+import { drawRoom } from "../../dev/seed/demoImages";
+import { createProject } from "../support/factories";
+import { expect, test } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+import { dragOnCanvas, getCanvas, selectTool, tapCanvas, toPagePoint } from "../support/sketching";
+
+async function startSketch(phone: Phone, owner: ApiUser) {
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openProject(project.name, "Sketches");
+  await phone.tapButton("New sketch");
+}
+
+async function waitForUploadedSketch(owner: ApiUser) {
+  await expect
+    .poll(() => owner.listRecords("/sketches"))
+    .toMatchObject([{ uploadState: "uploaded" }]);
+  const [sketch] = await owner.listRecords("/sketches");
+  return { ...sketch, vector: JSON.parse(sketch.vectorJson) };
+}
+
+async function spreadTwoFingers(phone: Phone) {
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const { x, y } = await toPagePoint(phone, [0.5, 0.5]);
+  const sendTouches = (type, offsets) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  await sendTouches("touchStart", [-30, 30]);
+  for (let offset = 35; offset <= 150; offset += 5) {
+    await sendTouches("touchMove", [-offset, offset]);
+  }
+  await sendTouches("touchEnd", []);
+}
+
+test("a sketch drawn offline reopens editable and then arrives", async ({ phone, owner }) => {
+  await startSketch(phone, owner);
+  await phone.goOffline();
+  await phone.tapButton("On a grid");
+  await dragOnCanvas(phone, [0.2, 0.7], [0.8, 0.7]);
+  await selectTool(phone, "dimension");
+  await dragOnCanvas(phone, [0.2, 0.2], [0.8, 0.21]);
+  await phone.fillFields({ Length: "4,2" });
+  await phone.tapButton("Done");
+  await phone.tapButton("Save");
+
+  await phone.tapButton("Open Sketch 1");
+  await selectTool(phone, "select");
+  await tapCanvas(phone, [0.5, 0.7]);
+  await phone.tapButton("Delete");
+  await phone.tapButton("Undo");
+  await expect(getCanvas(phone, 2)).toBeVisible();
+  await phone.tapButton("Redo");
+  await tapCanvas(phone, [0.5, 0.2]);
+  await phone.tapButton("Edit");
+  await phone.fillFields({ Length: "4,25" });
+  await phone.tapButton("Done");
+  await phone.tapButton("Save");
+  await expect(phone.getControl("button", "Open Sketch 1")).toBeVisible();
+  await phone.goOnline();
+
+  const { vector } = await waitForUploadedSketch(owner);
+  expect(vector.shapes).toMatchObject([{ length: { value: "4.250", unit: "m" } }]);
+});
+
+test("a sketch on a library photo gets a PNG in the photo's format", async ({ phone, owner }) => {
+  const photo = drawRoom({ palette: "sand", details: ["window"] }).toPngFile("wall.png");
+  await startSketch(phone, owner);
+  const fileChooser = phone.page.waitForEvent("filechooser");
+  await phone.tapButton("On a photo from the library");
+  const buffer = Buffer.from(await photo.arrayBuffer());
+  await (await fileChooser).setFiles({ name: photo.name, mimeType: photo.type, buffer });
+
+  await selectTool(phone, "text");
+  await tapCanvas(phone, [0.3, 0.55]);
+  await phone.fillFields({ Text: "Damp <b>" });
+  await phone.tapButton("Done");
+  await phone.tapButton("Zoom in");
+  await phone.tapButton("Save");
+
+  const { pngRef } = await waitForUploadedSketch(owner);
+  const png = Buffer.from(await (await owner.sendRequest("GET", `/files/${pngRef}`)).arrayBuffer());
+  await writeFile(test.info().outputPath("sketch.png"), png);
+  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1600, 1200]);
+});
+
+test("two fingers zoom the sheet without drawing on it", async ({ phone, owner }) => {
+  await startSketch(phone, owner);
+  await phone.tapButton("On a grid");
+
+  await spreadTwoFingers(phone);
+
+  await expect(phone.getControl("button", "Show whole sketch")).toBeVisible();
+  await expect(getCanvas(phone, 0)).toBeVisible();
+});
