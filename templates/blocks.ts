@@ -33,6 +33,8 @@ export interface TableRow {
   cells: readonly Cell[];
   /** Prints the row in bold, and never as the first row of a page. */
   isTotal?: boolean;
+  /** Belongs to the row above: no rule and no page break comes between them. */
+  isContinuation?: boolean;
 }
 
 export interface PrintedImage {
@@ -132,6 +134,14 @@ function buildTableRow(lines: readonly Block[], rule: Block): Block[] {
   return keepTogether([buildSpace(CELL_PADDING), ...lines, buildSpace(CELL_PADDING), rule]);
 }
 
+function buildRowSeparator(row: TableRow, nextRow: TableRow | undefined): Block {
+  if (nextRow?.isContinuation) {
+    return { ...buildSpace(0), keepsWithNext: true };
+  }
+  const color = row.isTotal || nextRow?.isTotal ? "fieldOutline" : "outline";
+  return { ...buildRule(color), keepsWithNext: nextRow?.isTotal };
+}
+
 /** The header is repeated on each page. */
 export function buildTable(
   columns: readonly (Column & { title: string })[],
@@ -142,13 +152,12 @@ export function buildTable(
     ...buildRule("fieldOutline"),
     keepsWithNext: true,
   });
-  const body = rows.flatMap(({ cells, isTotal }, index) => {
-    const precedesTotal = rows[index + 1]?.isTotal;
-    return buildTableRow(buildColumns(columns, cells, isTotal ? "strong" : "body"), {
-      ...buildRule(isTotal || precedesTotal ? "fieldOutline" : "outline"),
-      keepsWithNext: precedesTotal,
-    });
-  });
+  const body = rows.flatMap((row, index) =>
+    buildTableRow(
+      buildColumns(columns, row.cells, row.isTotal ? "strong" : "body"),
+      buildRowSeparator(row, rows[index + 1]),
+    ),
+  );
   return [...header, ...repeatHeader([...header, buildSpace(CELL_PADDING)], body)];
 }
 

@@ -82,6 +82,7 @@ function buildFindings(protocol: SurveyProtocol, item: SurveyItem, index: number
     ...(entry.notes ? buildParagraph(entry.notes) : buildParagraph(t("survey.noNotes"), "caption")),
     ...(estimate ? buildParagraph(`${t("survey.estimate")}: ${estimate}`, "strong") : []),
   ];
+  const images = protocol.images.get(item.id) ?? [];
   const continuation = buildParagraph(t("survey.protocol.continued", { title }), "label");
   return [
     ...keepTogether([
@@ -89,8 +90,9 @@ function buildFindings(protocol: SurveyProtocol, item: SurveyItem, index: number
       buildRule(),
       buildSpace(6),
       ...repeatHeader(continuation, textBlocks),
+      { ...buildSpace(0), keepsWithNext: images.length > 0 },
     ]),
-    ...repeatHeader(continuation, buildImageGrid(protocol.images.get(item.id) ?? [])),
+    ...repeatHeader(continuation, buildImageGrid(images)),
   ];
 }
 

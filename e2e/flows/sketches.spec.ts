@@ -3,6 +3,7 @@ import { writeFile } from "node:fs/promises";
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { drawRoom } from "../../dev/seed/demoImages";
 import { createProject } from "../support/factories";
+import { pickFiles } from "../support/files";
 import { expect, test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 import { dragOnCanvas, getCanvas, selectTool, tapCanvas, toPagePoint } from "../support/sketching";
@@ -70,10 +71,7 @@ test("a sketch drawn offline reopens editable and then arrives", async ({ phone,
 test("a sketch on a library photo gets a PNG in the photo's format", async ({ phone, owner }) => {
   const photo = drawRoom({ palette: "sand", details: ["window"] }).toPngFile("wall.png");
   await startSketch(phone, owner);
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tapButton("On a photo from the library");
-  const buffer = Buffer.from(await photo.arrayBuffer());
-  await (await fileChooser).setFiles({ name: photo.name, mimeType: photo.type, buffer });
+  await pickFiles(phone, phone.getRow("On a photo from the library"), [photo]);
 
   await selectTool(phone, "text");
   await tapCanvas(phone, [0.3, 0.55]);

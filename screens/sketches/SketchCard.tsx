@@ -90,5 +90,5 @@ export function SketchCard({ sketch, onOpen, onShowActions }: SketchCardProps): 
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
-  preview: { width: "100%", aspectRatio: 3 / 2, overflow: "hidden" },
+  preview: { width: "100%", aspectRatio: 4 / 3, overflow: "hidden" },
 });

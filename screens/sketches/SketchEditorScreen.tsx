@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
@@ -7,13 +6,13 @@ import { ActivityIndicator } from "react-native";
 import { type SketchContent, SketchEditor } from "./SketchEditor";
 import { useSketchPhoto } from "./useSketchPhoto";
 import { EmptyState, ScreenLayout, TopBar } from "../../components";
+import { DarkAppearance } from "../../components/layout/DarkAppearance";
 import { layout } from "../../constants/styles";
-import { darkTheme } from "../../constants/theme";
 import { createVector, parseVector, serializeVector } from "../../domain/sketch/vector";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
 import { useIsProjectWritable, useProjectRecord, useProjectRecords } from "../../hooks/useRecords";
 import { useAppDispatch } from "../../hooks/useStore";
-import { ThemeContext } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/useTheme";
 import { saveSketch } from "../../store/thunks/sketchThunks";
 import type { ProjectRecordEditorParams } from "../../types/navigation";
 
@@ -32,13 +31,14 @@ interface PendingScreenProps {
 }
 
 function PendingScreen({ title, state }: PendingScreenProps): ReactElement {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   return (
     <ScreenLayout topBar={<TopBar title={title} />}>
       {state === "loading" ? (
         <ActivityIndicator
           aria-label={t("common.loading")}
-          color={darkTheme.colors.primary}
+          color={colors.primary}
           style={layout.fill}
         />
       ) : (
@@ -100,9 +100,8 @@ function SketchLoader(params: SketchEditorParams): ReactElement {
 
 export function SketchEditorScreen({ route }: StaticScreenProps<SketchEditorParams>): ReactElement {
   return (
-    <ThemeContext value={darkTheme}>
-      <StatusBar style="light" />
+    <DarkAppearance>
       <SketchLoader {...route.params} />
-    </ThemeContext>
+    </DarkAppearance>
   );
 }

@@ -8,12 +8,13 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useProjectTable } from "../../hooks/useRecords";
 import type { SurveyEntry } from "../../types/records";
 
-const MAX_EXCERPT_LENGTH = 48;
+const MAX_EXCERPT_LENGTH = 64;
 
+/** Ends after a whole word where there is one. */
 function getExcerpt(notes: string): string {
   const characters = [...notes.replace(/\s+/g, " ")];
   const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join("");
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(/ \S*$/, "")} …` : excerpt;
 }
 
 interface SurveyItemRowProps {

@@ -1,12 +1,10 @@
 import { buildSharedFileName, JPEG_MIME } from "../../domain/files";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
-import { isNotAccepted } from "../../domain/replication/writeQueue";
 import type { Sketch } from "../../types/records";
 import type { WriteDraft } from "../../types/replication";
 import { pickChangedFields } from "../../utils/collections";
-import { filterReferencedUploads, selectUploads, selectWrites } from "../selectors/queueSelectors";
-import { selectProjectRecords } from "../selectors/recordSelectors";
 import type { AppThunk } from "../types";
+import { releaseFile } from "./fileDeletionThunks";
 import { loadFile } from "./fileThunks";
 import { shareLocalFile } from "./shareThunks";
 import { discardUpload, enqueueUpload } from "./uploadThunks";
@@ -28,25 +26,11 @@ interface SketchTarget {
   saveWrite(write: WriteDraft): Promise<void>;
 }
 
-/** Removes those of `fileRefs` that are still queued, unless a record or rejected input uses them. */
-function discardUnusedUploads(
-  projectId: string,
-  fileRefs: readonly (string | null | undefined)[],
-): AppThunk {
-  return async (dispatch, getState) => {
-    const state = getState();
-    const keptWrites = selectWrites(state).filter(isNotAccepted);
-    const usedRefs = new Set([
-      ...filterReferencedUploads(selectUploads(state), keptWrites).map(({ fileRef }) => fileRef),
-      ...selectProjectRecords(state, "photos", projectId).map(({ fileRef }) => fileRef),
-      ...selectProjectRecords(state, "sketches", projectId).flatMap((sketch) => [
-        sketch.baseFileRef,
-        sketch.pngRef,
-      ]),
-    ]);
+function releaseFiles(scopeId: string, fileRefs: readonly (string | null | undefined)[]): AppThunk {
+  return async (dispatch) => {
     for (const fileRef of fileRefs) {
-      if (fileRef && !usedRefs.has(fileRef)) {
-        await dispatch(discardUpload(fileRef));
+      if (fileRef) {
+        await dispatch(releaseFile({ scopeId, fileRef }));
       }
     }
   };
@@ -58,12 +42,12 @@ export function saveSketch(
   { savedRecord, initialRecord, saveWrite }: SketchTarget,
 ): AppThunk {
   return async (dispatch) => {
-    const affectedRefs = [savedRecord?.pngRef, initialRecord?.pngRef];
+    const queuedRefs: string[] = [];
 
     async function enqueueImage(uri: string, mime: string): Promise<string> {
       const name = buildSharedFileName(editedFields.name, mime);
       const { fileRef } = await dispatch(enqueueUpload({ scopeId: projectId, uri, name, mime }));
-      affectedRefs.push(fileRef);
+      queuedRefs.push(fileRef);
       return fileRef;
     }
 
@@ -82,17 +66,18 @@ export function saveSketch(
         const sketch = { id, projectId, ...details, ...drawing, ...derivedFields };
         await saveWrite(buildCreateWrite("sketches", sketch));
       }
-    } finally {
-      // These are the previous files after a success, and the new ones after a failure.
-      await dispatch(discardUnusedUploads(projectId, affectedRefs));
+    } catch (error) {
+      await dispatch(releaseFiles(projectId, queuedRefs));
+      throw error;
     }
+    await dispatch(releaseFiles(projectId, [savedRecord?.pngRef, initialRecord?.pngRef]));
   };
 }
 
 export function deleteSketch(sketch: Sketch): AppThunk {
   return async (dispatch) => {
     await dispatch(deleteRecord("sketches", sketch));
-    await dispatch(discardUnusedUploads(sketch.projectId, [sketch.pngRef, sketch.baseFileRef]));
+    await dispatch(releaseFiles(sketch.projectId, [sketch.pngRef, sketch.baseFileRef]));
   };
 }
 

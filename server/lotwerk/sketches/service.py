@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from lotwerk.records.queries import count_visible_records
 from lotwerk.records.transactions import Transaction
-from lotwerk.structure_nodes.models import StructureNode
+from lotwerk.structure_nodes.tags import resolve_node_tag
 
 
 async def complete_fields(
@@ -11,11 +10,8 @@ async def complete_fields(
 ) -> dict[str, Any]:
     """Return `fields` with `updated_at`, and untagged if their node was deleted meanwhile."""
     completed_fields = fields | {"updated_at": fields.get("updated_at") or transaction.now}
-    if fields.get("node_id") and not await count_visible_records(
-        transaction,
-        StructureNode,
-        StructureNode.id == fields["node_id"],
-        StructureNode.project_id == project_id,
-    ):
-        completed_fields["node_id"] = None
+    if "node_id" in fields:
+        completed_fields["node_id"] = await resolve_node_tag(
+            transaction, fields["node_id"], project_id=project_id
+        )
     return completed_fields

@@ -6,6 +6,7 @@ import pytest
 from lotwerk.input_limits import MAX_SKETCH_VECTOR_BYTES
 from tests.clients import read_success
 from tests.factories import (
+    build_payload,
     create_node,
     create_project,
     create_record,
@@ -22,9 +23,13 @@ def create_project_id(owner_client):
     return create_project(owner_client)["id"]
 
 
-def create_sketch(client, **fields):
+def post_sketch(client, **fields):
     defaults = {"vector_json": VECTOR_JSON, "png_ref": str(uuid4())}
-    return create_record(client, "/sketches", **defaults | fields)
+    return client.post("/sketches", json=build_payload(**defaults | fields))
+
+
+def create_sketch(client, **fields):
+    return read_success(post_sketch(client, **fields))
 
 
 def create_deleted_node_id(client, *, project_id):
@@ -60,10 +65,12 @@ def test_update_with_deleted_node_stores_drawing(owner_client, project_id):
     assert (sketch["nodeId"], sketch["vectorJson"]) == (None, VECTOR_JSON)
 
 
-def test_node_of_other_project_is_not_referenced(owner_client, project_id):
+def test_node_of_other_project_is_not_found(owner_client, project_id):
     node_id = create_node(owner_client, project_id=create_project(owner_client)["id"])["id"]
 
-    assert create_sketch(owner_client, project_id=project_id, node_id=node_id)["nodeId"] is None
+    response = post_sketch(owner_client, project_id=project_id, node_id=node_id)
+
+    assert read_error(response) == (404, "not_found")
 
 
 def test_sketch_keeps_time_of_offline_edit(owner_client, project_id):
