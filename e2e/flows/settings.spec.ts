@@ -42,7 +42,7 @@ test("a next number that was overtaken offline can be corrected", async ({ phone
   await phone.goOnline();
 
   await phone.goBack();
-  await phone.tapButton(/^Sync .*not accepted/i);
+  await phone.tapButton("Sync: changes not accepted");
   await phone.tapButton("Correct entry");
   await expect(phone.getField("Next invoice number")).toHaveValue("20");
   await phone.fillFields({ "Next invoice number": "40" });

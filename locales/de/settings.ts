@@ -7,7 +7,6 @@ export const settings = {
   language: "Sprache",
   deviceLanguage: "Wie das Gerät",
   languages: { de: "Deutsch", en: "English" },
-  stepTemplates: "Ablaufvorlagen",
   stepTemplatesHint: "Übliche Schritte je Gewerk",
   documentKinds: { quote: "Angebote", invoice: "Rechnungen" },
   company: {

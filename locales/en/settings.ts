@@ -7,7 +7,6 @@ export const settings = {
   language: "Language",
   deviceLanguage: "Same as the phone",
   languages: { de: "Deutsch", en: "English" },
-  stepTemplates: "Step templates",
   stepTemplatesHint: "The usual steps of each trade",
   documentKinds: { quote: "Quotes", invoice: "Invoices" },
   company: {

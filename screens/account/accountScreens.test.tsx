@@ -5,7 +5,7 @@ import { DataProtectionScreen } from "./DataProtectionScreen";
 import { DeleteAccountScreen } from "./DeleteAccountScreen";
 import { DeleteCompanyScreen } from "./DeleteCompanyScreen";
 import { buildContact, buildErrorResponse, buildProject } from "../../test/factories";
-import { fillFields, pressButton } from "../../test/formInput";
+import { fillFields, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 it("reports a wrong current password at its field", async () => {

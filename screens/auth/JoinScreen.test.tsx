@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { JoinScreen } from "./JoinScreen";
 import { buildErrorResponse } from "../../test/factories";
-import { fillFields, pressButton } from "../../test/formInput";
+import { fillFields, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 async function submitJoinForm({ inviteCode = "7KQ2M-XW9RD", response = undefined }) {

@@ -12,7 +12,7 @@ export function CrashScreen({ onRestart }: { onRestart(): void }): ReactElement 
   return (
     <SafeAreaView style={[layout.fill, { backgroundColor: colors.background }]}>
       <EmptyState
-        illustration="hammer-wrench"
+        illustration="wrench-outline"
         title={t("crash.title")}
         message={t("crash.message")}
         action={{ label: t("crash.restart"), icon: "restart", onPress: onRestart }}

@@ -56,7 +56,7 @@ export function CompanyRows(): ReactElement {
       />
       <ListRow
         icon="format-list-checks"
-        title={t("settings.stepTemplates")}
+        title={t("steps.templates.title")}
         subtitle={t("settings.stepTemplatesHint")}
         onPress={() => navigation.navigate("StepTemplates")}
       />

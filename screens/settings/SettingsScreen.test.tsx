@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { SettingsScreen } from "./SettingsScreen";
-import { fillFields, pressButton } from "../../test/formInput";
+import { fillFields, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 function setSwitch(label, value) {

@@ -6,7 +6,7 @@ import { NumberingFormScreen } from "./NumberingFormScreen";
 import { TermsFormScreen } from "./TermsFormScreen";
 import { pickLibraryImage } from "../../services/imagePreparation";
 import { buildCompany } from "../../test/factories";
-import { fillFields, pressButton } from "../../test/formInput";
+import { fillFields, listQueuedRequests, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 jest.mock("../../services/imagePreparation", () => ({ pickLibraryImage: jest.fn() }));
@@ -23,7 +23,7 @@ function renderForm(Screen, role = "owner") {
 }
 
 function listQueuedBodies(phone) {
-  return phone.state.writeQueue.writes.map(({ request }) => request.body);
+  return listQueuedRequests(phone).map(({ body }) => body);
 }
 
 it.each([

@@ -73,5 +73,5 @@ export function MemberScreen({ route }: StaticScreenProps<{ memberId: string }>)
 
 const styles = StyleSheet.create({
   profile: { alignItems: "center", paddingVertical: spacing.xl },
-  names: { alignSelf: "stretch" },
+  names: { alignSelf: "stretch", gap: spacing.xs },
 });

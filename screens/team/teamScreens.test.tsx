@@ -4,7 +4,7 @@ import { MemberScreen } from "./MemberScreen";
 import { TeamScreen } from "./TeamScreen";
 import { reachabilityChanged } from "../../store/connectionSlice";
 import { buildMember, MEMBER_ID } from "../../test/factories";
-import { pressButton } from "../../test/formInput";
+import { pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 function renderColleague({ role = "owner", ...fields } = {}) {

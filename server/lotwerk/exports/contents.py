@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -11,6 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from lotwerk.absences.models import Absence
 from lotwerk.assignments.models import Assignment
 from lotwerk.chat.models import ChatMessage
+from lotwerk.chat.schemas import ChatMessageRead
 from lotwerk.daily_reports.models import DailyReport
 from lotwerk.database import Base
 from lotwerk.files.models import StoredFile
@@ -21,9 +22,10 @@ from lotwerk.members.schemas import MemberRead
 from lotwerk.photos.models import Photo
 from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_visibility
-from lotwerk.records.schemas import ProjectRecordRead
 from lotwerk.records.transactions import Transaction
 from lotwerk.schemas import ApiModel
+from lotwerk.supplier_articles.models import Supplier, SupplierArticle
+from lotwerk.supplier_articles.schemas import SupplierRead
 from lotwerk.sync.collections import READ_SCHEMAS
 from lotwerk.tasks.models import Task
 from lotwerk.time_entries.models import TimeEntry
@@ -34,15 +36,18 @@ class ExportedAccount(MemberRead):
     OFFICE_ONLY_FIELDS = ()
 
 
-class ExportedChatMessage(ProjectRecordRead):
-    sequence: int
-    sender_uid: UUID
-    text: str
-    attachment_ref: UUID | None
-    sent_at: datetime
+class ExportedSupplierArticle(ApiModel):
+    supplier_id: UUID
+    article_number: str
+    name: str
+    description: str
+    unit_label: str
+    price_quantity: int
+    list_price: Decimal | None
+    net_price: Decimal | None
 
 
-RECORD_SCHEMAS = READ_SCHEMAS | {ChatMessage: ExportedChatMessage}
+RECORD_SCHEMAS = READ_SCHEMAS | {ChatMessage: ChatMessageRead}
 
 MemberColumns = dict[type[Record], InstrumentedAttribute[UUID | None]]
 # Records about a member, which they may export even after leaving the project.
@@ -87,6 +92,10 @@ async def list_company_contents(transaction: Transaction) -> ExportContents:
         ExportTable(model, schema, build_visibility(model, transaction.member))
         for model, schema in RECORD_SCHEMAS.items()
     ]
+    is_own_supplier = Supplier.company_id == transaction.company.id
+    is_own_article = SupplierArticle.supplier_id.in_(select(Supplier.id).where(is_own_supplier))
+    tables.append(ExportTable(Supplier, SupplierRead, is_own_supplier))
+    tables.append(ExportTable(SupplierArticle, ExportedSupplierArticle, is_own_article))
     return ExportContents(tables, await find_company_files(transaction))
 
 

@@ -9,7 +9,7 @@ import pytest
 from lotwerk.exports import entries
 from lotwerk.exports.zip_stream import ZipEntry, stream_zip
 from lotwerk.sync.collections import READ_SCHEMAS
-from tests.company_data import populate_company
+from tests.company_data import add_unreplicated_records, populate_company
 from tests.factories import (
     create_catalog_item,
     create_contact,
@@ -32,8 +32,12 @@ def read_table(archive, table_name):
     return json.loads(archive.read(f"records/{table_name}.json"))
 
 
+def read_entries(archive, prefix=""):
+    return {path: archive.read(path) for path in archive.namelist() if path.startswith(prefix)}
+
+
 def read_files(archive):
-    return {path: archive.read(path) for path in archive.namelist() if path.startswith("files/")}
+    return read_entries(archive, "files/")
 
 
 @pytest.fixture(name="project")
@@ -41,12 +45,14 @@ def create_assigned_project(owner_client, worker_client):
     return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
-def test_company_export_holds_every_collection(owner_client):
+def test_company_export_holds_every_kind_of_record(owner_client, execute_sql):
     populate_company(owner_client)
+    add_unreplicated_records(owner_client, execute_sql)
 
     archive = download_archive(owner_client, "/company/export")
 
     table_names = [model.__tablename__ for model in READ_SCHEMAS]
+    table_names += ["chat_messages", "suppliers", "supplier_articles"]
     assert [name for name in table_names if not read_table(archive, name)] == []
 
 
@@ -65,13 +71,14 @@ def test_company_export_holds_members_without_credentials(owner_client):
     assert read_table(archive, "members") == [owner_client.member]
 
 
-def test_company_export_omits_other_company(owner_client, other_company_client):
-    create_contact(other_company_client)
-    upload_file(other_company_client)
+def test_company_export_omits_other_company(owner_client, other_company_client, execute_sql):
+    expected_entries = read_entries(download_archive(owner_client, "/company/export"))
+    populate_company(other_company_client)
+    add_unreplicated_records(other_company_client, execute_sql)
 
     archive = download_archive(owner_client, "/company/export")
 
-    assert (read_table(archive, "contacts"), read_files(archive)) == ([], {})
+    assert read_entries(archive) == expected_entries
 
 
 @pytest.mark.parametrize(
