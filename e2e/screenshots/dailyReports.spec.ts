@@ -36,7 +36,9 @@ test("office list and submitted report", async ({ phone, demo, t, captureScreen 
   // Offline, the PDF stays on this phone and does not change the shared demo company.
   await phone.goOffline();
   await phone.tapButton(t("dailyReports.savePdf"));
-  await phone.getControl("heading", /\.pdf$/).waitFor();
+  await phone
+    .getText(new RegExp(t("documents.pageCount", { count: 1 }).replace("1", "\\d")))
+    .waitFor();
   await captureScreen("reports-pdf");
 });
 

@@ -16,8 +16,8 @@ export const steps = {
     message: "Der Ablaufplan zeigt allen, was erledigt ist und was als Nächstes kommt.",
   },
   templates: {
-    title: "Schrittvorlagen",
-    template: "Schrittvorlage",
+    title: "Ablaufvorlagen",
+    template: "Ablaufvorlage",
     explanation:
       "Ein neues Projekt beginnt mit den Schritten seiner Gewerke. Bestehende Projekte behalten ihre eigenen.",
     emptyMessage: "Legen Sie die Schritte an, mit denen ein neues Projekt dieses Gewerks beginnt.",

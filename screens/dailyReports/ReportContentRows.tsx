@@ -11,16 +11,15 @@ import { KIND_ICONS } from "../catalog/itemIcons";
 function TimeRow({ entry }: { entry: Schemas["ReportTimeEntry"] }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
-  const details = [
+  const timing = [
     `${formatTime(entry.start)}–${formatTime(entry.end)}`,
     entry.breakMin > 0 && t("time.breakMinutes", { minutes: entry.breakMin }),
-    entry.note,
-  ];
+  ].filter(Boolean);
   return (
     <ListRow
       icon={entry.kind === "travel" ? "car-outline" : "timer-outline"}
       title={t(`dailyReports.timeKinds.${entry.kind}`)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={[timing.join(" · "), entry.note].filter(Boolean).join("\n")}
       value={formatDuration(calculateReportedMinutes(entry))}
     />
   );

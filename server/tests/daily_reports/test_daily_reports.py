@@ -28,18 +28,18 @@ CONTENT = {
 SIGNATURE = {"signerName": "Petra Weber", "path": "M10 20L30 40", "signedAt": TAKEN_AT}
 
 
-@pytest.fixture
-def project(owner_client, worker_client):
+@pytest.fixture(name="project")
+def create_assigned_project(owner_client, worker_client):
     return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
-@pytest.fixture
-def draft(worker_client, project):
+@pytest.fixture(name="draft")
+def create_draft(worker_client, project):
     return read_success(post_report(worker_client, project))
 
 
-@pytest.fixture
-def submitted_report(worker_client, project):
+@pytest.fixture(name="submitted_report")
+def create_submitted_report(worker_client, project):
     return read_success(submit_report(worker_client, project, signature=SIGNATURE))
 
 

@@ -5,13 +5,13 @@ from tests.clients import read_success
 from tests.factories import create_project, create_record, list_records, read_error, update_record
 
 
-@pytest.fixture
-def project(owner_client):
+@pytest.fixture(name="project")
+def create_project_with_steps(owner_client):
     return create_project(owner_client, steps=[{"title": title} for title in "ABC"])
 
 
-@pytest.fixture
-def steps(owner_client, project):
+@pytest.fixture(name="steps")
+def load_steps_by_title(owner_client, project):
     return {step["title"]: step for step in list_steps(owner_client, project)}
 
 

@@ -3,8 +3,8 @@ import pytest
 from tests.factories import build_payload, create_project, create_task, read_error, update_record
 
 
-@pytest.fixture
-def task(owner_client, worker_client):
+@pytest.fixture(name="task")
+def create_open_task(owner_client, worker_client):
     project = create_project(owner_client, member_ids=[worker_client.member_id])
     return create_task(owner_client, project_id=project["id"])
 

@@ -12,13 +12,13 @@ from tests.factories import (
 from tests.vectors import parametrize_vectors
 
 
-@pytest.fixture
-def project(owner_client, worker_client):
+@pytest.fixture(name="project")
+def create_assigned_project(owner_client, worker_client):
     return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
-@pytest.fixture
-def adhesive(owner_client):
+@pytest.fixture(name="adhesive")
+def create_adhesive_item(owner_client):
     return create_catalog_item(
         owner_client, kind="material", name="Flexkleber", unit="kg", unit_price="1.20"
     )
