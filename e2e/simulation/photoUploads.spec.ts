@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@playwright/test";
 
+import { FaultyNetwork } from "./faultyNetwork";
+import { SeededRandom } from "./random";
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { RasterCanvas } from "../../dev/seed/rasterCanvas";
 import { createRuntime } from "../../store";
@@ -15,8 +17,6 @@ import { FakeKeyValueStore } from "../../test/fakes/keyValueStore";
 import type { DeviceServices, FileUpload } from "../../types/device";
 import type { Photo } from "../../types/records";
 import { createProject, signUpOwner } from "../support/factories";
-import { FaultyNetwork } from "./faultyNetwork";
-import { SeededRandom } from "./random";
 
 const PHOTO_COUNT = 200;
 /** The server's answer to every such upload is lost, so the phone sends that file again. */
