@@ -3,15 +3,15 @@ import { configureStore } from "@reduxjs/toolkit";
 import { createServices, type Services } from "../services";
 import { reachabilityChanged, socketConnectionChanged } from "./connectionSlice";
 import { rootReducer } from "./rootReducer";
-import type { ApiClientOptions } from "../services/apiClient";
-import type { KeyValueStore } from "../services/storage/jsonStorage";
-import type { DeviceServices } from "../types/device";
-import type { ChatMessage } from "../domain/chat";
 import { receiveMessage } from "./thunks/chatHistoryThunks";
 import { requestPull } from "./thunks/pullThunks";
 import { expireSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";
 import type { AppStore } from "./types";
+import type { ChatMessage } from "../domain/chat";
+import type { ApiClientOptions } from "../services/apiClient";
+import type { KeyValueStore } from "../services/storage/jsonStorage";
+import type { DeviceServices } from "../types/device";
 
 export interface RuntimeOptions {
   apiUrl: string;

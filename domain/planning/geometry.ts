@@ -7,6 +7,7 @@ export const DAY_HEADER_HEIGHT = 32;
 export const SECTION_HEADER_HEIGHT = 44;
 /** Half of the gap between two cells. */
 export const CELL_PADDING = 2;
+export const TILE_BORDER_WIDTH = 1;
 
 const MIN_WIDE_BOARD_WIDTH = 700;
 const SIZES = {
@@ -16,7 +17,9 @@ const SIZES = {
 const MIN_DAY_WIDTH = 56;
 const MIN_ROW_HEIGHT = 56;
 /** The mean advance of a label's character, in em. */
-const CHARACTER_WIDTH = 0.64;
+const CHARACTER_WIDTH = 0.595;
+/** In em. */
+const MIN_TILE_HEIGHT = 4.2;
 const SCROLL_EDGE_WIDTH = 24;
 
 export interface Point {
@@ -71,13 +74,13 @@ export function calculateMetrics(boardWidth: number, fontScale: number): BoardMe
   const scale = Math.min(Math.max(fontScale, 1), MAX_BOARD_FONT_SCALE);
   const daysWidth = boardWidth - nameWidth * scale - CELL_PADDING;
   const dayWidth = Math.max(daysWidth / visibleDayCount, MIN_DAY_WIDTH * scale);
-  const textWidth = dayWidth - 4 * CELL_PADDING;
+  const textWidth = dayWidth - 2 * (CELL_PADDING + TILE_BORDER_WIDTH);
   return {
     isWide,
     nameWidth: nameWidth * scale,
     dayWidth,
     fontSize,
-    minTileHeight: Math.ceil(fontSize * scale * 3.6),
+    minTileHeight: Math.ceil(fontSize * scale * MIN_TILE_HEIGHT),
     maxLabelLength: Math.floor(textWidth / (fontSize * scale * CHARACTER_WIDTH)),
   };
 }

@@ -50,7 +50,10 @@ function buildLabel(name: string, maxLength: number): Label {
 /** Hyphenates a name that is one long word, because a compound's end says what the thing is. */
 export function buildReservationLabel(name: string, maxLength: number): Label {
   const breakIndexes = [...name.matchAll(SYLLABLE_START_PATTERN)].map((match) => match.index);
-  const breakIndex = breakIndexes.filter((index) => index > 1 && index < maxLength).at(-1);
+  const [breakIndex] = sortBy(
+    breakIndexes.filter((index) => index > 1 && index < maxLength),
+    (index) => Math.abs(index - name.length / 2),
+  );
   if (breakIndex === undefined || name.length <= maxLength || /[\s-]/.test(name)) {
     return buildLabel(name.replaceAll("-", " "), maxLength);
   }

@@ -57,7 +57,7 @@ export const planning = {
     edit: "Abwesenheit bearbeiten",
     member: "Person",
     kind: "Grund",
-    kinds: { leave: "Urlaub", sick: "Krank", training: "Schulung", other: "Frei" },
+    kinds: { leave: "Urlaub", sick: "Krank", training: "Schulung", other: "Abwesend" },
     start: "Erster Tag",
     end: "Letzter Tag",
     privacy: "Nur Inhaber, Büro und die Person selbst sehen die Abwesenheit.",

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { AssignmentInput } from "./assignmentSchema";
-import { WeekStepper } from "../../components/controls/WeekStepper";
 import { AppText, SectionHeader, Touchable } from "../../components";
+import { WeekStepper } from "../../components/controls/WeekStepper";
 import { FieldFrame } from "../../components/forms/FieldFrame";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Icon } from "../../../components";
 import { layout } from "../../../constants/styles";
 import { radii, type Theme, type Tint } from "../../../constants/theme";
-import { MAX_BOARD_FONT_SCALE } from "../../../domain/planning/geometry";
+import { MAX_BOARD_FONT_SCALE, TILE_BORDER_WIDTH } from "../../../domain/planning/geometry";
 import { getTint, useTheme } from "../../../hooks/useTheme";
 
 /** Has only primitive fields, so that a cell can compare its tiles cheaply. */
@@ -61,7 +61,7 @@ export function BoardTile({ tile }: { tile: Tile }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderWidth: 1, borderRadius: radii.chip },
+  tile: { flex: 1, borderWidth: TILE_BORDER_WIDTH, borderRadius: radii.chip },
   line: { letterSpacing: -0.2 },
   noteMark: {
     position: "absolute",

@@ -93,7 +93,7 @@ function InteractiveBoard({ board, weekStart }: { board: Board; weekStart: strin
         </View>
       </GestureDetector>
       {board.openProjects.length > 0 && (
-        <ProjectTray projects={board.openProjects} drag={drag} onPress={planProject} />
+        <ProjectTray board={board} drag={drag} onPress={planProject} />
       )}
       {drag.item && (
         <DragPreview tile={buildTile(drag.item)} width={geometry.dayWidth} pointer={drag.pointer} />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import type { Board } from "./useBoard";
 import type { BoardDrag } from "./useBoardDrag";
 import { AppText, Icon, Touchable } from "../../../components";
 import { layout } from "../../../constants/styles";
@@ -13,14 +14,16 @@ import type { Project } from "../../../types/records";
 
 /** Moving up by this distance starts a drag, while moving sideways scrolls the tray. */
 const DRAG_ACTIVATION_DISTANCE = 6;
+/** A longer name is cut off, so its chip adds the word that tells it apart on the board. */
+const MAX_VISIBLE_NAME_LENGTH = 22;
 
 interface ProjectTrayProps {
-  projects: readonly Project[];
+  board: Board;
   drag: BoardDrag;
   onPress(projectId: string): void;
 }
 
-export function ProjectTray({ projects, drag, onPress }: ProjectTrayProps): ReactElement {
+export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const contactsById = useCompanyTable("contacts");
@@ -28,6 +31,7 @@ export function ProjectTray({ projects, drag, onPress }: ProjectTrayProps): Reac
   function renderProject({ id, name, contactId }: Project): ReactElement {
     const { container: backgroundColor, text: color } = getTint(theme, id);
     const contact = contactsById[contactId];
+    const labelWord = name.length > MAX_VISIBLE_NAME_LENGTH && board.projectLabels.get(id)?.[1];
     const gesture = drag
       .createGesture(() => ({ projectId: id }))
       .activeOffsetY(-DRAG_ACTIVATION_DISTANCE);
@@ -41,7 +45,7 @@ export function ProjectTray({ projects, drag, onPress }: ProjectTrayProps): Reac
                 {name}
               </AppText>
               <AppText variant="caption" numberOfLines={1} style={{ color }}>
-                {contact?.company || contact?.name}
+                {[labelWord, contact?.company || contact?.name].filter(Boolean).join(" · ")}
               </AppText>
             </View>
           </Touchable>
@@ -57,7 +61,7 @@ export function ProjectTray({ projects, drag, onPress }: ProjectTrayProps): Reac
       </AppText>
       <FlatList
         horizontal
-        data={projects}
+        data={board.openProjects}
         renderItem={({ item }) => renderProject(item)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
