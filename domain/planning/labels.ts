@@ -47,7 +47,7 @@ function buildLabel(name: string, maxLength: number): Label {
   return words.length > 0 ? [takeLine(), takeLine()] : [abbreviateText(name, maxLength), ""];
 }
 
-/** Hyphenates a name that is one long word, because a compound's end says what the thing is. */
+/** Hyphenates a name that is one long word, because a compound's last part is its main noun. */
 export function buildReservationLabel(name: string, maxLength: number): Label {
   const breakIndexes = [...name.matchAll(SYLLABLE_START_PATTERN)].map((match) => match.index);
   const [breakIndex] = sortBy(

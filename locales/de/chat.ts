@@ -21,10 +21,6 @@ export const chat = {
   choosePhoto: "Aus der Galerie wählen",
   photoAttached: "Dieses Foto wird mitgesendet.",
   removePhoto: "Foto entfernen",
-  cameraDenied: {
-    title: "Kein Zugriff auf die Kamera",
-    message:
-      "Erlauben Sie die Kamera in den Einstellungen oder wählen Sie ein Foto aus der Galerie.",
-    openSettings: "Einstellungen öffnen",
-  },
+  cameraDenied:
+    "Erlauben Sie die Kamera in den Einstellungen oder wählen Sie ein Foto aus der Galerie.",
 };

@@ -20,9 +20,5 @@ export const chat = {
   choosePhoto: "Choose from library",
   photoAttached: "This photo goes with your message.",
   removePhoto: "Remove photo",
-  cameraDenied: {
-    title: "No access to the camera",
-    message: "Allow the camera in your phone's settings, or choose a photo from the library.",
-    openSettings: "Open settings",
-  },
+  cameraDenied: "Allow the camera in your phone's settings, or choose a photo from the library.",
 };

@@ -19,9 +19,9 @@ export function AttachPhotoButton({ isDisabled, onAttach }: AttachPhotoButtonPro
 
   async function explainDeniedCamera(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t("chat.cameraDenied.title"),
-      message: t("chat.cameraDenied.message"),
-      confirmLabel: t("chat.cameraDenied.openSettings"),
+      title: t("photos.camera.denied.title"),
+      message: t("chat.cameraDenied"),
+      confirmLabel: t("photos.camera.openSettings"),
     });
     if (isConfirmed) {
       await Linking.openSettings();

@@ -32,13 +32,18 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
     const { container: backgroundColor, text: color } = getTint(theme, id);
     const contact = contactsById[contactId];
     const labelWord = name.length > MAX_VISIBLE_NAME_LENGTH && board.projectLabels.get(id)?.[1];
+    const isDragged = drag.item?.projectId === id && !drag.item.assignment;
     const gesture = drag
       .createGesture(() => ({ projectId: id }))
       .activeOffsetY(-DRAG_ACTIVATION_DISTANCE);
     return (
       <GestureDetector gesture={gesture} touchAction="pan-x">
         <View collapsable={false}>
-          <Touchable onPress={() => onPress(id)} style={[styles.chip, { backgroundColor }]}>
+          <Touchable
+            disabled={isDragged}
+            onPress={() => onPress(id)}
+            style={[styles.chip, { backgroundColor }]}
+          >
             <Icon name="drag-vertical" size={20} />
             <View style={layout.shrink}>
               <AppText variant="small" weight="semibold" numberOfLines={1} style={{ color }}>
