@@ -33,8 +33,6 @@ export interface TableRow {
   cells: readonly Cell[];
   /** Prints the row in bold, and never as the first row of a page. */
   isTotal?: boolean;
-  /** Belongs to the row above: no rule and no page break comes between them. */
-  isContinuation?: boolean;
 }
 
 export interface PrintedImage {
@@ -135,9 +133,6 @@ function buildTableRow(lines: readonly Block[], rule: Block): Block[] {
 }
 
 function buildRowSeparator(row: TableRow, nextRow: TableRow | undefined): Block {
-  if (nextRow?.isContinuation) {
-    return { ...buildSpace(0), keepsWithNext: true };
-  }
   const color = row.isTotal || nextRow?.isTotal ? "fieldOutline" : "outline";
   return { ...buildRule(color), keepsWithNext: nextRow?.isTotal };
 }

@@ -41,7 +41,7 @@ async function openSurvey(phone: Phone, user: ApiUser) {
   await phone.tapRow("Survey");
 }
 
-test("a survey leads from room to room and sums the estimates", async ({ phone, owner }) => {
+test("a survey leads from room to room and on to a quote", async ({ phone, owner }) => {
   const project = await createProject(owner);
   await createRoom(owner, project.id, "Hall", 0);
   await createRoom(owner, project.id, "Kitchen", 1);
@@ -58,6 +58,8 @@ test("a survey leads from room to room and sums the estimates", async ({ phone, 
 
   await expect(phone.getText("2 of 2 assessed")).toBeVisible();
   await expect(phone.getText("€1,120.50")).toBeVisible();
+  await phone.tapButton("Create quote");
+  await expect.poll(() => owner.listRecords("/calcdocs")).toMatchObject([{ net: "1120.50" }]);
 });
 
 test("two phones assess one room offline and both notes stay", async ({

@@ -2,21 +2,26 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Card, ProgressTrack, StatusChip } from "../../components";
+import { AppText, Button, Card, ProgressTrack, StatusChip } from "../../components";
 import { CONDITION_TONES } from "../../constants/conditions";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import type { SurveySummary } from "../../domain/survey";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useIsProjectWritable } from "../../hooks/useRecords";
 import { useTheme } from "../../hooks/useTheme";
 import type { ProjectProps } from "../../types/navigation";
+import { useStartQuote } from "../calcdocs/useStartDraft";
 
 export function SurveySummaryCard({
+  projectId,
   summary: { assessedCount, itemCount, conditionCounts, estimateTotal },
 }: ProjectProps & { summary: SurveySummary }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney } = useFormatter();
+  const isWritable = useIsProjectWritable(projectId);
+  const startQuote = useStartQuote(projectId);
   const progressText = t("survey.progress", { assessedCount, itemCount });
   return (
     <Card>
@@ -43,6 +48,13 @@ export function SurveySummaryCard({
               {formatMoney(estimateTotal)}
             </AppText>
           </View>
+          {isWritable && (
+            <Button
+              variant="tonal"
+              label={t("survey.createQuote")}
+              onPress={() => startQuote(["survey_entry"])}
+            />
+          )}
         </View>
       )}
     </Card>
