@@ -27,7 +27,7 @@ export interface SurveySummary {
 type Assessment = Pick<SurveyEntry, "condition" | "notes" | "photoIds" | "estimate">;
 
 /** Whether each photo belongs to an entry. A photo without a choice does if it shows the room. */
-export type PhotoChoices = Record<string, boolean>;
+type PhotoChoices = Record<string, boolean>;
 
 /** Returns what a survey covers, in tree order. A floor or building counts once it is assessed. */
 export function listSurveyItems(

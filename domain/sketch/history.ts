@@ -2,7 +2,7 @@
 
 const MAX_UNDO_STEP_COUNT = 200;
 
-export interface History<State> {
+interface History<State> {
   past: readonly State[];
   present: State;
   future: readonly State[];

@@ -16,7 +16,7 @@ const STROKE_TOLERANCE = 0.5;
 
 const SEGMENT_ENDS = ["start", "end"] as const;
 
-export interface ToolContext {
+interface ToolContext {
   vector: SketchVector;
   tool: ToolName;
   ink: InkName;

@@ -2,6 +2,7 @@ import { writeFile } from "node:fs/promises";
 
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { drawRoom } from "../../dev/seed/demoImages";
+import { RasterCanvas } from "../../dev/seed/rasterCanvas";
 import { PRINT_URL } from "../support/addresses";
 import { addColleague, createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
@@ -91,6 +92,13 @@ test("two phones assess one room offline and both notes stay", async ({
 
 test("a protocol of 30 rooms has as many pages as it numbers", async ({ phone, owner }) => {
   const project = await createProject(owner);
+  const logoRef = await owner.uploadFile(
+    new RasterCanvas(300, 100, "#1F66AB").toPngFile("logo.png"),
+  );
+  await owner.patch("/company", { logoRef, address: "Am Hafen 3", city: "Offenbach" });
+  await owner.patch(`/contacts/${project.contactId}`, {
+    company: "<b>Müller&Söhne</b>".repeat(10),
+  });
   await createAssessedRooms(owner, project.id, 30);
   await openSurvey(phone, owner);
 
