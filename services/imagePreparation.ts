@@ -14,7 +14,7 @@ const MAX_IMAGE_SIDE = 2048;
 const THUMBNAIL_SIDE = 640;
 const JPEG_QUALITY = 0.8;
 
-export interface PreparedImage {
+interface PreparedImage {
   /** A temporary file. */
   uri: string;
   mime: string;

@@ -1,14 +1,12 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { type Action, RecordList } from "../../components";
 import { layout } from "../../constants/styles";
 import { MAX_CONTENT_WIDTH, spacing } from "../../constants/theme";
-import { addDays } from "../../domain/calendar";
 import { groupPhotosByDay, type PhotoRow } from "../../domain/photos";
+import { useDayTitle } from "../../hooks/useDayTitle";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useToday } from "../../hooks/useToday";
 import type { Photo } from "../../types/records";
 
 const TILE_GAP = 6;
@@ -24,26 +22,14 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ photos, header, action, renderTile }: PhotoGridProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate, timeZone } = useFormatter();
-  const today = useToday();
+  const { timeZone } = useFormatter();
+  const formatDay = useDayTitle();
   const { width } = useWindowDimensions();
   const columnCount = width < MAX_CONTENT_WIDTH ? COLUMN_COUNTS.phone : COLUMN_COUNTS.tablet;
   const days = useMemo(
     () => groupPhotosByDay(photos, timeZone, columnCount),
     [photos, timeZone, columnCount],
   );
-
-  function formatDay(date: string): string {
-    if (date === today) {
-      return t("common.today");
-    }
-    if (date === addDays(today, -1)) {
-      return t("common.yesterday");
-    }
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isThisYear ? "weekdayLong" : "full");
-  }
 
   function renderRow(row: PhotoRow): ReactElement {
     const cells = Array.from({ length: columnCount }, (_, columnIndex) => row.photos[columnIndex]);
