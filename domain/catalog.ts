@@ -2,7 +2,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 
 import { buildSearchText, createSearchMatcher } from "./search";
 import type { CatalogItem, Unit } from "../types/records";
-import { sortBy } from "../utils/collections";
+import { groupBy, sortBy } from "../utils/collections";
 
 export type ItemKind = CatalogItem["kind"];
 
@@ -53,9 +53,12 @@ const getSearchText = weakMapMemoize((item: CatalogItem) =>
   buildSearchText([item.name, item.code]),
 );
 
-/** Sorts by name. Comparing the search texts is much cheaper than a collator at 20,000 items. */
-export const sortCatalog = weakMapMemoize((items: readonly CatalogItem[]): readonly CatalogItem[] =>
-  sortBy(items, getSearchText),
+/** Sorts by kind, then by name. Comparing search texts is much cheaper than using a collator. */
+export const sortCatalog = weakMapMemoize(
+  (items: readonly CatalogItem[]): readonly CatalogItem[] => {
+    const itemsByKind = groupBy(sortBy(items, getSearchText), ({ kind }) => kind);
+    return ITEM_KINDS.flatMap((kind) => itemsByKind.get(kind) ?? []);
+  },
 );
 
 export function searchCatalog(items: readonly CatalogItem[], query: string): CatalogItem[] {

@@ -24,7 +24,7 @@ export interface DraftItem extends ItemFields {
   takesDeductions: boolean;
 }
 
-export interface MeasurementDraft {
+interface MeasurementDraft {
   nodeIds: string[];
   items: DraftItem[];
   dims: Dimensions;

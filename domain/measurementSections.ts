@@ -10,7 +10,7 @@ export interface NamedMeasurement extends Measurement {
   nodePath: string;
 }
 
-export interface MeasurementSection {
+interface MeasurementSection {
   key: string;
   title: string;
   measurements: NamedMeasurement[];

@@ -25,28 +25,21 @@ interface MeasurementSheet {
   authorNames: readonly string[];
 }
 
-function buildDeductionRow(
+function buildDeductionCells(
   deduction: Deduction,
   threshold: string | null,
   formatter: Formatter,
-): TableRow {
+): TableRow["cells"] {
+  const { formatInput, formatQuantity } = formatter;
   const label = deduction.label || t("measurements.deduction.opening");
-  const arithmetic = formatDeduction(deduction, formatter.formatInput);
-  if (!isDeducted(deduction, threshold)) {
-    const note = t("measurements.deduction.belowThreshold", {
-      threshold: formatter.formatInput(threshold),
-    });
-    return {
-      cells: [
-        "",
-        { text: label, color: "textSecondary" },
-        [arithmetic, { text: note, style: "caption" }],
-        "–",
-      ],
-    };
-  }
-  const area = formatter.formatQuantity(calculateDeductionArea(deduction), "m2");
-  return { cells: ["", { text: label, color: "textSecondary" }, arithmetic, `−${area}`] };
+  const arithmetic = formatDeduction(deduction, formatInput);
+  const resultCells = isDeducted(deduction, threshold)
+    ? [arithmetic, `−${formatQuantity(calculateDeductionArea(deduction), "m2")}`]
+    : [
+        t("measurements.sheet.smallOpening", { arithmetic, threshold: formatInput(threshold) }),
+        t("measurements.sheet.notDeducted"),
+      ];
+  return [{ text: label, color: "textSecondary" }, ...resultCells];
 }
 
 function buildMeasurementRows(
@@ -59,14 +52,20 @@ function buildMeasurementRows(
   const arithmetic = formatFormula(formula, formatter.formatInput, dims);
   return [
     { cells: [lineNumber, nodePath, arithmetic, formatter.formatQuantity(grossQuantity, unit)] },
-    ...deductions.map((deduction) => buildDeductionRow(deduction, deductionThreshold, formatter)),
+    // A deduction repeats its room's number, because a page may end between them.
+    ...deductions.map((deduction): TableRow => ({
+      cells: [
+        { text: lineNumber, color: "textSecondary" },
+        ...buildDeductionCells(deduction, deductionThreshold, formatter),
+      ],
+    })),
   ];
 }
 
 function buildItemTable(section: ItemSection, itemNumber: number, formatter: Formatter): Block[] {
   const columns = [
     { ...NUMBER_COLUMN, title: t("measurements.sheet.number") },
-    { title: t("measurements.room") },
+    { width: 210, title: t("measurements.room") },
     { title: t("measurements.sheet.arithmetic") },
     { ...QUANTITY_COLUMN, title: t("measurements.quantity") },
   ];

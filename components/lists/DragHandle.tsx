@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 
 import { IconButton } from "../basics/IconButton";
 
@@ -27,29 +28,40 @@ export function DragHandle({
   onDragEnd,
 }: DragHandleProps): ReactElement {
   const { t } = useTranslation();
-  const [dragCount, setDragCount] = useState(0);
+  const touchStartY = useSharedValue(0);
+  const isDrag = useSharedValue(false);
   const gesture = Gesture.Pan()
     .enabled(!isDisabled)
     .runOnJS(true)
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(({ absoluteY }) => {
-      setDragCount(dragCount + 1);
-      onDragStart(absoluteY);
+    .onBegin(({ absoluteY }) => {
+      touchStartY.set(absoluteY);
+      isDrag.set(false);
+    })
+    .onStart(() => {
+      isDrag.set(true);
+      onDragStart(touchStartY.get());
     })
     .onUpdate(({ absoluteY }) => onDragMove(absoluteY))
     .onEnd((_event, isDropped) => onDragEnd(isDropped));
+
+  function handlePress(): void {
+    // Releasing a mouse button after a drag also counts as a press.
+    if (!isDrag.get()) {
+      onPress();
+    }
+    isDrag.set(false);
+  }
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
         <IconButton
-          // A new button for each drag, so that the touch that became a drag cannot end as a press.
-          key={dragCount}
           icon="drag-horizontal-variant"
           color="textSecondary"
           label={t("common.reorderItem", { label: itemLabel })}
           isDisabled={isDisabled}
-          onPress={onPress}
+          onPress={handlePress}
         />
       </View>
     </GestureDetector>

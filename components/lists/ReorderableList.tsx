@@ -123,6 +123,14 @@ export function ReorderableList<Item extends { id: string }>({
             <Animated.View
               style={[
                 styles.floating,
+                styles.indicator,
+                { backgroundColor: colors.primary },
+                indicatorStyle,
+              ]}
+            />
+            <Animated.View
+              style={[
+                styles.floating,
                 styles.row,
                 { boxShadow: `0 4px 12px ${colors.shadow}` },
                 rowStyle,
@@ -132,14 +140,6 @@ export function ReorderableList<Item extends { id: string }>({
                 {renderItem(draggedItem, draggedHandle)}
               </GroupedRow>
             </Animated.View>
-            <Animated.View
-              style={[
-                styles.floating,
-                styles.indicator,
-                { backgroundColor: colors.primary },
-                indicatorStyle,
-              ]}
-            />
           </View>
         </View>
       )}
@@ -160,5 +160,6 @@ const styles = StyleSheet.create({
   overlay: { overflow: "hidden", pointerEvents: "none" },
   floating: { position: "absolute", left: spacing.lg, right: spacing.lg, borderRadius: radii.card },
   row: { opacity: 0.9 },
-  indicator: { top: -1, height: 3 },
+  // Wider than the dragged row, which may cover it.
+  indicator: { top: -1, left: spacing.xs, right: spacing.xs, height: 3 },
 });

@@ -1,5 +1,5 @@
 import { createProject } from "../support/factories";
-import { chooseItem, createNode, toggleRooms } from "../support/measuring";
+import { chooseItem, createNode, dragRow, toggleRooms } from "../support/measuring";
 import { test } from "../support/screenshotFixtures";
 
 const UNBROKEN_NAME = "Wärmedämmverbundsystem".repeat(9);
@@ -29,12 +29,7 @@ test("structure", async ({ phone, demo, t, captureScreen }) => {
   await phone.tapButton(t("structure.add.room"));
   await captureScreen("structure-add");
   await phone.tapButton(t("common.close"));
-  await phone.getControl("button", t("common.reorderItem", { label: "Bad" })).hover();
-  await phone.page.mouse.down();
-  await phone.getControl("button", t("common.reorderItem", { label: "Schlafzimmer" })).hover();
-  await phone
-    .getControl("button", t("common.reorderItem", { label: "Arbeitszimmer" }))
-    .hover({ force: true });
+  await dragRow(phone, "Bad", 70);
   await captureScreen("structure-drag");
 });
 

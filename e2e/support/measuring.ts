@@ -31,3 +31,12 @@ export async function chooseItem(phone: Phone, name: string): Promise<void> {
     .getByRole("button", { name: new RegExp(`^${name}`) })
     .click();
 }
+
+/** Drags a row down by `distance` pixels, and keeps holding it. */
+export async function dragRow(phone: Phone, label: string, distance: number): Promise<void> {
+  const handle = phone.getControl("button", phone.t("common.reorderItem", { label }));
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 10 });
+}

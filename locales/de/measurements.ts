@@ -15,6 +15,11 @@ export const measurements = {
   items: "Positionen",
   lastDimensions: "Zuletzt gemessen:\n{{dimensions}} m",
   mode: "Modus",
+  modeHints: {
+    single: "Die Formel der Position bestimmt, welche Maße Sie danach eingeben.",
+    group:
+      "Geben Sie die Maße einmal für mehrere Räume oder Positionen ein, etwa Wände, Decke und Sockel.",
+  },
   modes: { single: "Einzeln", group: "Gruppe" },
   new: "Neues Aufmaß",
   perRoom: "Je Raum",
@@ -57,6 +62,8 @@ export const measurements = {
     number: "Pos.",
     arithmetic: "Rechenansatz (Längen in m)",
     itemTotal: "Summe Position {{itemNumber}}",
+    notDeducted: "übermessen",
+    smallOpening: "{{arithmetic}} (je ≤ {{threshold}} m²)",
     summary: "Zusammenstellung",
     contractorSignature: "Datum, Unterschrift Auftragnehmer",
     customerSignature: "Datum, Unterschrift Auftraggeber",

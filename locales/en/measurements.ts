@@ -15,6 +15,11 @@ export const measurements = {
   items: "Items",
   lastDimensions: "Last measured here:\n{{dimensions}} m",
   mode: "Mode",
+  modeHints: {
+    single: "The item's formula decides which dimensions you enter next.",
+    group:
+      "Enter the dimensions once for several rooms or items, such as walls, ceiling and skirting.",
+  },
   modes: { single: "Single", group: "Group" },
   new: "New measurement",
   perRoom: "Per room",
@@ -58,6 +63,8 @@ export const measurements = {
     number: "No.",
     arithmetic: "Calculation (lengths in m)",
     itemTotal: "Total of item {{itemNumber}}",
+    notDeducted: "not deducted",
+    smallOpening: "{{arithmetic}} (each ≤ {{threshold}} m²)",
     summary: "Summary",
     contractorSignature: "Date, signature of the contractor",
     customerSignature: "Date, signature of the customer",

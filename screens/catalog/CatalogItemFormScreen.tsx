@@ -69,7 +69,7 @@ export function CatalogItemFormScreen({
   route,
 }: StaticScreenProps<CatalogItemFormParams>): ReactElement {
   const { t } = useTranslation();
-  const { formatInput } = useFormatter();
+  const { formatInput, formatPriceInput } = useFormatter();
   const catalog = useCompanyRecords("catalogItems");
   const promotion = usePromotion(route.params.promotionSource);
   const editor = useRecordEditor("catalogItems", route.params);
@@ -77,7 +77,7 @@ export function CatalogItemFormScreen({
   const initialItem = editor.initialRecord ?? { ...NEW_ITEM, ...promotion?.itemFields };
   const form = useValidatedForm(itemSchema, {
     ...initialItem,
-    unitPrice: formatInput(initialItem.unitPrice, 2),
+    unitPrice: formatPriceInput(initialItem.unitPrice),
     // A threshold of 0 deducts every opening, like none.
     deductionThreshold: formatInput(Number(initialItem.deductionThreshold) || null),
   });

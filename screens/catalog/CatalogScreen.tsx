@@ -15,7 +15,7 @@ import {
   SearchField,
   TopBar,
 } from "../../components";
-import { ITEM_KINDS, searchCatalog, sortCatalog } from "../../domain/catalog";
+import { searchCatalog, sortCatalog } from "../../domain/catalog";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecords } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
@@ -30,9 +30,7 @@ function useCatalogSections(catalog: readonly CatalogItem[]): CatalogSection[] {
   const { t } = useTranslation();
   const { formatTrade } = useFormatter();
   return useMemo(() => {
-    const items = ITEM_KINDS.flatMap((kind) =>
-      sortCatalog(catalog).filter((item) => item.kind === kind),
-    );
+    const items = sortCatalog(catalog);
     const itemsByTrade = groupBy(
       items.filter((item) => item.active),
       (item) => item.trade,

@@ -35,7 +35,9 @@ export function DraftItemSheet({
       title={catalogItem?.name ?? t("catalog.freeItem")}
       submitLabel={t("common.done")}
       footer={footer}
-      onSubmit={(fields) => onSave({ ...item, ...applyDefaultFormula(fields) })}
+      onSubmit={(fields) => {
+        onSave({ ...item, ...applyDefaultFormula(fields) });
+      }}
       onClose={onClose}
     >
       {item.itemId === null && (

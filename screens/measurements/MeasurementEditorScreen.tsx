@@ -133,6 +133,7 @@ export function MeasurementEditorScreen({
       )}
       <RoomsSection projectId={projectId} draft={draft} />
       <ItemsSection projectId={projectId} draft={draft} />
+      {draft.items.length === 0 && <Notice message={t(`measurements.modeHints.${draft.mode}`)} />}
       <DimensionsSection projectId={projectId} draft={draft} />
       {listAreaItems(draft.items).length > 0 && <DeductionsSection draft={draft} />}
     </FormScreen>

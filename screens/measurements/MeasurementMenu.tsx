@@ -68,7 +68,7 @@ export function MeasurementMenu({
   ];
   return (
     <ActionSheet
-      title={`${measurement.itemName} · ${measurement.nodePath}`}
+      title={`${measurement.itemName}\n${measurement.nodePath}`}
       actions={actions}
       onClose={onClose}
     />

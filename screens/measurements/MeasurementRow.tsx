@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, IconButton, StatusChip, Touchable } from "../../components";
+import { AppText, Icon, IconButton, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { formatArithmetic } from "../../domain/measurements";
@@ -41,7 +41,9 @@ export function MeasurementRow({
           {formatArithmetic(measurement, formatInput)}
         </AppText>
         {measurement.groupId && (
-          <StatusChip icon="link-variant" label={t("measurements.modes.group")} />
+          <View role="img" aria-label={t("measurements.modes.group")}>
+            <Icon name="link-variant" size={16} />
+          </View>
         )}
       </View>
     </>
