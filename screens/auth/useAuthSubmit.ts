@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import type { FieldPath, UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../hooks/useAction";
 import { ApiError } from "../../services/apiErrors";
