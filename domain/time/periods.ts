@@ -5,7 +5,7 @@ import { parseISO } from "date-fns/parseISO";
 
 import { addDays, getWeekStart, toIsoDate } from "../calendar";
 
-export type CalendarUnit = "day" | "week" | "month" | "year";
+type CalendarUnit = "day" | "week" | "month" | "year";
 
 /** Both dates are included. */
 export type DateRange = { start: string; end: string };

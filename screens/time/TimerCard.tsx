@@ -11,6 +11,7 @@ import { AppText, Icon, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { sumWorkedMinutes } from "../../domain/time/days";
+import { MINUTE_MS } from "../../domain/time/rules";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useAppSelector } from "../../hooks/useStore";
@@ -24,7 +25,9 @@ function TodayTotal(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const today = useToday();
-  const nowMs = useClock();
+  const timer = useAppSelector(selectRunningTimer);
+  // Counted from the start, the total changes together with the minutes of the clock beside it.
+  const nowMs = useClock(MINUTE_MS, timer && Date.parse(timer.start));
   const entries = useAppSelector((state) =>
     selectMemberEntriesByDate(state, selectMemberId(state), today),
   );

@@ -19,7 +19,7 @@ export function TimerClock({
   timer,
   ...textProps
 }: { timer: TimeEntry } & ComponentProps<typeof AppText>): ReactElement {
-  const nowMs = useClock(SECOND_MS);
+  const nowMs = useClock(SECOND_MS, Date.parse(timer.start));
   return (
     <AppText role="timer" isNumeric {...textProps}>
       {formatClock(calculateWorkedMinutes(timer, nowMs))}

@@ -1,16 +1,21 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-/** Totals are rounded to minutes, so at half a minute they never trail the timer's clock. */
-const TOTALS_RESOLUTION_MS = 30_000;
+/** Enough for a value that is shown rounded to minutes. */
+const DEFAULT_INTERVAL_MS = 30_000;
 
-function subscribeToClock(resolutionMs: number, onTick: () => void): () => void {
+function getLatestTickMs(intervalMs: number, originMs: number): number {
+  return originMs + Math.floor((Date.now() - originMs) / intervalMs) * intervalMs;
+}
+
+function subscribeToTicks(intervalMs: number, originMs: number, onTick: () => void): () => void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
-  // Aiming at the next boundary each time keeps the display from skipping a second.
+  // Aiming at the next tick each time keeps the display from skipping a second.
   function handleTick(): void {
+    const nextTickMs = getLatestTickMs(intervalMs, originMs) + intervalMs;
     clearTimeout(timeout);
-    timeout = setTimeout(handleTick, resolutionMs - (Date.now() % resolutionMs));
+    timeout = setTimeout(handleTick, nextTickMs - Date.now());
     onTick();
   }
 
@@ -22,14 +27,11 @@ function subscribeToClock(resolutionMs: number, onTick: () => void): () => void 
   };
 }
 
-/** Returns the current time rounded down to `resolutionMs`, and re-renders when that changes. */
-export function useClock(resolutionMs = TOTALS_RESOLUTION_MS): number {
+/** Re-renders every `intervalMs`, counted from `originMs`, and returns the latest tick's time. */
+export function useClock(intervalMs = DEFAULT_INTERVAL_MS, originMs = 0): number {
   const subscribe = useCallback(
-    (onTick: () => void) => subscribeToClock(resolutionMs, onTick),
-    [resolutionMs],
+    (onTick: () => void) => subscribeToTicks(intervalMs, originMs, onTick),
+    [intervalMs, originMs],
   );
-  return useSyncExternalStore(
-    subscribe,
-    () => Math.floor(Date.now() / resolutionMs) * resolutionMs,
-  );
+  return useSyncExternalStore(subscribe, () => getLatestTickMs(intervalMs, originMs));
 }

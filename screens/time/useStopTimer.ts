@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { useLongEntryConfirmation } from "./useLongEntryConfirmation";
 import { useOpenTimeEntry } from "./useOpenTimeEntry";
 import { isLongEntry } from "../../domain/time/rules";
