@@ -2,11 +2,19 @@ import { randomUUID } from "node:crypto";
 
 import { createProject } from "../support/factories";
 import { takePhotos } from "../support/files";
+import type { Phone } from "../support/phone";
 import { expect, test } from "../support/screenshotFixtures";
+
+async function waitForThumbnails({ page, t }: Phone) {
+  const tiles = page.getByRole("button", { name: `${t("photos.photo")},` });
+  await expect(tiles.first()).toBeVisible();
+  await expect(tiles.filter({ hasNot: page.locator("img") })).toHaveCount(0);
+}
 
 test("photo grid and viewer", async ({ phone, demo, t, captureScreen }) => {
   await phone.openAs(demo.staff.jonas);
   await phone.openProject(demo.projects.bathroom.name, t("projects.tabs.photos"));
+  await waitForThumbnails(phone);
   await captureScreen("photos-grid");
   await phone.tapButton(t("photos.select"));
   await phone.page.getByRole("checkbox").first().click();
@@ -21,7 +29,7 @@ test("photo grid and viewer", async ({ phone, demo, t, captureScreen }) => {
 test("camera offline", async ({ phone, demo, t, captureScreen }) => {
   await phone.openAs(demo.staff.jonas);
   await phone.openProject(demo.projects.bathroom.name, t("projects.tabs.photos"));
-  await expect(phone.getRow("Abdichtung").locator("img")).toBeVisible();
+  await waitForThumbnails(phone);
   await phone.goOffline();
   await phone.tapButton(t("photos.take"));
   await takePhotos(phone, 2);
