@@ -7,7 +7,7 @@ import type { AppThunk } from "../types";
 import { releaseFile } from "./fileDeletionThunks";
 import { loadFile } from "./fileThunks";
 import { shareLocalFile } from "./shareThunks";
-import { discardUpload, enqueueUpload } from "./uploadThunks";
+import { enqueueUpload } from "./uploadThunks";
 import { deleteRecord } from "./writeThunks";
 
 const PNG_MIME = "image/png";
