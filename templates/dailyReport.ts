@@ -142,8 +142,8 @@ export function renderDailyReport(printedReport: PrintedReport): string {
       ...buildUsageSection(printedReport),
       ...buildTextSection(t("dailyReports.print.tasks"), taskList),
       ...buildTextSection(t("common.notes"), report.notes),
-      ...buildPhotoSection(printedReport),
       ...buildSignatureSection(printedReport),
+      ...buildPhotoSection(printedReport),
     ],
   });
 }
