@@ -57,7 +57,7 @@ export const sync = {
     photos: "Foto",
     projects: "Projekt",
     sketches: "Skizze",
-    stepTemplates: "Schrittvorlage",
+    stepTemplates: "Ablaufvorlage",
     steps: "Schritt",
     structureNodes: "Struktur",
     surveyEntries: "Bestandsaufnahme",
