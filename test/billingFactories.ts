@@ -3,7 +3,7 @@ import { buildDraft } from "../domain/billing/drafts";
 import { buildLinesFromSources, createLine } from "../domain/billing/lines";
 import { indexSources } from "../domain/billing/sources";
 
-export const COMPANY = buildCompany({
+const COMPANY = buildCompany({
   hourlyRate: "100.00",
   paymentTermDays: 14,
   quoteValidityDays: 30,

@@ -38,7 +38,7 @@ export function getLegalName({ company, name }: Pick<Contact, "company" | "name"
   return company || name;
 }
 
-export function sumPayments(payments: readonly Payment[]): string {
+function sumPayments(payments: readonly Payment[]): string {
   return sumAmounts(payments.map((payment) => payment.amount));
 }
 

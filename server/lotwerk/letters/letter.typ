@@ -136,8 +136,11 @@
 #set par(leading: 0.62em)
 #set block(spacing: 5mm)
 
-// An empty box permits a line break, and adds no character to text that is copied from the PDF.
-#show regex("\S{32,}"): word => word.text.clusters().join(box())
+// Lets a word break anywhere if it could overprint the next column. Unlike a zero-width space, an
+// empty box adds no character to text that is copied from the PDF.
+#show regex("\S{18,}"): word => context {
+  if measure(word).width > 50mm { word.text.clusters().join(box()) } else { word }
+}
 
 #context {
   let footer-height = measure(footer, width: content-width).height
