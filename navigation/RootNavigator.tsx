@@ -2,8 +2,7 @@ import { createStaticNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 
 import { RootStack } from "./rootStack";
-import { ConfirmProvider } from "../components/feedback/ConfirmProvider";
-import { ToastHost } from "../components/feedback/ToastHost";
+import { ConfirmProvider, ToastHost } from "../components";
 import { createNavigationTheme } from "../constants/libraryThemes";
 import { useTheme } from "../hooks/useTheme";
 

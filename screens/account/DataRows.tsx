@@ -3,8 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "../../components";
-import { OnlineRow } from "../../components/lists/OnlineRow";
+import { ListRow, OnlineRow } from "../../components";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useToday } from "../../hooks/useToday";
 import { shareServerExport } from "../../store/thunks/shareThunks";

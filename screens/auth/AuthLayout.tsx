@@ -7,8 +7,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BrandPanel } from "./BrandPanel";
-import { AppText } from "../../components";
-import { FocusChain } from "../../components/forms/FocusChain";
+import { AppText, FocusChain } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";

@@ -9,8 +9,15 @@ import { CustomerRow } from "./CustomerRow";
 import { DraftActions } from "./DraftActions";
 import { LineRow } from "./LineRow";
 import { Totals } from "./Totals";
-import { AppText, BottomBar, ListRow, Notice, RowGroup, SectionHeader } from "../../components";
-import { ReorderableList } from "../../components/lists/ReorderableList";
+import {
+  AppText,
+  BottomBar,
+  ListRow,
+  Notice,
+  ReorderableList,
+  RowGroup,
+  SectionHeader,
+} from "../../components";
 import { layout } from "../../constants/styles";
 import { hasChangedSource, mergeLines, refreshLines } from "../../domain/billing/lines";
 import type { CalcLine } from "../../domain/billing/sources";

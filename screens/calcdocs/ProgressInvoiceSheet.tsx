@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { progressShareSchema } from "./calcDocSchemas";
 import { useStartDraft } from "./useStartDraft";
-import { FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { FormSheet, FormTextField } from "../../components";
 import { buildProgressInvoice } from "../../domain/billing/drafts";
 import type { ItemKind } from "../../domain/catalog";
 import { useFormatter } from "../../hooks/useFormatter";

@@ -4,8 +4,7 @@ import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { applyDefaultFormula, describeFormulaError, type FormulaValues } from "./formulaSchema";
-import { ChipRow, EnumField, FormTextField, Notice } from "../../components";
-import type { FieldProps } from "../../components/forms/FieldFrame";
+import { ChipRow, EnumField, type FieldProps, FormTextField, Notice } from "../../components";
 import { UNITS } from "../../constants/units";
 import { getDefaultFormula, PRESET_FORMULAS, PRESETS_BY_UNIT } from "../../domain/catalog";
 import {

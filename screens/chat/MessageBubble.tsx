@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText, Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { AppText, StoredImage, Touchable } from "../../components";
 import { radii, spacing } from "../../constants/theme";
 import { type ChatEntry, getAttachmentRef } from "../../domain/chat";
 import { useAction } from "../../hooks/useAction";

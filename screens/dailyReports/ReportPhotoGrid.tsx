@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { StoredImage, Touchable } from "../../components";
 import { radii, spacing } from "../../constants/theme";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";

@@ -2,8 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton, type IconName, ListRow, ProgressTrack } from "../../components";
-import { UploadStatusChip } from "../../components/files/UploadStatusChip";
+import {
+  IconButton,
+  type IconName,
+  ListRow,
+  ProgressTrack,
+  UploadStatusChip,
+} from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing, type Tone } from "../../constants/theme";
 import { toLocalDate } from "../../domain/calendar";

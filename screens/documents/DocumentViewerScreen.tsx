@@ -4,9 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { FileContent } from "./FileContent";
 import { useDocumentMenu } from "./useDocumentMenu";
-import { IconButton, MissingRecordScreen, ScreenLayout, TopBar } from "../../components";
-import { UnavailableFile } from "../../components/files/UnavailableFile";
-import { UploadFailureNotice } from "../../components/files/UploadFailureNotice";
+import {
+  IconButton,
+  MissingRecordScreen,
+  ScreenLayout,
+  TopBar,
+  UnavailableFile,
+  UploadFailureNotice,
+} from "../../components";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useProjectRecord } from "../../hooks/useRecords";
 import { useStoredFile } from "../../hooks/useStoredFile";

@@ -5,8 +5,14 @@ import { useTranslation } from "react-i18next";
 import { DocumentRow } from "./DocumentRow";
 import { useDocumentMenu } from "./useDocumentMenu";
 import { useDocumentUpload } from "./useDocumentUpload";
-import { EmptyState, FloatingButton, NoResults, RecordList, SearchField } from "../../components";
-import { UploadFailureNotice } from "../../components/files/UploadFailureNotice";
+import {
+  EmptyState,
+  FloatingButton,
+  NoResults,
+  RecordList,
+  SearchField,
+  UploadFailureNotice,
+} from "../../components";
 import { useProjectRecords } from "../../hooks/useRecords";
 import { useSearch } from "../../hooks/useSearch";
 import { usePermissions } from "../../hooks/useSession";

@@ -2,9 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { EmptyState, type IconName } from "../../components";
-import { FileSpinner } from "../../components/files/UnavailableFile";
-import { ZoomableImage } from "../../components/files/ZoomableImage";
+import { EmptyState, FileSpinner, type IconName, ZoomableImage } from "../../components";
 import { layout } from "../../constants/styles";
 import { getFileKind } from "../../domain/files";
 import { useServices } from "../../hooks/useStore";

@@ -4,8 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { AppText, Button, FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { AppText, Button, FormSheet, FormTextField } from "../../components";
 import { type Coordinates, formatCoordinates, parseCoordinates } from "../../domain/maps";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { deductionSchema } from "./measurementForm";
-import { Button, ChipRow, FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { Button, ChipRow, FormSheet, FormTextField } from "../../components";
 import { layout } from "../../constants/styles";
 import type { Deduction } from "../../domain/measurements";
 import { useFormatter } from "../../hooks/useFormatter";

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { FormSheet, FormTextField } from "../../components";
 import type { DraftItem } from "../../domain/measurementDrafts";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useValidatedForm } from "../../hooks/useValidatedForm";

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Button, Card, TextPromptSheet, Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { AppText, Button, Card, StoredImage, TextPromptSheet, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useProjectRecord } from "../../hooks/useRecords";

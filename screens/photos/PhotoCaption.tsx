@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText, BottomBar, Button } from "../../components";
-import { UploadStatusChip } from "../../components/files/UploadStatusChip";
+import { AppText, BottomBar, Button, UploadStatusChip } from "../../components";
 import { layout } from "../../constants/styles";
 import { getNodePath } from "../../domain/structure";
 import { useCompanyRecord, useProjectRecords } from "../../hooks/useRecords";

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhotoLabel } from "./usePhotoLabel";
-import { Icon, Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { Icon, StoredImage, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
-import { FormScreen, FormTextField, MissingRecordScreen } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { FormScreen, FormTextField, MissingRecordScreen, StoredImage } from "../../components";
 import { radii } from "../../constants/theme";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import { useRecordEditor } from "../../hooks/useRecordEditor";

@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { usePhotoLabel } from "./usePhotoLabel";
-import { UnavailableFile } from "../../components/files/UnavailableFile";
-import { ZoomableImage } from "../../components/files/ZoomableImage";
+import { UnavailableFile, ZoomableImage } from "../../components";
 import { useStoredFile } from "../../hooks/useStoredFile";
 import type { Photo } from "../../types/records";
 

@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { usePhotoLabel } from "./usePhotoLabel";
-import { Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { StoredImage, Touchable } from "../../components";
 import { radii, spacing } from "../../constants/theme";
 import type { Photo } from "../../types/records";
 

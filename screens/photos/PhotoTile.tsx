@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { usePhotoLabel } from "./usePhotoLabel";
-import { Icon, StatusChip, Touchable } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
-import { UploadStatusChip } from "../../components/files/UploadStatusChip";
+import { Icon, StatusChip, StoredImage, Touchable, UploadStatusChip } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useAction } from "../../hooks/useAction";

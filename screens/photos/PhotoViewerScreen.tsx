@@ -5,9 +5,14 @@ import { useTranslation } from "react-i18next";
 import { PhotoCaption } from "./PhotoCaption";
 import { PhotoPager } from "./PhotoPager";
 import { useDeletePhotos } from "./useDeletePhotos";
-import { IconButton, MissingRecordScreen, ScreenLayout, TopBar } from "../../components";
-import { UploadFailureNotice } from "../../components/files/UploadFailureNotice";
-import { DarkAppearance } from "../../components/layout/DarkAppearance";
+import {
+  DarkAppearance,
+  IconButton,
+  MissingRecordScreen,
+  ScreenLayout,
+  TopBar,
+  UploadFailureNotice,
+} from "../../components";
 import { toLocalDate } from "../../domain/calendar";
 import { sortNewestFirst } from "../../domain/photos";
 import { useAction } from "../../hooks/useAction";

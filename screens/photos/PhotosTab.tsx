@@ -7,8 +7,13 @@ import { PhotoSelectionBar } from "./PhotoSelectionBar";
 import { PhotoTile } from "./PhotoTile";
 import { useLibraryImport } from "./useLibraryImport";
 import { useRoomFilter } from "./useRoomFilter";
-import { type Action, ChipRow, EmptyState, FloatingButton } from "../../components";
-import { UploadFailureNotice } from "../../components/files/UploadFailureNotice";
+import {
+  type Action,
+  ChipRow,
+  EmptyState,
+  FloatingButton,
+  UploadFailureNotice,
+} from "../../components";
 import { useIsProjectWritable } from "../../hooks/useRecords";
 import type { ProjectProps } from "../../types/navigation";
 import type { Photo } from "../../types/records";

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { SingleChoiceProps } from "../../components/controls/ChipRow";
+import type { SingleChoiceProps } from "../../components";
 import { sortNewestFirst } from "../../domain/photos";
 import { buildTree } from "../../domain/structure";
 import { useProjectRecords } from "../../hooks/useRecords";

@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { AssignmentInput } from "./assignmentSchema";
-import { AppText, SectionHeader, Touchable } from "../../components";
-import { WeekStepper } from "../../components/controls/WeekStepper";
-import { FieldFrame } from "../../components/forms/FieldFrame";
+import { AppText, FieldFrame, SectionHeader, Touchable, WeekStepper } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { getWeekStart, listWeekDates } from "../../domain/calendar";

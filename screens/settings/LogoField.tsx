@@ -6,8 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { z } from "zod";
 
 import type { companySchema } from "./companySchemas";
-import { Icon, IconButton, ListRow, RowGroup } from "../../components";
-import { StoredImage } from "../../components/files/StoredImage";
+import { Icon, IconButton, ListRow, RowGroup, StoredImage } from "../../components";
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { layout } from "../../constants/styles";
 import { lightTheme, radii, spacing } from "../../constants/theme";

@@ -15,9 +15,9 @@ import {
   ScreenLayout,
   ScrollBody,
   SectionHeader,
+  type TextFieldProps,
   TopBar,
 } from "../../components";
-import type { TextFieldProps } from "../../components/forms/TextField";
 import { spacing } from "../../constants/theme";
 import { usePermissions } from "../../hooks/useSession";
 import type { Schemas } from "../../types/records";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import type { Drawing } from "./useDrawing";
-import { FormSegmentedControl, FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { FormSegmentedControl, FormSheet, FormTextField } from "../../components";
 import { getLatestLengthUnit } from "../../domain/sketch/shapes";
 import { type DimensionShape, LENGTH_UNITS, type TextShape } from "../../domain/sketch/vector";
 import { useFormatter } from "../../hooks/useFormatter";

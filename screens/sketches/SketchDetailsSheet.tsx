@@ -3,8 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { FormSheet, FormTextField } from "../../components";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import type { ProjectProps } from "../../types/navigation";
 import { requiredText } from "../../utils/validators";

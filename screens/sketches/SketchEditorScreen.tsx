@@ -5,8 +5,7 @@ import { ActivityIndicator } from "react-native";
 
 import { type SketchContent, SketchEditor } from "./SketchEditor";
 import { useSketchPhoto } from "./useSketchPhoto";
-import { EmptyState, ScreenLayout, TopBar } from "../../components";
-import { DarkAppearance } from "../../components/layout/DarkAppearance";
+import { DarkAppearance, EmptyState, ScreenLayout, TopBar } from "../../components";
 import { layout } from "../../constants/styles";
 import { createVector, parseVector, serializeVector } from "../../domain/sketch/vector";
 import { useRecordEditor } from "../../hooks/useRecordEditor";

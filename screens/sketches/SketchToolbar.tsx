@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Drawing } from "./useDrawing";
-import { AppText, Icon, type IconName, Touchable } from "../../components";
-import { useBottomInset } from "../../components/layout/useBottomInset";
+import { AppText, Icon, type IconName, Touchable, useBottomInset } from "../../components";
 import { INKS } from "../../constants/sketch";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";

@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { StepProgress } from "./StepProgress";
 import { StepSheet } from "./StepSheet";
-import { showErrorToast, showUndoToast } from "../../components";
-import { CheckRow } from "../../components/lists/CheckRow";
-import { ReorderableList } from "../../components/lists/ReorderableList";
+import { CheckRow, ReorderableList, showErrorToast, showUndoToast } from "../../components";
 import { toLocalDate } from "../../domain/calendar";
 import { sortSteps } from "../../domain/steps";
 import { useAction } from "../../hooks/useAction";

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Button, FormTextField } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { Button, FormSheet, FormTextField } from "../../components";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { requiredText } from "../../utils/validators";
 

@@ -10,9 +10,9 @@ import {
   Button,
   EmptyState,
   ListRow,
+  ReorderableList,
   TextPromptSheet,
 } from "../../components";
-import { ReorderableList } from "../../components/lists/ReorderableList";
 
 /** A template stores only titles. The id identifies a row while the editor is open. */
 interface TemplateStep {

@@ -9,10 +9,10 @@ import {
   Button,
   ChipRow,
   FormSelectField,
+  FormSheet,
   FormTextField,
   SegmentedControl,
 } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
 import { MAX_STRUCTURE_NODES } from "../../constants/limits";
 import {
   buildTree,

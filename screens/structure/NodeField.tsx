@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useNodePicker } from "./useNodePicker";
-import { PickerField } from "../../components";
-import type { FieldProps } from "../../components/forms/FieldFrame";
+import { type FieldProps, PickerField } from "../../components";
 import { getNodePath } from "../../domain/structure";
 import { useProjectRecords } from "../../hooks/useRecords";
 import type { ProjectProps } from "../../types/navigation";

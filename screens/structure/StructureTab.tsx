@@ -4,8 +4,13 @@ import { useTranslation } from "react-i18next";
 import { NewNodeSheet } from "./NewNodeSheet";
 import { NodeRow } from "./NodeRow";
 import { useNodeMenu } from "./useNodeMenu";
-import { AppText, EmptyState, FloatingButton, showErrorToast } from "../../components";
-import { ReorderableList } from "../../components/lists/ReorderableList";
+import {
+  AppText,
+  EmptyState,
+  FloatingButton,
+  ReorderableList,
+  showErrorToast,
+} from "../../components";
 import {
   buildTree,
   countRooms,

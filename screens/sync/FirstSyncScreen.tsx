@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText, ErrorState, ListSkeleton, ScreenLayout } from "../../components";
-import { BarSurface } from "../../components/layout/BarSurface";
+import { AppText, BarSurface, ErrorState, ListSkeleton, ScreenLayout } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";

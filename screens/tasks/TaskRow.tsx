@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { SwipeToComplete } from "./SwipeToComplete";
 import { useToggleTask } from "./useToggleTask";
-import { StatusChip } from "../../components";
-import { CheckRow } from "../../components/lists/CheckRow";
+import { CheckRow, StatusChip } from "../../components";
 import { getDueState } from "../../domain/tasks";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useIsProjectWritable } from "../../hooks/useRecords";

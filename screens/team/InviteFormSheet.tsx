@@ -3,8 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { FormSegmentedControl, FormTextField, Notice } from "../../components";
-import { FormSheet } from "../../components/sheets/FormSheet";
+import { FormSegmentedControl, FormSheet, FormTextField, Notice } from "../../components";
 import { ROLES } from "../../domain/members";
 import { usePermissions } from "../../hooks/useSession";
 import { useServices } from "../../hooks/useStore";

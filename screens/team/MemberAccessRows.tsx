@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ResetCodeSheet } from "./CodeSheets";
 import { useMemberActions } from "./useMemberActions";
-import { RowGroup, SelectionSheet } from "../../components";
-import { OnlineRow } from "../../components/lists/OnlineRow";
+import { OnlineRow, RowGroup, SelectionSheet } from "../../components";
 import { ROLES } from "../../domain/members";
 import { useAction } from "../../hooks/useAction";
 import { useCurrentMember } from "../../hooks/useSession";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePeriodFormatter } from "./usePeriodFormatter";
-import { PeriodStepper } from "../../components/controls/PeriodStepper";
+import { PeriodStepper } from "../../components";
 import { type Period, shiftPeriod } from "../../domain/time/periods";
 
 interface PeriodNavigatorProps {

@@ -11,8 +11,7 @@ import type { Board } from "./useBoard";
 import type { BoardDrag } from "./useBoardDrag";
 import type { BoardViewport } from "./useBoardViewport";
 import { useCellPresenter } from "./useCellPresenter";
-import { SectionHeader } from "../../../components";
-import { useSyncRefreshControl } from "../../../components/layout/useSyncRefreshControl";
+import { SectionHeader, useSyncRefreshControl } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import { type PositionedRow, SECTION_HEADER_HEIGHT } from "../../../domain/planning/geometry";
 
