@@ -32,7 +32,7 @@ export interface Rectangle extends Point {
   height: number;
 }
 
-export interface BoardMetrics {
+interface BoardMetrics {
   isWide: boolean;
   nameWidth: number;
   dayWidth: number;
@@ -59,7 +59,7 @@ export interface Viewport {
   scrollOffset: Point;
 }
 
-export interface CellHit {
+interface CellHit {
   cell: Cell;
   /** Relative to the first cell. */
   frame: Rectangle;

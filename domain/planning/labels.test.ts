@@ -32,7 +32,11 @@ it.each([
     ["Wohnung EG links", "Wohnung EG rechts", "Wohnung DG links", "Wohnung DG rechts"],
     ["EG/links", "EG/rechts", "DG/links", "DG/rechts"],
   ],
-  ["a number when all else is equal", ["Bad|Weber", "Bad|Weber"], ["Bad/#1", "Bad/#2"]],
+  [
+    "a number when all else is equal",
+    ["Bad|Weber", "Bad|Weber", "Bad|Roth", "Bad|Roth"],
+    ["Bad/#1", "Bad/#2", "Bad/#3", "Bad/#4"],
+  ],
 ])("identifies projects by %s", (_name, projects, expectedLabels) => {
   expect(listLabels(projects)).toEqual(expectedLabels);
 });

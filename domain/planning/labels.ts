@@ -111,11 +111,9 @@ export function buildProjectLabels(
       ? labelSimilarProjects(firstLine, group, maxLength)
       : group.map((source) => labelSingleProject(source, maxLength)),
   );
-  const labels = new Map(entries);
-  for (const equalEntries of groupBy(entries, ([, label]) => label.join("\n")).values()) {
-    if (equalEntries.length > 1) {
-      equalEntries.forEach(([id, [line]], index) => labels.set(id, [line, `#${index + 1}`]));
-    }
-  }
-  return labels;
+  const numberedEntries = [...groupBy(entries, ([, label]) => label.join("\n")).values()]
+    .filter((equalEntries) => equalEntries.length > 1)
+    .flat()
+    .map(([id, [firstLine]], index) => [id, [firstLine, `#${index + 1}`]] as const);
+  return new Map<string, Label>([...entries, ...numberedEntries]);
 }

@@ -27,9 +27,9 @@ describe("the board", () => {
     await renderPlan(PlanningScreen);
 
     await pressButton("Previous week");
-    expect(screen.getByText("Week 1")).toBeOnTheScreen();
+    expect(screen.getByText("Week 1 · 4–10 Jan")).toBeOnTheScreen();
     await pressButton("Previous week");
-    expect(screen.getByText("Week 53")).toBeOnTheScreen();
+    expect(screen.getByText("Week 53 · 28 Dec – 3 Jan")).toBeOnTheScreen();
   });
 
   it("names a member who is planned while absent", async () => {
