@@ -23,3 +23,21 @@ export function createSearchMatcher(query: string): (searchText: string) => bool
   const words = transcribeUmlauts(decomposeText(query)).split(/\s+/);
   return (searchText) => words.every((word) => searchText.includes(word));
 }
+
+/** Returns a search over items that computes the search text of each item only once. */
+export function createItemSearch<Item extends object>(
+  getTexts: (item: Item) => readonly (string | null | undefined)[],
+): (items: readonly Item[], query: string) => readonly Item[] {
+  const searchTexts = new WeakMap<Item, string>();
+
+  function getSearchText(item: Item): string {
+    const searchText = searchTexts.get(item) ?? buildSearchText(getTexts(item));
+    searchTexts.set(item, searchText);
+    return searchText;
+  }
+
+  return (items, query) => {
+    const isMatch = createSearchMatcher(query);
+    return items.filter((item) => isMatch(getSearchText(item)));
+  };
+}

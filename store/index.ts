@@ -12,6 +12,7 @@ import type { ChatMessage } from "../domain/chat";
 import type { ApiClientOptions } from "../services/apiClient";
 import type { KeyValueStore } from "../services/storage/jsonStorage";
 import type { DeviceServices } from "../types/device";
+import type { Schemas } from "../types/records";
 
 export interface RuntimeOptions {
   apiUrl: string;
@@ -45,8 +46,14 @@ export function createRuntime(options: RuntimeOptions): Runtime {
   });
 
   const { socket } = services.realtime;
-  socket.on("changed", () => void store.dispatch(requestPull()));
-  socket.on("message", (message: ChatMessage) => void store.dispatch(receiveMessage(message)));
+  socket.on("changed", ({ projectId }: Schemas["ChangedEvent"]) => {
+    void store.dispatch(requestPull(projectId ?? undefined));
+  });
+  socket.on("message", (message: ChatMessage) => {
+    void store.dispatch(receiveMessage(message));
+    // The unread count comes from the project's record in the company feed.
+    void store.dispatch(requestPull());
+  });
   socket.on("disconnect", () => store.dispatch(socketConnectionChanged(false)));
   socket.on("connect", () => {
     store.dispatch(socketConnectionChanged(true));

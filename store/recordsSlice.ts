@@ -11,12 +11,15 @@ interface RecordsState {
   areStoredScopesLoaded: boolean;
   /** Closed projects that the user has opened, and that are therefore replicated. */
   requestedProjectIds: string[];
+  /** The scopes for which a pull was requested and has not started yet. */
+  dueScopeIds: string[];
 }
 
 const initialState: RecordsState = {
   scopes: {},
   areStoredScopesLoaded: false,
   requestedProjectIds: [],
+  dueScopeIds: [],
 };
 
 // Replicas are frozen shallowly, which stops Immer from visiting each of their records.
@@ -35,6 +38,14 @@ export const recordsSlice = createSlice({
     storedScopesLoaded(state) {
       state.areStoredScopesLoaded = true;
     },
+    pullRequested(state, { payload: scopeId }: PayloadAction<string>) {
+      if (!state.dueScopeIds.includes(scopeId)) {
+        state.dueScopeIds.push(scopeId);
+      }
+    },
+    pullStarted(state) {
+      state.dueScopeIds = [];
+    },
     projectRequested(state, { payload: projectId }: PayloadAction<string>) {
       state.requestedProjectIds.push(projectId);
     },
@@ -49,5 +60,11 @@ export const recordsSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { scopesReplaced, scopeRemoved, storedScopesLoaded, projectRequested } =
-  recordsSlice.actions;
+export const {
+  scopesReplaced,
+  scopeRemoved,
+  storedScopesLoaded,
+  projectRequested,
+  pullRequested,
+  pullStarted,
+} = recordsSlice.actions;

@@ -34,6 +34,16 @@ export function sortByName<Item>(items: Iterable<Item>, getName: (item: Item) =>
   return [...items].sort((first, second) => nameCollator.compare(getName(first), getName(second)));
 }
 
+export function maxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  const values = items.map(getValue);
+  return items[
+    values.indexOf(values.reduce((first, second) => Math.max(first, second), -Infinity))
+  ];
+}
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -63,6 +63,10 @@ export function selectProjectRecords<C extends ProjectCollectionName>(
   return listTableRecords(selectTable(state, collection, projectId));
 }
 
+function selectScopes(state: RootState): RootState["records"]["scopes"] {
+  return state.records.scopes;
+}
+
 /**
  * Creates a selector for the matching records of all replicated projects. Matches are cached per
  * project, so a write filters only its own project again. `parameters` must be primitives.
@@ -78,16 +82,29 @@ export function createCrossProjectSelector<
     const filterTable = weakMapMemoize((table: RecordTable<RecordOf<C>>) =>
       listTableRecords(table).filter((record) => isMatch(record, ...parameters)),
     );
+    const selectProjects = (state: RootState): RecordTable => selectCompanyTable(state, "projects");
+    const selectConfirmedMatches = createSelector(
+      [selectProjects, selectScopes],
+      (projects, scopes) =>
+        Object.keys(projects)
+          .map((id) => [id, filterTable(resolveTable<C>(scopes[id]?.tables[collection]))] as const)
+          .filter(([, matches]) => matches.length > 0),
+    );
     return createSelector(
       [
-        (state: RootState) => selectCompanyRecords(state, "projects"),
-        (state: RootState) => state.records.scopes,
+        selectConfirmedMatches,
+        selectProjects,
+        selectScopes,
         (state: RootState) => state.writeQueue.changeIndex[collection],
       ],
-      (projects, scopes, changesByScope) =>
-        projects.flatMap(({ id }) =>
-          filterTable(resolveTable<C>(scopes[id]?.tables[collection], changesByScope?.[id])),
-        ),
+      (confirmedMatches, projects, scopes, changesByScope = {}) => {
+        const matchesByProject = new Map(confirmedMatches);
+        for (const id of Object.keys(changesByScope).filter((scopeId) => scopeId in projects)) {
+          const table = resolveTable<C>(scopes[id]?.tables[collection], changesByScope[id]);
+          matchesByProject.set(id, filterTable(table));
+        }
+        return [...matchesByProject.values()].flat();
+      },
       { memoizeOptions: { resultEqualityCheck: shallowEqual } },
     );
   });

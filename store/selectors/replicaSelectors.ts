@@ -13,7 +13,11 @@ export function selectConfirmedProjects(state: RootState): RecordTable<Project> 
 }
 
 /** Returns the projects whose feeds have news, the most recently changed first. */
-export function selectOutdatedProjectIds(state: RootState, nowMs: number): string[] {
+export function selectOutdatedProjectIds(
+  state: RootState,
+  dueScopeIds: readonly string[],
+  nowMs: number,
+): string[] {
   const { scopes, requestedProjectIds } = state.records;
   const acknowledgedScopeIds = new Set(
     selectWrites(state)
@@ -27,7 +31,7 @@ export function selectOutdatedProjectIds(state: RootState, nowMs: number): strin
       return true;
     }
     return replica
-      ? replica.revision < project.revision
+      ? replica.revision < project.revision || dueScopeIds.includes(project.id)
       : isReplicatedByDefault(project, nowMs) || requestedProjectIds.includes(project.id);
   }
 

@@ -1,12 +1,12 @@
 /** Time entries across the replicated projects. The order of the entries is unspecified. */
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
-import { addDays, toInstant } from "../../domain/calendar";
-import { sortByStart } from "../../domain/time/days";
-import type { TimeEntry } from "../../types/records";
-import type { RootState } from "../types";
 import { createCrossProjectSelector } from "./recordSelectors";
 import { selectCompany, selectMemberId } from "./sessionSelectors";
+import { addDays, toInstant } from "../../domain/calendar";
+import type { TimeEntry } from "../../types/records";
+import { maxBy } from "../../utils/collections";
+import type { RootState } from "../types";
 
 // Selectors run after every action, and a time zone conversion is slow on Hermes.
 const getPeriodBoundsMs = weakMapMemoize(
@@ -41,7 +41,7 @@ export const selectMemberEntries = createCrossProjectSelector(
 );
 
 const findLatestEntry = weakMapMemoize((entries: readonly TimeEntry[]) =>
-  sortByStart(entries).at(-1),
+  maxBy(entries, (entry) => Date.parse(entry.start)),
 );
 
 const selectRunningTimers = createCrossProjectSelector(

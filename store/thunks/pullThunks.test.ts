@@ -1,3 +1,5 @@
+import { requestProject, requestPull } from "./pullThunks";
+import { createRecord } from "./writeThunks";
 import { getFilePath } from "../../services/storage/keys";
 import {
   buildContact,
@@ -8,8 +10,6 @@ import {
 } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectCompanyRecords, selectProjectRecords } from "../selectors/recordSelectors";
-import { requestProject } from "./pullThunks";
-import { createRecord } from "./writeThunks";
 
 function serveFeeds(phone, pagesByPath) {
   phone.handleRequest.mockImplementation(
@@ -29,6 +29,20 @@ it("pulls a project whose revision is ahead of its replica", async () => {
   await phone.synchronizeAll();
 
   expect(selectProjectRecords(phone.state, "tasks", project.id)).toEqual([task]);
+});
+
+it("requests only the feed of the project that an event names", async () => {
+  const project = buildProject();
+  const phone = await startTestPhone({ records: { projects: [project] } });
+  serveFeeds(phone, { "/sync": {}, [`/projects/${project.id}/sync`]: { revision: 2 } });
+  await phone.synchronizeAll();
+  phone.handleRequest.mockClear();
+
+  await phone.store.dispatch(requestPull(project.id));
+
+  expect(phone.handleRequest.mock.calls).toMatchObject([
+    [{ path: `/projects/${project.id}/sync` }],
+  ]);
 });
 
 it("pulls a long-closed project only once it is opened", async () => {

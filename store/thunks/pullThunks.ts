@@ -6,7 +6,7 @@ import { getResponseCachePrefix } from "../../services/storage/keys";
 import type { FeedPage } from "../../types/records";
 import { processConcurrently } from "../../utils/concurrency";
 import { pullFailed, pullProgressed, pullSucceeded } from "../connectionSlice";
-import { projectRequested } from "../recordsSlice";
+import { projectRequested, pullRequested, pullStarted } from "../recordsSlice";
 import { selectWrites } from "../selectors/queueSelectors";
 import {
   selectConfirmedProjects,
@@ -52,9 +52,9 @@ function pullScope(scopeId: string): AppThunk {
   };
 }
 
-function pullOutdatedProjects(): AppThunk {
+function pullOutdatedProjects(dueScopeIds: readonly string[]): AppThunk {
   return async (dispatch, getState) => {
-    const projectIds = selectOutdatedProjectIds(getState(), Date.now());
+    const projectIds = selectOutdatedProjectIds(getState(), dueScopeIds, Date.now());
     let loadedCount = 0;
     await processConcurrently(projectIds, MAX_CONCURRENT_FEEDS, async (projectId) => {
       try {
@@ -71,24 +71,45 @@ function pullOutdatedProjects(): AppThunk {
   };
 }
 
-/** Resolves to whether the replica has caught up with the server. */
-export function requestPull(): AppThunk<Promise<boolean>> {
-  return requestTask("pull", async (dispatch, getState) => {
+function pullCompany(): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(pullScope(COMPANY_SCOPE_ID));
+    const projects = selectConfirmedProjects(getState());
+    await dispatch(removeProjectScopes((projectId) => !(projectId in projects)));
+  };
+}
+
+function pullDueScopes(): AppThunk {
+  return async (dispatch, getState) => {
+    const { dueScopeIds, areStoredScopesLoaded } = getState().records;
+    dispatch(pullStarted());
     try {
-      if (!getState().records.areStoredScopesLoaded) {
+      if (!areStoredScopesLoaded) {
         await dispatch(loadStoredProjectScopes());
       }
-      await dispatch(pullScope(COMPANY_SCOPE_ID));
-      const projects = selectConfirmedProjects(getState());
-      await dispatch(removeProjectScopes((projectId) => !(projectId in projects)));
-      await dispatch(pullOutdatedProjects());
+      if (dueScopeIds.includes(COMPANY_SCOPE_ID)) {
+        await dispatch(pullCompany());
+      }
+      await dispatch(pullOutdatedProjects(dueScopeIds));
       await dispatch(removeWrites(selectConfirmedWrites(getState())));
       dispatch(pullSucceeded(new Date().toISOString()));
     } catch (error) {
+      dispatch(pullRequested(COMPANY_SCOPE_ID));
       dispatch(pullFailed({ isStorageFailure: error instanceof StorageError }));
       throw error;
     }
-  });
+  };
+}
+
+/**
+ * Resolves to whether the replica has caught up with the server. Passing the id of the one project
+ * that has changed saves the request for the company feed.
+ */
+export function requestPull(scopeId: string = COMPANY_SCOPE_ID): AppThunk<Promise<boolean>> {
+  return (dispatch) => {
+    dispatch(pullRequested(scopeId));
+    return dispatch(requestTask("pull", pullDueScopes()));
+  };
 }
 
 /** Replicates a project that the phone does not hold by default, such as a long-closed one. */
