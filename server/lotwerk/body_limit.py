@@ -1,7 +1,9 @@
 """Limits the size of request bodies by path."""
 
-from starlette.datastructures import Headers
+from typing import NamedTuple
+
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from lotwerk.error_handlers import create_error_response
@@ -11,12 +13,18 @@ from lotwerk.input_limits import MAX_IMPORT_BYTES, MAX_JSON_BODY_BYTES, MAX_UPLO
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
-def get_max_body_bytes(path: str) -> int:
+class BodyLimit(NamedTuple):
+    # The limit that an error names.
+    content_bytes: int
+    overhead_bytes: int = 0
+
+
+def get_body_limit(path: str) -> BodyLimit:
     if path.startswith("/imports/"):
-        return MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES
+        return BodyLimit(MAX_IMPORT_BYTES, MULTIPART_OVERHEAD_BYTES)
     if path == "/files":
-        return MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
-    return MAX_JSON_BODY_BYTES
+        return BodyLimit(MAX_UPLOAD_BYTES, MULTIPART_OVERHEAD_BYTES)
+    return BodyLimit(MAX_JSON_BODY_BYTES)
 
 
 class BodyLimitMiddleware:
@@ -29,10 +37,14 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
 
-        max_bytes = get_max_body_bytes(scope["path"])
-        content_length = Headers(scope=scope).get("content-length", "")
+        request = Request(scope)
+        limit = get_body_limit(scope["path"])
+        # For the error handler, when a body without a Content-Length exceeds the limit.
+        request.state.max_content_bytes = limit.content_bytes
+        max_bytes = limit.content_bytes + limit.overhead_bytes
+        content_length = request.headers.get("content-length", "")
         if content_length.isdecimal() and int(content_length) > max_bytes:
-            error = PayloadTooLargeError(max_bytes=max_bytes)
+            error = PayloadTooLargeError(max_bytes=limit.content_bytes)
             response = create_error_response(error.status_code, error.to_response())
             return await response(scope, receive, send)
         return await RequestBodyLimitMiddleware(self.app, max_bytes)(scope, receive, send)

@@ -1,26 +1,38 @@
 """Converts every exception to an `ErrorResponse`, so that the app can tell ours from a proxy's."""
 
+import errno
 import logging
+import socket
 from http import HTTPStatus
 
 import asyncpg
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from obstore.exceptions import GenericError as ObjectStoreRequestError
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
-from lotwerk.errors import ApiError, ErrorCode, ErrorResponse, FieldError, ServiceUnavailableError
+from lotwerk.errors import (
+    ApiError,
+    ErrorCode,
+    ErrorResponse,
+    FieldError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
 from lotwerk.text import normalize_text
 
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 20
-ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
-    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
-    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
-}
-DATABASE_CONNECTION_ERRORS = (
+# Failures of the database or the file store that end without any change to the request.
+OUTAGE_ERROR_NUMBERS = {errno.EHOSTUNREACH, errno.ENETUNREACH, errno.ENOSPC}
+OUTAGE_ERRORS = (
     ConnectionError,
+    TimeoutError,
+    # The name of a stopped database container does not resolve.
+    socket.gaierror,
+    ObjectStoreRequestError,
     sqlalchemy_errors.TimeoutError,
     asyncpg.OperatorInterventionError,
     asyncpg.PostgresConnectionError,
@@ -52,22 +64,33 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> Response:
-    code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        too_large = PayloadTooLargeError(max_bytes=request.state.max_content_bytes)
+        return await handle_api_error(request, too_large)
+    is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+    code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.BAD_REQUEST
     response = create_error_response(error.status_code, ApiError(code, error.detail).to_response())
     response.headers.update(error.headers or {})
     return response
 
 
-async def handle_connection_error(request: Request, error: Exception) -> Response:
+async def handle_outage(request: Request, error: Exception) -> Response:
     """Answer 503, which the app retries indefinitely, whereas it gives up after repeated 500s."""
-    logger.warning("database is unavailable: %s", type(error).__name__)
-    unavailable = ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
+    message = "database or file store is unavailable"
+    logger.warning("%s: %s.%s", message, type(error).__module__, type(error).__name__)
+    unavailable = ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, message)
     return await handle_api_error(request, unavailable)
 
 
 async def handle_database_error(request: Request, error: sqlalchemy_errors.DBAPIError) -> Response:
     if error.connection_invalidated or isinstance(error, sqlalchemy_errors.OperationalError):
-        return await handle_connection_error(request, error)
+        return await handle_outage(request, error)
+    raise error
+
+
+async def handle_os_error(request: Request, error: OSError) -> Response:
+    if error.errno in OUTAGE_ERROR_NUMBERS:
+        return await handle_outage(request, error)
     raise error
 
 
@@ -81,6 +104,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(sqlalchemy_errors.DBAPIError)(handle_database_error)
-    for error_class in DATABASE_CONNECTION_ERRORS:
-        app.exception_handler(error_class)(handle_connection_error)
+    app.exception_handler(OSError)(handle_os_error)
+    for error_class in OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_outage)
     app.exception_handler(Exception)(handle_unexpected_error)

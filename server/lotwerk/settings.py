@@ -1,13 +1,23 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import AnyUrl, PostgresDsn, SecretStr, field_validator
+from pydantic import (
+    AnyUrl,
+    Field,
+    PositiveInt,
+    PostgresDsn,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -16,7 +26,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: PostgresDsn
-    database_pool_size: int = 16
+    database_pool_size: PositiveInt = 16
 
 
 class Settings(DatabaseSettings):
@@ -24,13 +34,13 @@ class Settings(DatabaseSettings):
     # Files go to `s3_bucket` when it is set; its endpoint and keys come from the AWS_* variables.
     s3_bucket: str | None = None
     file_directory: Path = Path(".data/files")
-    smtp_url: AnyUrl | None = None
+    smtp_url: SmtpUrl | None = None
     mail_sender: str = "Lotwerk <no-reply@localhost>"
     # INFO writes one line per request.
     log_level: Literal["INFO", "WARNING"] = "INFO"
     cors_origins: list[str] = []
-    password_hash_rounds: int = 12
-    auth_requests_per_minute: int = 60
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+    auth_requests_per_minute: PositiveInt = 60
 
     @field_validator("secret_key")
     @classmethod

@@ -17,6 +17,11 @@ def test_weak_secret_is_refused(secret_key):
         Settings(database_url="postgresql://localhost/lotwerk", secret_key=secret_key)
 
 
+def test_smtp_url_with_another_scheme_is_refused(settings):
+    with pytest.raises(ValidationError, match="'smtp' or 'smtps'"):
+        Settings(**settings.model_dump() | {"smtp_url": "ssl://smtp.lotwerk.example"})
+
+
 def test_server_with_database_is_ready(anonymous_client):
     assert anonymous_client.get("/health/ready").json() == {"status": "ok"}
 
