@@ -1,8 +1,10 @@
-import { existsSync } from "node:fs";
+import { copyFileSync, existsSync } from "node:fs";
+import { join } from "node:path";
 
 import type { ExpoConfig } from "expo/config";
 import {
   type ConfigPlugin,
+  withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
 } from "expo/config-plugins";
@@ -10,7 +12,7 @@ import {
 import { version } from "./package.json";
 
 const APP_ID = "de.lotwerk.app";
-const ICON_BACKGROUND_COLOR = "#1F66AB";
+const BRAND_COLOR = "#1F66AB";
 const SPLASH_BACKGROUND_COLOR = "#12304F";
 const FIREBASE_FILES = { android: "./google-services.json", ios: "./GoogleService-Info.plist" };
 
@@ -18,11 +20,14 @@ const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: "Lotwerk uses the camera to document your sites.",
     NSPhotoLibraryUsageDescription: "Lotwerk adds the photos you choose to your projects.",
+    // For "Save Image" in the share sheet.
+    NSPhotoLibraryAddUsageDescription: "Lotwerk saves the pictures you choose to your photos.",
     NSFaceIDUsageDescription: "Lotwerk uses Face ID to unlock the app.",
   },
   de: {
     NSCameraUsageDescription: "Lotwerk nutzt die Kamera, um Ihre Baustellen zu dokumentieren.",
     NSPhotoLibraryUsageDescription: "Lotwerk fügt die gewählten Fotos Ihren Projekten hinzu.",
+    NSPhotoLibraryAddUsageDescription: "Lotwerk sichert die gewählten Bilder in Ihren Fotos.",
     NSFaceIDUsageDescription: "Lotwerk nutzt Face ID, um die App zu entsperren.",
   },
 };
@@ -48,6 +53,19 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
 // Prebuild fails when the Firebase plugins run without their files.
 const hasFirebase = Object.values(FIREBASE_FILES).every((path) => existsSync(path));
 
+/** Crashlytics uploads symbols with the file in ios/, but its plugin writes it to ios/Lotwerk/. */
+const withCrashlyticsFile: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    "ios",
+    (iosConfig): typeof iosConfig => {
+      if (hasFirebase) {
+        const { platformProjectRoot } = iosConfig.modRequest;
+        copyFileSync(FIREBASE_FILES.ios, join(platformProjectRoot, FIREBASE_FILES.ios));
+      }
+      return iosConfig;
+    },
+  ]);
+
 const config: ExpoConfig = {
   name: "Lotwerk",
   slug: "lotwerk",
@@ -61,25 +79,36 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
     googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
     infoPlist: { ...PERMISSION_TEXTS.en, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
-      backgroundColor: ICON_BACKGROUND_COLOR,
+      backgroundColor: BRAND_COLOR,
     },
     googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
   },
   plugins: [
     "expo-background-task",
     ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
-    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      "expo-camera",
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
     ["expo-image-picker", { microphonePermission: false }],
     "expo-local-authentication",
     ["expo-localization", { supportedLocales: ["en", "de"] }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
     "expo-secure-store",
     [
       "expo-splash-screen",
@@ -93,4 +122,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushEntitlement(withLargeAsyncStorage(config));
+export default withCrashlyticsFile(withoutPushEntitlement(withLargeAsyncStorage(config)));
