@@ -38,6 +38,8 @@ export interface FileStorage {
   listFiles(directoryPath: string): Promise<LocalFile[]>;
   /** Deletes a file or a directory, if it exists. */
   deletePath(path: string): Promise<void>;
+  /** Deletes the copies that the camera, the pickers, printing and sharing leave in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Sends the file as the multipart field `file`. Rejects only when no response arrives. */
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
   /** Rejects, and leaves no file, unless the response is complete and successful. */

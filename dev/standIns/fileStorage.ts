@@ -44,6 +44,9 @@ export const fileStorage: FileStorage = {
     await delMany(paths.filter((other) => other === path || other.startsWith(`${path}/`)));
   },
 
+  // Temporary files are object URLs here, which end with the page.
+  deleteTemporaryFiles: () => Promise.resolve(),
+
   async uploadFile({ path, url, headers, signal, mime, fields, onProgress }) {
     const form = new FormData();
     Object.entries(fields).forEach(([name, value]) => form.append(name, value));

@@ -1,7 +1,7 @@
 import { readdirSync, renameSync } from "node:fs";
 
 import { fileStorage } from "./fileStorage";
-import { File, installAppContainer, Paths } from "../../test/fakes/fileSystem";
+import { Directory, File, installAppContainer, Paths } from "../../test/fakes/fileSystem";
 import { StorageError } from "../apiErrors";
 
 jest.mock("expo-file-system", () => jest.requireActual("../../test/fakes/fileSystem"));
@@ -40,6 +40,16 @@ it.each([path, "members/anna"])("deletes the file or directory at %s", async (de
   await fileStorage.deletePath(deletedPath);
 
   expect(await fileStorage.findUri(path)).toBeNull();
+});
+
+it("deletes only the temporary copies from the cache", async () => {
+  new Directory(Paths.cache, "Camera").create();
+  new File(Paths.cache, "Camera", "shot.jpg").write("pixels");
+  new File(Paths.cache, "ExponentAsset-1.ttf").write("glyphs");
+
+  await fileStorage.deleteTemporaryFiles();
+
+  expect(readdirSync(Paths.cache)).toEqual(["ExponentAsset-1.ttf"]);
 });
 
 it("moves a complete download to its path", async () => {

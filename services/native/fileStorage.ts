@@ -7,6 +7,17 @@ import { StorageError } from "../apiErrors";
 /** A failed download reports no cause. With less free space than this, it is the full disk. */
 const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
+export const SHARING_DIRECTORY_NAME = "shared";
+/** The cache also holds files that are in use, such as fonts, so it cannot simply be emptied. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  "Camera",
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+  "Print",
+  SHARING_DIRECTORY_NAME,
+];
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -49,6 +60,12 @@ export const fileStorage: FileStorage = {
 
   async deletePath(path) {
     [getFile(path), new Directory(Paths.document, path)].find((entry) => entry.exists)?.delete();
+  },
+
+  async deleteTemporaryFiles() {
+    TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
   },
 
   uploadFile: ({ path, url, headers, signal, mime, fields, onProgress }) =>

@@ -16,6 +16,14 @@ it("removes all data and the tokens on sign-out", async () => {
   expect(await loadStoredSession(phone.device.secretStorage)).toBeNull();
 });
 
+it("deletes temporary files on sign-out", async () => {
+  const phone = await startTestPhone();
+
+  await phone.store.dispatch(signOut());
+
+  expect(phone.device.fileStorage.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
 it("keeps the write queue for the next sign-in when the server ends the session", async () => {
   const phone = await startTestPhone();
   phone.handleRequest.mockReturnValue(buildErrorResponse(401, "session_ended"));

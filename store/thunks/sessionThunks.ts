@@ -74,6 +74,7 @@ export function expireSession(): AppThunk {
     await dispatch(stopSynchronization());
     await recordStorage.removeAllScopes(memberId);
     await dispatch(deleteSentFiles(getMemberDirectory(memberId)));
+    await device.fileStorage.deleteTemporaryFiles();
     await removeStoredSession(device.secretStorage);
     dispatch(sessionClosed({ expiredEmail: email }));
   };
@@ -88,6 +89,7 @@ export function signOut(): AppThunk {
     await recordStorage.removeAllScopes(memberId);
     await jsonStorage.removePrefix(getMemberPrefix(memberId));
     await device.fileStorage.deletePath(getMemberDirectory(memberId));
+    await device.fileStorage.deleteTemporaryFiles();
     await removeStoredSession(device.secretStorage);
     dispatch(sessionClosed({ expiredEmail: null }));
     // Offline, the server's session stays until it expires; the phone no longer has its token.

@@ -29,6 +29,7 @@ function createFakeFileStorage(): FileStorage {
         modifiedAtMs: index,
       })),
     deletePath: async (path) => listPaths(path).forEach((other) => files.delete(other)),
+    deleteTemporaryFiles: jest.fn(async () => {}),
     uploadFile: jest.fn(() => Promise.reject(new Error("offline"))),
     downloadFile: jest.fn(async ({ path, url }) => void files.set(path, url)),
   };
