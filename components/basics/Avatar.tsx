@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { layout } from "../../constants/styles";
 import { radii } from "../../constants/theme";
-import { getTint, useTheme } from "../../hooks/useTheme";
+import { useTints } from "../../hooks/useTints";
 
 interface AvatarProps {
   person: { id: string; name: string };
@@ -18,7 +18,8 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ person, size = 40 }: AvatarProps): ReactElement {
-  const tint = getTint(useTheme(), person.id);
+  const getTint = useTints();
+  const tint = getTint(person.id);
   const circleStyle = { width: size, height: size, backgroundColor: tint.container };
   return (
     <View aria-hidden style={[styles.circle, layout.centered, circleStyle]}>

@@ -9,7 +9,8 @@ import { type ChatEntry, getAttachmentRef } from "../../domain/chat";
 import { useAction } from "../../hooks/useAction";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch } from "../../hooks/useStore";
-import { getTint, useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/useTheme";
+import { useTints } from "../../hooks/useTints";
 import { loadFile, type StoredFile } from "../../store/thunks/fileThunks";
 
 const PHOTO_WIDTH = 232;
@@ -43,6 +44,7 @@ function MessagePhoto(file: StoredFile): ReactElement {
 export function MessageBubble({ message, isOwn, senderName }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const getTint = useTints();
   const { colors } = theme;
   const { formatTime } = useFormatter();
   const fileRef = getAttachmentRef(message);
@@ -58,7 +60,7 @@ export function MessageBubble({ message, isOwn, senderName }: MessageBubbleProps
             variant="caption"
             weight="semibold"
             numberOfLines={1}
-            style={{ color: getTint(theme, message.senderUid).text }}
+            style={{ color: getTint(message.senderUid).text }}
           >
             {senderName}
           </AppText>

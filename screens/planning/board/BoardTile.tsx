@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon } from "../../../components";
 import { layout } from "../../../constants/styles";
-import { radii, type Theme, type Tint } from "../../../constants/theme";
+import { radii, type Tint } from "../../../constants/theme";
 import { MAX_BOARD_FONT_SCALE, TILE_BORDER_WIDTH } from "../../../domain/planning/geometry";
-import { getTint, useTheme } from "../../../hooks/useTheme";
+import { useTheme } from "../../../hooks/useTheme";
+import { useTints } from "../../../hooks/useTints";
 
 /** Has only primitive fields, so that a cell can compare its tiles cheaply. */
 export interface Tile {
@@ -18,19 +19,20 @@ export interface Tile {
   hasNote?: boolean;
 }
 
-function getTileTint(theme: Theme, tile: Tile): Omit<Tint, "solid"> {
-  const { colors } = theme;
+function useTileTint(tile: Tile): Omit<Tint, "solid"> {
+  const { colors } = useTheme();
+  const getTint = useTints();
   if (tile.isConflicting) {
     return { container: colors.errorContainer, text: colors.error };
   }
   return tile.projectId
-    ? getTint(theme, tile.projectId)
+    ? getTint(tile.projectId)
     : { container: colors.surfaceVariant, text: colors.textSecondary };
 }
 
 export function TileText({ tile }: { tile: Tile }): ReactElement[] {
   const { firstLine, secondLine, fontSize } = tile;
-  const color = getTileTint(useTheme(), tile).text;
+  const color = useTileTint(tile).text;
   return [firstLine, secondLine].filter(Boolean).map((line, index) => (
     <AppText
       key={index}
@@ -45,7 +47,7 @@ export function TileText({ tile }: { tile: Tile }): ReactElement[] {
 }
 
 export function BoardTile({ tile }: { tile: Tile }): ReactElement {
-  const tint = getTileTint(useTheme(), tile);
+  const tint = useTileTint(tile);
   const borderColor = tile.isConflicting ? tint.text : tint.container;
   return (
     <View style={[styles.tile, layout.centered, { backgroundColor: tint.container, borderColor }]}>

@@ -9,7 +9,8 @@ import { AppText, Icon, Touchable } from "../../../components";
 import { layout } from "../../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../constants/theme";
 import { useCompanyTable } from "../../../hooks/useRecords";
-import { getTint, useTheme } from "../../../hooks/useTheme";
+import { useTheme } from "../../../hooks/useTheme";
+import { useTints } from "../../../hooks/useTints";
 import type { Project } from "../../../types/records";
 
 /** Moving up by this distance starts a drag, while moving sideways scrolls the tray. */
@@ -25,11 +26,12 @@ interface ProjectTrayProps {
 
 export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const { colors } = useTheme();
+  const getTint = useTints();
   const contactsById = useCompanyTable("contacts");
 
   function renderProject({ id, name, contactId }: Project): ReactElement {
-    const { container: backgroundColor, text: color } = getTint(theme, id);
+    const { container: backgroundColor, text: color } = getTint(id);
     const contact = contactsById[contactId];
     const labelWord = name.length > MAX_VISIBLE_NAME_LENGTH && board.projectLabels.get(id)?.[1];
     const isDragged = drag.item?.projectId === id && !drag.item.assignment;
@@ -60,7 +62,7 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
   }
 
   return (
-    <View style={[styles.tray, { borderColor: theme.colors.outline }]}>
+    <View style={[styles.tray, { borderColor: colors.outline }]}>
       <AppText variant="caption" color="textSecondary" style={styles.hint}>
         {t("planning.board.hint")}
       </AppText>
