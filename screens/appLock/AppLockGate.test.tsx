@@ -96,6 +96,17 @@ it("stays unlocked when a picker moves the app to the background", async () => {
   expect(isContentVisible()).toBe(true);
 });
 
+it("locks when the user returns to an open picker after an hour", async () => {
+  await renderGate();
+  await runExternalActivity(() => emitAppStates("background"));
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3_600_000);
+
+  await emitAppStates("active");
+  clock.mockRestore();
+
+  expect(isContentVisible()).toBe(false);
+});
+
 it("hides the content in the app switcher", async () => {
   await renderGate();
 

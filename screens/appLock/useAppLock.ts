@@ -9,6 +9,9 @@ import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { isExternalActivityOpen } from "../../services/externalActivity";
 import { savePreferences } from "../../store/thunks/preferenceThunks";
 
+/** A picker or the share sheet defers the lock only this long, in case the user left from there. */
+const EXTERNAL_ACTIVITY_TIMEOUT_MS = 3 * 60_000;
+
 interface AppLock {
   isLocked: boolean;
   /** Also true in iOS's app switcher, which shows the app before it reaches the background. */
@@ -27,6 +30,7 @@ export function useAppLock(): AppLock {
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isInactive, setIsInactive] = useState(false);
   const isPromptDue = useRef(isEnabled);
+  const lockDeadlineMs = useRef(Infinity);
   if (isLocked && !isEnabled) {
     setIsLocked(false);
   }
@@ -47,13 +51,23 @@ export function useAppLock(): AppLock {
     isPromptDue.current = false;
   });
 
+  function lockApp(): void {
+    setIsLocked(true);
+    isPromptDue.current = true;
+  }
+
   const handleAppState = useEffectEvent((appState: AppStateStatus) => {
     const hasUserLeft = appState !== "active" && isEnabled && !isExternalActivityOpen();
     setIsInactive(hasUserLeft);
     if (hasUserLeft && appState === "background") {
-      setIsLocked(true);
-      isPromptDue.current = true;
+      lockApp();
+    } else if (appState === "background") {
+      lockDeadlineMs.current = Date.now() + EXTERNAL_ACTIVITY_TIMEOUT_MS;
     } else if (appState === "active") {
+      if (isEnabled && Date.now() > lockDeadlineMs.current) {
+        lockApp();
+      }
+      lockDeadlineMs.current = Infinity;
       promptIfDue();
     }
   });
