@@ -41,7 +41,8 @@ function useIsCompanyLoaded(): boolean {
 }
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // iOS 26 goes back on a swipe anywhere, which would take over swiping tasks, photos and pages.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: authRoutes },
     AwaitingFirstSync: { if: useIsAwaitingFirstSync, screens: { FirstSync: FirstSyncScreen } },

@@ -15,6 +15,7 @@ export function ProgressTrack({ label, value, total }: ProgressTrackProps): Reac
   const percentage = total > 0 ? Math.min(100, Math.round((value / total) * 100)) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,6 +18,20 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // In a sheet, `value` arrives one render late. The native input would be reset to the previous
+  // text after each key, which moves the cursor and makes Android's keyboard repeat letters.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChange(nextText);
+  }
+
   return (
     <View style={[styles.field, layout.row, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="magnify" />
@@ -25,8 +39,8 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}

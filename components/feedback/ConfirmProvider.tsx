@@ -7,12 +7,18 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Dialog } from "react-native-paper";
 
-import { radii, spacing, typography } from "../../constants/theme";
+import { radii, spacing } from "../../constants/theme";
 import { AppText } from "../basics/AppText";
 import { Button } from "../basics/Button";
+import { CoveredView } from "../layout/CoveredView";
+import { SheetHost } from "../sheets/SheetHost";
+
+const MAX_DIALOG_WIDTH = 420;
+/** Of the window's height. Larger text scrolls, so that the buttons stay visible. */
+const MAX_TEXT_HEIGHT_FRACTION = 0.55;
 
 interface Question {
   title: string;
@@ -35,6 +41,9 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper applies `maxWidth` to the content but not to the surface behind it.
+  const dialogWidth = Math.min(width - 2 * spacing.xl, MAX_DIALOG_WIDTH);
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
 
   const confirm = useCallback<Confirm>((nextQuestion) => {
@@ -49,19 +58,27 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={confirm}>
-      {/* A host of its own gives sheets this context, and puts the dialog above them. */}
-      <Portal.Host>{children}</Portal.Host>
+      <CoveredView isCovered={question !== null}>
+        {/* Hosting sheets here gives them this context, and puts the dialog above them. */}
+        <SheetHost>{children}</SheetHost>
+      </CoveredView>
       {question && (
         <Dialog
           visible
           onDismiss={() => answerQuestion(false)}
-          style={styles.dialog}
+          style={[styles.dialog, { width: dialogWidth }]}
           testID="dialog"
         >
-          <Dialog.Title style={typography.headline}>{question.title}</Dialog.Title>
-          <Dialog.Content>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}
+            contentContainerStyle={styles.texts}
+          >
+            <AppText role="heading" variant="headline">
+              {question.title}
+            </AppText>
             <AppText color="textSecondary">{question.message}</AppText>
-          </Dialog.Content>
+          </ScrollView>
           <Dialog.Actions style={styles.actions}>
             {question.cancelLabel !== null && (
               <Button
@@ -83,6 +100,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: "88%", maxWidth: 420, alignSelf: "center", borderRadius: radii.sheet },
+  dialog: { alignSelf: "center", borderRadius: radii.sheet },
+  texts: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   actions: { flexWrap: "wrap", paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -23,6 +23,7 @@ export function ListSkeleton(): ReactElement {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t("common.loading")}
       style={[styles.list, layout.readableWidth, { opacity }]}

@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
 
 import type { FieldProps } from "./FieldFrame";
 import { PickerField } from "./PickerField";
@@ -33,6 +34,8 @@ export function DateTimeField({
 
   function openPicker(): void {
     const isoValue = isDate ? value : value && `${TIME_PICKER_DATE}T${value}`;
+    // iOS would bring the keyboard back when the picker closes.
+    Keyboard.dismiss();
     setPickerValue(isoValue ? parseISO(isoValue) : new Date());
   }
 

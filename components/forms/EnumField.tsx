@@ -29,7 +29,8 @@ export function EnumField<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label ?? "";
   const pickerProps = {
-    "aria-label": label,
+    // The native pickers ignore `aria-label`.
+    accessibilityLabel: label,
     selectedValue: value,
     onValueChange: (nextValue: Value): void => onChange(nextValue),
     children: options.map((option) => (
@@ -69,5 +70,6 @@ export function EnumField<Value extends string>({
 
 const styles = StyleSheet.create({
   icon: { paddingRight: spacing.md },
-  overlay: { width: "100%", height: "100%", opacity: 0 },
+  // TalkBack skips a view that is fully transparent.
+  overlay: { width: "100%", height: "100%", opacity: Platform.OS === "android" ? 0.01 : 0 },
 });

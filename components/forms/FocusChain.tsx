@@ -10,6 +10,9 @@ import {
 } from "react";
 import { Keyboard, type TextInput } from "react-native";
 
+/** A flag in the result of `compareDocumentPosition`. */
+const DOCUMENT_POSITION_FOLLOWING = 4;
+
 type InputRef = RefObject<TextInput | null>;
 
 const FocusChainContext = createContext<Set<InputRef> | null>(null);
@@ -19,7 +22,11 @@ export function FocusChain({ children }: { children: ReactNode }): ReactElement 
   return <FocusChainContext value={inputRefs}>{children}</FocusChainContext>;
 }
 
-/** Adds an input to the chain in mount order, and returns a function that focuses the next. */
+function isBefore(input: TextInput, otherInput: TextInput): boolean {
+  return (input.compareDocumentPosition(otherInput) & DOCUMENT_POSITION_FOLLOWING) !== 0;
+}
+
+/** Adds an input to the chain, and returns a function that focuses the next one on the screen. */
 export function useFocusChain(inputRef: InputRef): () => void {
   const inputRefs = use(FocusChainContext);
 
@@ -29,8 +36,10 @@ export function useFocusChain(inputRef: InputRef): () => void {
   }, [inputRefs, inputRef]);
 
   return () => {
-    const orderedRefs = [...(inputRefs ?? [])];
-    const nextInput = orderedRefs[orderedRefs.indexOf(inputRef) + 1]?.current;
+    const inputs = [...(inputRefs ?? [])]
+      .flatMap(({ current }) => current ?? [])
+      .sort((first, second) => (isBefore(first, second) ? -1 : 1));
+    const nextInput = inputs[inputs.findIndex((input) => input === inputRef.current) + 1];
     if (nextInput) {
       nextInput.focus();
     } else {

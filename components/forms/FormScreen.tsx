@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { FocusChain } from "./FocusChain";
@@ -58,14 +58,20 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
 
+  async function saveValues(values: Output): Promise<void> {
+    // The screen stays mounted while it slides away, and must not save a second time.
+    if (navigation.isFocused() && (await onSubmit(values)) !== false) {
+      allowLeaving();
+      (onSaved ?? navigation.goBack)();
+    }
+  }
+
+  function announceErrors(): void {
+    AccessibilityInfo.announceForAccessibility(t("validation.checkFields"));
+  }
+
   const [submitForm, isSubmitting] = useAction(() =>
-    form.handleSubmit(async (values) => {
-      // The screen stays mounted while it slides away, and must not save a second time.
-      if (navigation.isFocused() && (await onSubmit(values)) !== false) {
-        allowLeaving();
-        (onSaved ?? navigation.goBack)();
-      }
-    })(),
+    form.handleSubmit(saveValues, announceErrors)(),
   );
   const [deleteRecord] = useAction(async () => {
     if (navigation.isFocused() && (await onDelete?.()) !== false) {

@@ -23,7 +23,13 @@ export function SwitchRow({ label, hint, icon, value, onChange }: SwitchRowProps
       icon={icon}
       onPress={() => onChange(!value)}
       accessory={
-        <Switch aria-label={label} value={value} onValueChange={onChange} style={styles.switch} />
+        // The native switch ignores `aria-label`.
+        <Switch
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+          style={styles.switch}
+        />
       }
     />
   );

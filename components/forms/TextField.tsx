@@ -54,6 +54,8 @@ export function TextField({
 
   const singleLineProps: TextInputProps = {
     enterKeyHint: onSubmitEditing ? "done" : "next",
+    // iOS's number pads have no return key. The button that replaces it is English by default.
+    inputAccessoryViewButtonLabel: t(onSubmitEditing ? "common.done" : "common.next"),
     submitBehavior: "submit",
     onSubmitEditing: onSubmitEditing ?? focusNextField,
   };

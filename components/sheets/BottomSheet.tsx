@@ -2,10 +2,10 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "re
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SheetPortal } from "./SheetHost";
 import { layout } from "../../constants/styles";
 import { radii, spacing } from "../../constants/theme";
 import { ThemeContext, useTheme } from "../../hooks/useTheme";
@@ -45,7 +45,7 @@ export function BottomSheet({ title, onClose, isTall, children }: BottomSheetPro
 
   const sheetStyle = { backgroundColor: theme.colors.surface, paddingBottom: insets.bottom };
   return (
-    <Portal>
+    <SheetPortal>
       <ThemeContext value={theme}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -66,6 +66,7 @@ export function BottomSheet({ title, onClose, isTall, children }: BottomSheetPro
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               layout.readableWidth,
@@ -84,7 +85,7 @@ export function BottomSheet({ title, onClose, isTall, children }: BottomSheetPro
           </Animated.View>
         </KeyboardAvoidingView>
       </ThemeContext>
-    </Portal>
+    </SheetPortal>
   );
 }
 

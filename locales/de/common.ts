@@ -26,6 +26,7 @@ export const common = {
   moveUp: "Nach oben",
   name: "Name",
   needsConnection: "Dafür ist eine Verbindung nötig. Alles auf diesem Gerät bleibt gespeichert.",
+  next: "Weiter",
   note: "Notiz",
   notes: "Notizen",
   nothingToChoose: "Noch nichts zur Auswahl.",

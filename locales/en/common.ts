@@ -26,6 +26,7 @@ export const common = {
   moveUp: "Move up",
   name: "Name",
   needsConnection: "This needs a connection. Everything saved on this phone is safe.",
+  next: "Next",
   note: "Note",
   notes: "Notes",
   nothingToChoose: "Nothing to choose from yet.",

@@ -20,7 +20,7 @@ export function UsageAmountFields(): ReactElement {
   const unitLabel = t(`common.units.${unit}`);
 
   return (
-    // `autoFocus` and the order of Next depend on mounting, so another item remounts these fields.
+    // `autoFocus` depends on mounting, so another item remounts these fields.
     <View key={`${itemId}/${kind}/${isHourly}`} style={layout.stack}>
       <View style={layout.fieldRow}>
         <FormTextField
