@@ -28,9 +28,10 @@ export const chatSlice = createSlice({
     channelLoaded(state, { payload }: ChannelAction<{ channel: Channel }>) {
       state.channels[payload.channelId] ??= payload.channel;
     },
-    readSequenceAdvanced({ readSequences }, { payload }: ChannelAction<{ sequence: number }>) {
-      const { channelId, sequence } = payload;
-      readSequences[channelId] = Math.max(readSequences[channelId] ?? 0, sequence);
+    readSequencesAdvanced({ readSequences }, { payload }: PayloadAction<Record<string, number>>) {
+      for (const [channelId, sequence] of Object.entries(payload)) {
+        readSequences[channelId] = Math.max(readSequences[channelId] ?? 0, sequence);
+      }
     },
     messagesReceived(state, { payload }: ChannelAction<{ messages: ChatMessage[] }>) {
       const channel = state.channels[payload.channelId];
@@ -57,5 +58,5 @@ export const chatSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { channelLoaded, readSequenceAdvanced, messagesReceived, channelChanged } =
+export const { channelLoaded, readSequencesAdvanced, messagesReceived, channelChanged } =
   chatSlice.actions;

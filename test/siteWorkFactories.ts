@@ -62,7 +62,3 @@ export function buildDailyReport(fields = {}) {
     ...fields,
   });
 }
-
-export function listQueuedRequests(phone) {
-  return phone.state.writeQueue.writes.map(({ request }) => request);
-}

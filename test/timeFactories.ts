@@ -9,8 +9,8 @@ export function getInstant(time, date = TEST_DATE) {
   return time && toInstant(date, time, TIME_ZONE);
 }
 
-export function getTimeMs(time) {
-  return Date.parse(getInstant(time));
+export function getTimeMs(time, date) {
+  return Date.parse(getInstant(time, date));
 }
 
 /** An `endTime` of null makes a running timer. */
@@ -31,10 +31,10 @@ export function buildTimeEntry(startTime, endTime, { date, ...fields } = {}) {
 }
 
 /** Fixes the date and the timers for each test of a file. Storage and requests still resolve. */
-export function installFakeClock(time) {
+export function installFakeClock(time, date) {
   beforeEach(() => {
     jest.useFakeTimers({
-      now: getTimeMs(time),
+      now: getTimeMs(time, date),
       doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
     });
   });

@@ -14,6 +14,13 @@ it("lists today's work without a report as pending", () => {
   expect(listStatuses({ entries: [buildShift()], today: "2027-01-05" })).toEqual(["pending"]);
 });
 
+it.each([
+  ["2027-02-04", ["missing"]],
+  ["2027-02-05", []],
+])("asks for a missing report for 30 days, so on %s lists %j", (today, expectedStatuses) => {
+  expect(listStatuses({ entries: [buildShift()], today })).toEqual(expectedStatuses);
+});
+
 it("lists a report without a time entry", () => {
   expect(listStatuses({ reports: [buildDailyReport()] })).toEqual(["submitted"]);
 });

@@ -1,6 +1,10 @@
 /** A report day is one member's work on one project and date. It has at most one report. */
 import type { DailyReport, TimeEntry } from "../../types/records";
+import { addDays, toInstant } from "../calendar";
 import { groupEntriesByDate } from "../time/days";
+
+/** A worked day that is older no longer asks for its report. */
+export const MAX_MISSING_REPORT_AGE_DAYS = 30;
 
 export type ReportDay = Pick<DailyReport, "projectId" | "memberId" | "date">;
 
@@ -21,11 +25,14 @@ export function findReport(
   return reports.find((report) => getDayId(report) === getDayId(day));
 }
 
-/** Returns each day that has a report or a time entry, in no specified order. */
+/** Returns each day that has a report or a recent time entry, in no specified order. */
 export function listReportDays(
   { reports, entries }: { reports: readonly DailyReport[]; entries: readonly TimeEntry[] },
   { today, timeZone }: { today: string; timeZone: string },
 ): ReportDayWithStatus[] {
+  const firstDate = addDays(today, -MAX_MISSING_REPORT_AGE_DAYS);
+  const firstStartMs = Date.parse(toInstant(firstDate, "00:00", timeZone));
+  const recentEntries = entries.filter((entry) => Date.parse(entry.start) >= firstStartMs);
   const daysById = new Map<string, ReportDayWithStatus>();
 
   function setStatus(day: ReportDay, status: ReportDayWithStatus["status"]): void {
@@ -33,7 +40,7 @@ export function listReportDays(
     daysById.set(getDayId(day), { id: getDayId(day), projectId, memberId, date, status });
   }
 
-  for (const [date, dayEntries] of groupEntriesByDate(entries, timeZone)) {
+  for (const [date, dayEntries] of groupEntriesByDate(recentEntries, timeZone)) {
     for (const { projectId, memberId } of dayEntries) {
       setStatus({ projectId, memberId, date }, date < today ? "missing" : "pending");
     }

@@ -1,7 +1,9 @@
 /** The week's grid: a row for each member, then a reservation row for each project. */
 import { type AssignmentFields, getDuplicateKey, isAbsentOn } from "./assignments";
+import type { WeekPlan } from "./weekPlan";
 import type { Absence, Assignment, Member, Project } from "../../types/records";
-import { groupBy, sortBy } from "../../utils/collections";
+import { groupBy, sortBy, sortByName } from "../../utils/collections";
+import { isProjectClosed, sortProjects } from "../projects";
 
 export interface CellAddress {
   rowKind: "member" | "project";
@@ -37,6 +39,23 @@ export interface DragItem {
 }
 
 const NO_RESERVATION = { machineName: null, materialName: null, qty: null, unit: null };
+
+/** Workers come first. A deactivated member keeps a row in the weeks where they are planned. */
+export function listRowMembers(members: readonly Member[], plan: WeekPlan): Member[] {
+  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.memberId));
+  const rowMembers = members.filter((member) => member.active || plannedIds.has(member.id));
+  return sortBy(
+    sortByName(rowMembers, (member) => member.name),
+    (member) => Number(member.role !== "worker"),
+  );
+}
+
+export function listRowProjects(projects: readonly Project[], plan: WeekPlan): Project[] {
+  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.projectId));
+  return sortProjects(
+    projects.filter((project) => !isProjectClosed(project) || plannedIds.has(project.id)),
+  );
+}
 
 export function buildRows({
   dates,

@@ -9,6 +9,7 @@ import {
   buildUpdateChange,
   buildUpdateWrite,
 } from "../replication/changes";
+import { buildCompoundWrite } from "../replication/compoundWrite";
 
 /** Returns whom `edit` adds to which project, because planning someone puts them on its team. */
 export function listTeamAdditions(
@@ -34,21 +35,15 @@ export function splitEdit({ removed, added }: PlanEdit): PlanEdit[] {
 }
 
 function buildBatchWrite({ removed, added }: PlanEdit): WriteDraft {
-  const [firstChange, ...otherChanges] = [
+  const changes = [
     ...added.map((assignment) => buildCreateChange("assignments", assignment)),
     ...removed.map((assignment) => buildDeleteChange("assignments", assignment)),
   ];
-  if (!firstChange) {
-    throw new Error("edit has neither removed nor added assignments");
-  }
   const body: Schemas["AssignmentBatch"] = {
     created: [...added],
     deletedIds: removed.map((assignment) => assignment.id),
   };
-  return {
-    request: { method: "POST", path: "/assignments/batch", body },
-    changes: [firstChange, ...otherChanges],
-  };
+  return buildCompoundWrite({ method: "POST", path: "/assignments/batch", body }, changes);
 }
 
 function appendChanges(write: WriteDraft, changes: readonly RecordChange[]): WriteDraft {

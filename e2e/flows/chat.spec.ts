@@ -95,8 +95,8 @@ test("unread messages are counted until read, and older ones load on scroll", as
   project,
 }) => {
   const messages = Array.from({ length: 60 }, (_, index) => ({ text: `Message ${index + 1}` }));
-  await sendChatMessages(owner, project, ...messages);
   await phone.openAs(worker);
+  await sendChatMessages(owner, project, ...messages);
   const badge = phone.getControl("img", "60 unread messages");
 
   await expect(phone.getRow(project.name)).toHaveAccessibleName(/60 unread messages/);

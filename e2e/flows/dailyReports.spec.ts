@@ -2,7 +2,8 @@ import type { ApiUser } from "../../dev/seed/apiUser";
 import { addDays, toInstant, toLocalDate } from "../../domain/calendar";
 import { addColleague, createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
-import { drawSignature } from "../support/siteWork";
+import type { Phone } from "../support/phone";
+import { drawSignature, openRejectedWrite } from "../support/siteWork";
 
 const TIME_ZONE = "Europe/Berlin";
 // The worked day is yesterday, so that the shift lies in the past at any time of day.
@@ -27,6 +28,20 @@ function submitReport(worker: ApiUser, projectId: string) {
   return worker.post("/daily-reports", { projectId, date: DATE, status: "submitted", content });
 }
 
+async function openMissingReportOffline(phone: Phone, projectName: string): Promise<void> {
+  await phone.openProject(projectName);
+  await phone.tapRow("1 missing");
+  await phone.goOffline();
+  await phone.tapRow("Missing");
+}
+
+async function submitSignedReport(phone: Phone): Promise<void> {
+  await phone.tapRow("Customer signature");
+  await drawSignature(phone);
+  await phone.tapButton("Use signature");
+  await phone.tapButton("Submit report");
+}
+
 test("four taps stop the timer and submit the pre-filled report", async ({ phone, owner }) => {
   const { worker } = await arrangeWorkedDay(owner, null);
   await phone.page.clock.setSystemTime(SHIFT_END);
@@ -47,17 +62,11 @@ test("four taps stop the timer and submit the pre-filled report", async ({ phone
 test("a report that is signed offline arrives once after a restart", async ({ phone, owner }) => {
   const { worker, project } = await arrangeWorkedDay(owner);
   await phone.openAs(worker);
-  await phone.openProject(project.name);
-  await phone.tapRow("1 missing");
-  await phone.goOffline();
+  await openMissingReportOffline(phone, project.name);
 
-  await phone.tapRow("Missing");
   await phone.getControl("radio", "Cloudy").click();
   await phone.fillFields({ Notes: "Screed is still damp." });
-  await phone.tapRow("Customer signature");
-  await drawSignature(phone);
-  await phone.tapButton("Use signature");
-  await phone.tapButton("Submit report");
+  await submitSignedReport(phone);
   await expect(phone.getControl("button", "Save PDF to Documents")).toBeVisible();
   await phone.restartApp();
   await phone.goOnline();
@@ -70,6 +79,23 @@ test("a report that is signed offline arrives once after a restart", async ({ ph
         notes: "Screed is still damp.",
         signature: { signerName: "Weber family" },
       },
+    ]);
+});
+
+test("a rejected report keeps its signature when it is corrected", async ({ phone, owner }) => {
+  const { worker, project } = await arrangeWorkedDay(owner);
+  await phone.openAs(worker);
+  await openMissingReportOffline(phone, project.name);
+  await submitSignedReport(phone);
+
+  await openRejectedWrite(phone, owner, project.id);
+  await phone.fillFields({ Notes: "Handed in late." });
+  await phone.tapButton("Submit report");
+
+  await expect
+    .poll(() => owner.listRecords("/daily-reports"))
+    .toMatchObject([
+      { date: DATE, notes: "Handed in late.", signature: { signerName: "Weber family" } },
     ]);
 });
 

@@ -2,7 +2,7 @@ import { sortSteps } from "../../domain/steps";
 import type { Step, Task, Usage } from "../../types/records";
 import { addColleague, createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
-import { dragAcross } from "../support/siteWork";
+import { dragAcross, openRejectedWrite } from "../support/siteWork";
 
 test("a task is created, completed with a swipe and restored with Undo", async ({
   phone,
@@ -73,7 +73,46 @@ test("a free machine is logged and promoted to the catalogue", async ({ phone, o
     .toMatchObject([{ itemId: expect.any(String), hours: 3, unitPrice: "9.50" }]);
 });
 
-test("steps are ticked, added, reordered, renamed and deleted", async ({ phone, owner }) => {
+test("a rejected task is corrected without typing it again", async ({ phone, owner }) => {
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openProject(project.name, "Tasks");
+  await phone.tapButton("New task");
+  await phone.goOffline();
+  await phone.fillFields({ Title: "Seal shower corners" });
+  await phone.tapButton("Save");
+
+  await openRejectedWrite(phone, owner, project.id);
+  await phone.getControl("radio", "In progress").click();
+  await phone.tapButton("Save");
+
+  await expect
+    .poll(() => owner.listRecords<Task>("/tasks"))
+    .toMatchObject([{ title: "Seal shower corners", status: "doing" }]);
+});
+
+test("rejected material is corrected without typing it again", async ({ phone, owner }) => {
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openProject(project.name, "Materials");
+  await phone.tapButton("Log material");
+  await phone.goOffline();
+  await phone.fillFields({ Name: "Tile spacers", Quantity: "200" });
+  await phone.tapButton("Save");
+
+  await openRejectedWrite(phone, owner, project.id);
+  await phone.fillFields({ Quantity: "250" });
+  await phone.tapButton("Save");
+
+  await expect
+    .poll(() => owner.listRecords<Usage>("/usages"))
+    .toMatchObject([{ freeName: "Tile spacers", qty: "250.000" }]);
+});
+
+test("steps are ticked, added, reordered by drag, renamed and deleted", async ({
+  phone,
+  owner,
+}) => {
   const steps = ["Mask", "Sand", "Paint"].map((title) => ({ title }));
   const project = await createProject(owner, { steps });
   await phone.openAs(owner);
@@ -84,8 +123,10 @@ test("steps are ticked, added, reordered, renamed and deleted", async ({ phone, 
   await phone.tapButton("Add step");
   await phone.fillFields({ Step: "Prime" });
   await phone.tapButton("Save");
-  await phone.tapButton(/.+Prime/);
-  await phone.tapButton("Move up");
+  await dragAcross(phone.getControl("button", /.+Prime/), [
+    [0.5, 0.5],
+    [0.5, -0.8],
+  ]);
   await phone.tapButton("Paint");
   await phone.fillFields({ Step: "Paint twice" });
   await phone.tapButton("Save");

@@ -4,8 +4,6 @@ import { expect, test } from "../support/screenshotFixtures";
 
 test("chat", async ({ phone, demo, t, captureScreen }) => {
   await phone.openAs(demo.staff.anna);
-  await expect(phone.getControl("img", t("chat.unread", { count: 6 }))).toBeVisible();
-  await captureScreen("chat-unread");
   await phone.openProject(demo.projects.bathroom.name, t("projects.tabs.chat"));
   await expect(phone.getControl("button", t("chat.openPhoto")).locator("img")).toBeVisible();
   await captureScreen("chat");
@@ -25,8 +23,13 @@ test("empty chat, then offline with long text", async ({ phone, owner, t, captur
   await captureScreen("chat-empty");
 
   const text = "Wärmedämmverbundsystemfassadeninstandsetzung".repeat(3);
+  await phone.goBack();
   await sendChatMessages(owner, project, { text: "Was steht im Leistungsverzeichnis?" });
   await sendChatMessages(colleague, project, { text: "Moment" }, { text });
+  await expect(phone.getControl("img", t("chat.unread", { count: 2 }))).toBeVisible();
+  await captureScreen("chat-unread");
+
+  await phone.openProject(project.name, t("projects.tabs.chat"));
   await expect(phone.getText(text)).toBeVisible();
   await phone.goOffline();
   await phone.getField(t("chat.message")).fill("Danke, ich rufe gleich beim Bauleiter an.");

@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 
 import type { Phone } from "./phone";
+import type { ApiUser } from "../../dev/seed/apiUser";
 
 /** Drags through `points`, which are fractions of the target's width and height. */
 export async function dragAcross(target: Locator, points: [x: number, y: number][]): Promise<void> {
@@ -26,4 +27,17 @@ export function drawSignature(phone: Phone): Promise<void> {
     [0.5, 0.65],
     [0.85, 0.55],
   ]);
+}
+
+/** Has the server reject the offline phone's write, and opens it for correction. */
+export async function openRejectedWrite(
+  phone: Phone,
+  owner: ApiUser,
+  projectId: string,
+): Promise<void> {
+  await owner.patch(`/projects/${projectId}`, { status: "done" });
+  await phone.goOnline();
+  await phone.tapButton("Review");
+  await owner.patch(`/projects/${projectId}`, { status: "active" });
+  await phone.tapButton("Correct entry");
 }

@@ -29,14 +29,15 @@ export const dailyReports = {
   notSubmitted: "Nicht abgegeben",
   savePdf: "PDF in Dokumente ablegen",
   reopen: "Bericht wieder öffnen",
-  olderProjectsHint: "Berichte länger abgeschlossener Projekte finden Sie im jeweiligen Projekt.",
+  listScopeHint:
+    "Fehlende Berichte erscheinen {{dayCount}} Tage lang. Berichte länger abgeschlossener Projekte finden Sie im jeweiligen Projekt.",
   statuses: { pending: "Offen", missing: "Fehlt", draft: "Entwurf", submitted: "Abgegeben" },
   todayStatuses: {
     pending: "Vorausgefüllt, bitte prüfen",
     draft: "Entwurf, noch nicht abgegeben",
     submitted: "Abgegeben",
   },
-  filters: { all: "Alle", outstanding: "Ausstehend", submitted: "Abgegeben" },
+  filters: { all: "Alle", outstanding: "Offen", submitted: "Abgegeben" },
   counts: {
     submitted_one: "{{count}} abgegeben",
     submitted_other: "{{count}} abgegeben",
@@ -50,8 +51,8 @@ export const dailyReports = {
     message: "Hier erscheint jeder Tag mit erfasster Zeit, zusammen mit seinem Bericht.",
   },
   runningTimer: {
-    title: "Ihr Timer läuft noch",
-    message: "Er wird jetzt gestoppt, damit der Bericht Ihre endgültigen Stunden enthält.",
+    title: "Ihre Stoppuhr läuft noch",
+    message: "Sie wird jetzt gestoppt, damit der Bericht Ihre endgültigen Stunden enthält.",
     confirm: "Stoppen und weiter",
   },
   reopening: {

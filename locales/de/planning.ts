@@ -8,12 +8,12 @@ export const planning = {
   reserve: "Maschine oder Material reservieren",
   remove: "{{name}} entfernen",
   removed: "Aus der Planung entfernt",
-  navigateTo: "Route nach {{address}}",
+  navigateTo: "Route: {{address}}",
   withColleagues: "Mit {{names}}",
   board: {
     title: "Plantafel",
     reservations: "Maschinen und Material",
-    hint: "Projekt ziehen oder Tag antippen. Halten verschiebt.",
+    hint: "Projekt auf einen Tag ziehen oder Tag antippen",
     planned: "Eingeplant",
     moved: "Verschoben",
     alreadyPlanned: "Das ist dort schon eingeplant.",
@@ -23,7 +23,7 @@ export const planning = {
   conflicts: {
     label: "Konflikt",
     title: "Konflikte in dieser Woche",
-    doubleBooked: "{{name}} ist am {{day}} auf {{projectCount}} Projekten",
+    doubleBooked: "{{name}} ist am {{day}} für {{projectCount}} Projekte eingeplant",
     absent: "{{name}} ist am {{day}} eingeplant, aber abwesend",
     more_one: "+1 weiterer",
     more_other: "+{{count}} weitere",

@@ -29,7 +29,8 @@ export const dailyReports = {
   notSubmitted: "Not submitted",
   savePdf: "Save PDF to Documents",
   reopen: "Reopen report",
-  olderProjectsHint: "Reports of projects closed some time ago are in the project itself.",
+  listScopeHint:
+    "Reports count as missing for {{dayCount}} days. Reports of projects closed some time ago are in the project itself.",
   statuses: { pending: "Open", missing: "Missing", draft: "Draft", submitted: "Submitted" },
   todayStatuses: {
     pending: "Pre-filled and ready to check",

@@ -4,7 +4,11 @@ import { ChatTab } from "./ChatTab";
 import { MAX_CHAT_MESSAGE_LENGTH } from "../../constants/limits";
 import { buildMessage, CHANNEL_ID, connectSocket } from "../../test/chatFactories";
 import { buildProject } from "../../test/factories";
+import { fillFields, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
+import { installFakeClock } from "../../test/timeFactories";
+
+installFakeClock("10:00");
 
 function renderChat(projectFields = {}) {
   return renderScreen(ChatTab, {
@@ -24,7 +28,7 @@ async function renderConnectedChat() {
 }
 
 function typeMessage(text) {
-  return fireEventAsync.changeText(screen.getByLabelText("Message"), text);
+  return fillFields({ Message: text });
 }
 
 it("says that it is offline and disables sending", async () => {
@@ -64,7 +68,7 @@ it("shows an unacknowledged message once after sending it again", async () => {
   const acknowledgeEvent = await renderConnectedChat();
   acknowledgeEvent.mockRejectedValueOnce(new Error("operation has timed out"));
   await typeMessage("Moin");
-  await fireEventAsync.press(screen.getByRole("button", { name: "Send" }));
+  await pressButton("Send");
 
   await fireEventAsync.press(await screen.findByRole("button", { name: "Send again" }));
 

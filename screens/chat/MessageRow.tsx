@@ -6,31 +6,20 @@ import { MessageBubble } from "./MessageBubble";
 import { AppText, Avatar, Icon, IconButton, StatusChip } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
-import { addDays } from "../../domain/calendar";
 import type { ChatEntry, OutgoingMessage } from "../../domain/chat";
-import { useFormatter } from "../../hooks/useFormatter";
+import { useDayTitle } from "../../hooks/useDayTitle";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { useToday } from "../../hooks/useToday";
 import { selectMemberId } from "../../store/selectors/sessionSelectors";
 import { discardMessage, resendMessages } from "../../store/thunks/chatOutboxThunks";
 
 const AVATAR_SIZE = 28;
 
 function DaySeparator({ date }: { date: string }): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const today = useToday();
-  const relativeLabels = {
-    [today]: t("common.today"),
-    [addDays(today, -1)]: t("common.yesterday"),
-  };
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const getDayTitle = useDayTitle();
   return (
     <View style={styles.separator}>
-      <StatusChip
-        label={relativeLabels[date] ?? formatDate(date, isThisYear ? "weekdayLong" : "full")}
-      />
+      <StatusChip label={getDayTitle(date)} />
     </View>
   );
 }

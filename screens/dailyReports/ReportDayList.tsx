@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ReportStatusChip } from "./ReportStatusChip";
 import { useOpenReport } from "./useOpenReport";
 import { AppText, Avatar, ListRow, RecordList } from "../../components";
-import type { ReportDayWithStatus } from "../../domain/dailyReports/days";
+import {
+  MAX_MISSING_REPORT_AGE_DAYS,
+  type ReportDayWithStatus,
+} from "../../domain/dailyReports/days";
+import { useDayTitle } from "../../hooks/useDayTitle";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useCompanyTable } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
@@ -41,16 +45,18 @@ export function ReportDayList({ days, isCompanyWide }: ReportDayListProps): Reac
   const { formatDate } = useFormatter();
   const { canManage } = usePermissions();
   const members = useCompanyTable("members");
-  const sections = useMemo(() => {
+  const getDayTitle = useDayTitle();
+
+  const groups = useMemo(() => {
     const daysByMemberName = sortByName(days, (day) => members[day.memberId]?.name ?? "");
     const latestFirst = sortBy(daysByMemberName, (day) => -Date.parse(day.date));
-    const groups = groupBy(latestFirst, ({ date }) => (canManage ? date : getMonthStart(date)));
-    return [...groups].map(([date, items]) => ({
-      key: date,
-      header: { title: formatDate(date, canManage ? "weekdayLong" : "month") },
-      items,
-    }));
-  }, [canManage, days, formatDate, members]);
+    return [...groupBy(latestFirst, ({ date }) => (canManage ? date : getMonthStart(date)))];
+  }, [canManage, days, members]);
+  const sections = groups.map(([date, items]) => ({
+    key: date,
+    header: { title: canManage ? getDayTitle(date) : formatDate(date, "month") },
+    items,
+  }));
 
   return (
     <RecordList
@@ -59,7 +65,7 @@ export function ReportDayList({ days, isCompanyWide }: ReportDayListProps): Reac
       footer={
         isCompanyWide && (
           <AppText variant="caption" color="textSecondary" align="center">
-            {t("dailyReports.olderProjectsHint")}
+            {t("dailyReports.listScopeHint", { dayCount: MAX_MISSING_REPORT_AGE_DAYS })}
           </AppText>
         )
       }

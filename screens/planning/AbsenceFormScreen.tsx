@@ -1,12 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { t as translate } from "i18next";
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { v4 as createUuid } from "uuid";
 import { z } from "zod";
 
 import {
+  DateTimeField,
   FormDateTimeField,
   FormScreen,
   FormSegmentedControl,
@@ -58,6 +60,12 @@ export function AbsenceFormScreen({ route }: StaticScreenProps<AbsenceFormParams
     editor.initialRecord ?? { memberId, kind: "leave", start: date, end: date },
   );
   const { control } = form;
+  const [start, end] = useWatch({ control, name: ["start", "end"] });
+
+  function selectStart(nextStart: string): void {
+    form.setValue("start", nextStart, { shouldDirty: true });
+    form.setValue("end", nextStart > end ? nextStart : end, { shouldValidate: true });
+  }
 
   function saveAbsence(fields: z.output<typeof absenceSchema>): Promise<void> {
     return editor.saveWrite(
@@ -101,16 +109,20 @@ export function AbsenceFormScreen({ route }: StaticScreenProps<AbsenceFormParams
         }))}
       />
       <View style={layout.fieldRow}>
-        {(["start", "end"] as const).map((name) => (
-          <FormDateTimeField
-            key={name}
-            control={control}
-            name={name}
-            mode="date"
-            label={t(`planning.absence.${name}`)}
-            style={layout.fill}
-          />
-        ))}
+        <DateTimeField
+          mode="date"
+          label={t("planning.absence.start")}
+          value={start}
+          onChange={(nextStart) => nextStart && selectStart(nextStart)}
+          style={layout.fill}
+        />
+        <FormDateTimeField
+          control={control}
+          name="end"
+          mode="date"
+          label={t("planning.absence.end")}
+          style={layout.fill}
+        />
       </View>
       <Notice icon="lock-outline" message={t("planning.absence.privacy")} />
     </FormScreen>

@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { AssignmentFormScreen } from "./AssignmentFormScreen";
 import { buildProject, MEMBER_ID } from "../../test/factories";
+import { fillFields, pressButton, pressControl } from "../../test/interactions";
 import { MONDAY, TUESDAY } from "../../test/planningFactories";
 import { renderScreen } from "../../test/renderScreen";
 
@@ -14,16 +15,12 @@ function renderForm(params) {
   });
 }
 
-function pressSave() {
-  return fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
-}
-
 it("plans several days with a note in one request", async () => {
   const phone = await renderForm({ memberId: MEMBER_ID });
 
-  await fireEventAsync.press(screen.getByRole("checkbox", { name: "Tuesday, 12 January" }));
-  await fireEventAsync.changeText(screen.getByLabelText("Note"), "From 7:00");
-  await pressSave();
+  await pressControl("checkbox", "Tuesday, 12 January");
+  await fillFields({ Note: "From 7:00" });
+  await pressButton("Save");
 
   const created = [MONDAY, TUESDAY].map((date) => ({
     date,
@@ -36,9 +33,9 @@ it("plans several days with a note in one request", async () => {
 it("reserves material with a decimal comma", async () => {
   const phone = await renderForm({ kind: "material" });
 
-  await fireEventAsync.changeText(screen.getByLabelText("Name"), "Grout");
-  await fireEventAsync.changeText(screen.getByLabelText("Quantity (optional)"), "2,5");
-  await pressSave();
+  await fillFields({ Name: "Grout" });
+  await fillFields({ "Quantity (optional)": "2,5" });
+  await pressButton("Save");
 
   const [reservation] = phone.state.writeQueue.writes[0].request.body.created;
   expect([reservation.materialName, Number(reservation.qty)]).toEqual(["Grout", 2.5]);
@@ -47,8 +44,8 @@ it("reserves material with a decimal comma", async () => {
 it("requires a day", async () => {
   await renderForm({ memberId: MEMBER_ID });
 
-  await fireEventAsync.press(screen.getByRole("checkbox", { name: "Monday, 11 January" }));
-  await pressSave();
+  await pressControl("checkbox", "Monday, 11 January");
+  await pressButton("Save");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Choose at least one.");
 });

@@ -21,27 +21,16 @@ import {
   type SheetOption,
   showUndoToast,
 } from "../../components";
-import { formatShortAddress } from "../../domain/address";
 import { buildPlacementEdit } from "../../domain/planning/edits";
-import { isProjectClosed, sortProjects } from "../../domain/projects";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useMemberOptions } from "../../hooks/useMemberOptions";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
-import { useCompanyRecords } from "../../hooks/useRecords";
 import { useAppStore } from "../../hooks/useStore";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { selectProjectRecords } from "../../store/selectors/recordSelectors";
 import { applyPlanEdit } from "../../store/thunks/planningThunks";
 import type { Assignment } from "../../types/records";
-
-function useOpenProjectOptions(): SheetOption[] {
-  const projects = useCompanyRecords("projects").filter((project) => !isProjectClosed(project));
-  return sortProjects(projects).map((project) => ({
-    value: project.id,
-    label: project.name,
-    description: formatShortAddress(project),
-  }));
-}
+import { toSheetOption, useSiteOptions } from "../time/useSiteOptions";
 
 /** The board also has rows of closed projects and deactivated members, which must not preset. */
 function findOfferedValue(options: readonly SheetOption[], value?: string): string | undefined {
@@ -56,7 +45,7 @@ export function AssignmentFormScreen({
   const store = useAppStore();
   const formatter = useFormatter();
   const memberOptions = useMemberOptions();
-  const projectOptions = useOpenProjectOptions();
+  const projectOptions = useSiteOptions().map(toSheetOption);
   const { savedRecord, isDeletedElsewhere } = useRecordEditor("assignments", params);
   const memberId = findOfferedValue(memberOptions, params.memberId);
   const projectId = findOfferedValue(projectOptions, params.projectId);

@@ -1,12 +1,14 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { PlannedTodaySection } from "./PlannedTodaySection";
 import { PlanningScreen } from "./PlanningScreen";
 import { buildMember, buildProject, MEMBER_ID } from "../../test/factories";
-import { buildAbsence, buildAssignment, TUESDAY } from "../../test/planningFactories";
+import { pressButton } from "../../test/interactions";
+import { buildAbsence, buildAssignment, MONDAY, TUESDAY } from "../../test/planningFactories";
 import { renderScreen } from "../../test/renderScreen";
+import { installFakeClock } from "../../test/timeFactories";
 
-jest.mock("../../hooks/useToday", () => ({ useToday: () => "2027-01-11" }));
+installFakeClock("10:00", MONDAY);
 
 const bath = buildProject({ name: "Bath", address: "Lindenstraße 14" });
 const ownAssignment = buildAssignment({ projectId: bath.id, memberId: MEMBER_ID });
@@ -16,10 +18,6 @@ function renderPlan(Screen, records = {}, role = "owner") {
     role,
     records: { projects: [bath], assignments: [ownAssignment], ...records },
   });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByLabelText(name));
 }
 
 describe("the board", () => {

@@ -1,22 +1,19 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { StepsTab } from "./StepsTab";
 import { StepTemplateFormScreen } from "./StepTemplateFormScreen";
 import { buildRecord } from "../../test/factories";
+import { fillFields, listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
-import { buildStep, listQueuedRequests, SITE } from "../../test/siteWorkFactories";
+import { buildStep, SITE } from "../../test/siteWorkFactories";
 
 const params = { projectId: SITE.id };
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
-}
 
 it("names the following step as next after a tick", async () => {
   const steps = [buildStep(), buildStep({ title: "Paint", order: 1 })];
   await renderScreen(StepsTab, { params, records: { projects: [SITE], steps } });
 
-  await fireEventAsync.press(screen.getByRole("checkbox", { name: "Prime" }));
+  await pressControl("checkbox", "Prime");
 
   expect(screen.getByText("Next: Paint")).toBeOnTheScreen();
 });
@@ -27,7 +24,7 @@ it("fills an empty plan from a template", async () => {
   const phone = await renderScreen(StepsTab, { params, records });
 
   await pressButton("Add from a template");
-  await fireEventAsync.press(screen.getByRole("radio", { name: /Painting/ }));
+  await pressControl("radio", /Painting/);
 
   expect(listQueuedRequests(phone)).toMatchObject([
     { body: { title: "Prime", order: 0 } },
@@ -39,7 +36,7 @@ it("creates the template of a trade that has none", async () => {
   const phone = await renderScreen(StepTemplateFormScreen, { params: { trade: "Scaffolding" } });
 
   await pressButton("Add step");
-  await fireEventAsync.changeText(screen.getByLabelText("Step"), "Erect");
+  await fillFields({ Step: "Erect" });
   await pressButton("Save");
   await pressButton("Save template");
 

@@ -1,11 +1,12 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { MyTasksScreen } from "./MyTasksScreen";
 import { TaskFormScreen } from "./TaskFormScreen";
 import { TasksTab } from "./TasksTab";
 import { buildMember, buildProject } from "../../test/factories";
+import { listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
-import { buildTask, listQueuedRequests, SITE } from "../../test/siteWorkFactories";
+import { buildTask, SITE } from "../../test/siteWorkFactories";
 
 const params = { projectId: SITE.id };
 
@@ -21,7 +22,7 @@ it("completes a task with its checkbox", async () => {
   const records = { projects: [SITE], tasks: [buildTask()] };
   const phone = await renderScreen(TasksTab, { params, records });
 
-  await fireEventAsync.press(screen.getByRole("checkbox", { name: "Seal shower corners" }));
+  await pressControl("checkbox", "Seal shower corners");
 
   expect(listQueuedRequests(phone)).toMatchObject([{ method: "PATCH", body: { status: "done" } }]);
 });
@@ -53,7 +54,7 @@ it("offers no worker outside the project as assignee", async () => {
   const members = [buildMember({ name: "Jonas Keller", role: "worker" })];
   await renderScreen(TaskFormScreen, { params, records: { projects: [SITE], members } });
 
-  await fireEventAsync.press(screen.getByRole("button", { name: "Assignee: Not assigned" }));
+  await pressButton("Assignee: Not assigned");
 
   expect(screen.getByRole("radio", { name: /Becker|Keller/ })).toHaveTextContent(/Anna Becker/);
 });

@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { MyHoursScreen } from "./MyHoursScreen";
 import { buildProject } from "../../test/factories";
+import { pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import { buildTimeEntry, installFakeClock } from "../../test/timeFactories";
 
@@ -24,7 +25,7 @@ it.each([
   );
 
   for (let index = 0; index < weekCount; index += 1) {
-    await fireEventAsync.press(screen.getByRole("button", { name: "Previous period" }));
+    await pressButton("Previous period");
   }
 
   expect(screen.getByText(title)).toBeOnTheScreen();

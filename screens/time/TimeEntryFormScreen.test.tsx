@@ -1,9 +1,9 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { TimeEntryFormScreen } from "./TimeEntryFormScreen";
 import { buildMember, buildProject } from "../../test/factories";
+import { fillFields, listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
-import { listQueuedRequests } from "../../test/siteWorkFactories";
 import { buildTimeEntry, getInstant, installFakeClock, TEST_DATE } from "../../test/timeFactories";
 
 installFakeClock("18:00");
@@ -12,10 +12,6 @@ const bathroom = buildProject({ name: "Bathroom" });
 const stairwell = buildProject({ name: "Stairwell" });
 const colleague = buildMember({ name: "Jonas Keller", role: "worker" });
 const savedEntry = buildTimeEntry("07:00:20", "12:00:40", { projectId: bathroom.id });
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getAllByRole("button", { name }).at(-1));
-}
 
 async function renderForm({ role = "worker", timeEntries = [], recordId } = {}) {
   const phone = await renderScreen(TimeEntryFormScreen, {
@@ -39,7 +35,7 @@ async function renderForm({ role = "worker", timeEntries = [], recordId } = {}) 
 
 async function selectOption(label, name) {
   await pressButton(new RegExp(`^${label}: `));
-  await fireEventAsync.press(screen.getByRole("radio", { name }));
+  await pressControl("radio", name);
 }
 
 it("requires the end of a new entry", async () => {
@@ -67,7 +63,7 @@ it.each([
   const form = await renderForm();
 
   await form.pickTime("End", "08:00");
-  await fireEventAsync.changeText(screen.getByLabelText("Break"), breakText);
+  await fillFields({ Break: breakText });
   await pressButton("Save");
 
   expect(screen.getByRole("alert")).toHaveTextContent(message);
@@ -118,7 +114,7 @@ it("moves the end together with the date", async () => {
 it("keeps the timer's seconds when only the note changes", async () => {
   const form = await renderForm({ timeEntries: [savedEntry], recordId: savedEntry.id });
 
-  await fireEventAsync.changeText(screen.getByLabelText("Note"), "Primed the walls");
+  await fillFields({ Note: "Primed the walls" });
   await pressButton("Save");
 
   expect(form.listRequests().map(({ body }) => body)).toEqual([{ note: "Primed the walls" }]);

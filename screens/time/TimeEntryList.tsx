@@ -4,6 +4,7 @@ import { type EntryLabel, TimeEntryRow } from "./TimeEntryRow";
 import { useClock } from "./useClock";
 import { RecordList } from "../../components";
 import { groupEntriesByDate, sumWorkedMinutes } from "../../domain/time/days";
+import { useDayTitle } from "../../hooks/useDayTitle";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { TimeEntry } from "../../types/records";
 
@@ -21,7 +22,8 @@ export function TimeEntryList({
   header,
   footer,
 }: TimeEntryListProps): ReactElement {
-  const { formatDate, formatDuration, timeZone } = useFormatter();
+  const { formatDuration, timeZone } = useFormatter();
+  const getDayTitle = useDayTitle();
   const nowMs = useClock();
   const days = useMemo(
     () => [...groupEntriesByDate(entries, timeZone)].reverse(),
@@ -30,7 +32,7 @@ export function TimeEntryList({
   const sections = days.map(([date, items]) => ({
     key: date,
     header: {
-      title: formatDate(date, "weekdayLong"),
+      title: getDayTitle(date),
       value: formatDuration(sumWorkedMinutes(items, nowMs)),
     },
     items,

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { TimeEvaluationScreen } from "./TimeEvaluationScreen";
 import { buildProject, MEMBER_ID } from "../../test/factories";
+import { pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import { installFakeClock, TEST_DATE } from "../../test/timeFactories";
 
@@ -55,7 +56,7 @@ it.each([
 ])("sums the hours by %s", async (grouping, rowName) => {
   await renderLoadedEvaluation();
 
-  await fireEventAsync.press(screen.getByRole("radio", { name: grouping }));
+  await pressControl("radio", grouping);
 
   expect(screen.getByRole("button", { name: rowName })).toHaveTextContent(/7:30 h/);
 });

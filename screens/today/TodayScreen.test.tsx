@@ -1,10 +1,10 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { TodayScreen } from "./TodayScreen";
 import * as AppTextModule from "../../components/basics/AppText";
 import { buildProject, buildRecord, MEMBER_ID } from "../../test/factories";
+import { listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
-import { listQueuedRequests } from "../../test/siteWorkFactories";
 import {
   buildTimeEntry,
   getInstant,
@@ -29,10 +29,6 @@ function renderToday(records = {}) {
     role: "worker",
     records: { projects: [bathroom, stairwell], ...records },
   });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 it("starts the timer on the planned site with one tap", async () => {
@@ -89,11 +85,20 @@ it("switches the project with one request", async () => {
   const phone = await renderToday({ timeEntries: [runningTimer] });
 
   await pressButton("Switch project: Bathroom");
-  await fireEventAsync.press(screen.getByRole("radio", { name: "Stairwell" }));
+  await pressControl("radio", "Stairwell");
 
   expect(listQueuedRequests(phone)).toMatchObject([
     { body: { projectId: stairwell.id, previousTimer: { start: runningTimer.start } } },
   ]);
+});
+
+it("keeps recording travel when the destination changes", async () => {
+  const phone = await renderToday({ timeEntries: [{ ...runningTimer, kind: "travel" }] });
+
+  await pressButton("Switch project: Bathroom");
+  await pressControl("radio", "Stairwell");
+
+  expect(listQueuedRequests(phone)).toMatchObject([{ body: { kind: "travel" } }]);
 });
 
 it("changes from travel to work on arrival", async () => {

@@ -60,7 +60,7 @@ function Workday(): ReactElement {
   function switchSite(projectId: string): void {
     const project = sites.find(({ id }) => id === projectId);
     if (project && runningTimer && runningTimer.projectId !== projectId) {
-      startTimer(project);
+      startTimer(project, runningTimer.kind);
     }
     chooseSite(projectId);
   }

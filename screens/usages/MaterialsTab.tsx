@@ -16,10 +16,10 @@ import { layout } from "../../constants/styles";
 import { sumUsageCosts } from "../../domain/costs";
 import { getItemName } from "../../domain/measurements";
 import { USAGE_KINDS } from "../../domain/usages";
+import { useDayTitle } from "../../hooks/useDayTitle";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyTable, useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
-import { useToday } from "../../hooks/useToday";
 import type { ProjectProps } from "../../types/navigation";
 import type { Usage } from "../../types/records";
 import { groupBy, sortBy, sortByName } from "../../utils/collections";
@@ -44,21 +44,21 @@ function CostTotals({ usages }: { usages: readonly Usage[] }): ReactElement {
 export function MaterialsTab({ projectId }: ProjectProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatter();
+  const getDayTitle = useDayTitle();
   const { canManage } = usePermissions();
-  const today = useToday();
   const isWritable = useIsProjectWritable(projectId);
   const usages = useProjectRecords("usages", projectId);
   const catalogItems = useCompanyTable("catalogItems");
-  const sections = useMemo(() => {
+  const days = useMemo(() => {
     const usagesByName = sortByName(usages, (usage) => getItemName(usage, catalogItems));
     const latestFirst = sortBy(usagesByName, (usage) => -Date.parse(usage.date));
-    return [...groupBy(latestFirst, (usage) => usage.date)].map(([date, items]) => ({
-      key: date,
-      header: { title: date === today ? t("common.today") : formatDate(date, "weekdayLong") },
-      items,
-    }));
-  }, [catalogItems, formatDate, t, today, usages]);
+    return [...groupBy(latestFirst, (usage) => usage.date)];
+  }, [catalogItems, usages]);
+  const sections = days.map(([date, items]) => ({
+    key: date,
+    header: { title: getDayTitle(date) },
+    items,
+  }));
   const logAction: Action = {
     label: t("usages.log"),
     icon: "plus",

@@ -1,17 +1,14 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { MaterialsTab } from "./MaterialsTab";
 import { UsageFormScreen } from "./UsageFormScreen";
 import { buildRecord } from "../../test/factories";
+import { fillFields, listQueuedRequests, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
-import { buildUsage, listQueuedRequests, SITE } from "../../test/siteWorkFactories";
+import { buildUsage, SITE } from "../../test/siteWorkFactories";
 
 const params = { projectId: SITE.id };
 const projects = [SITE];
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
-}
 
 it("logs the hours of a catalogue machine", async () => {
   const fields = { name: "Tile cutter", kind: "machine", unit: "h", unitPrice: null };
@@ -20,7 +17,7 @@ it("logs the hours of a catalogue machine", async () => {
   const phone = await renderScreen(UsageFormScreen, { params, records, role: "worker" });
 
   await pressButton(/Tile cutter/);
-  await fireEventAsync.changeText(screen.getByLabelText("Hours in use"), "2,5");
+  await fillFields({ "Hours in use": "2,5" });
   await pressButton("Save");
 
   expect(listQueuedRequests(phone)).toMatchObject([
@@ -31,7 +28,7 @@ it("logs the hours of a catalogue machine", async () => {
 it("marks a missing name and a zero quantity together", async () => {
   await renderScreen(UsageFormScreen, { params, records: { projects } });
 
-  await fireEventAsync.changeText(screen.getByLabelText("Quantity"), "0");
+  await fillFields({ Quantity: "0" });
   await pressButton("Save");
 
   expect(screen.getByText("Please fill this in.")).toBeVisible();
@@ -52,7 +49,7 @@ it("sends only the price when the office prices a free item", async () => {
     role: "office",
   });
 
-  await fireEventAsync.changeText(screen.getByLabelText("Price per kg, net"), "1,25");
+  await fillFields({ "Price per kg, net": "1,25" });
   await pressButton("Save");
 
   expect(listQueuedRequests(phone).map(({ body }) => body)).toEqual([{ unitPrice: "1.25" }]);

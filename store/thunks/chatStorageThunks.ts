@@ -1,7 +1,8 @@
 /** Keeps each channel below its project's scope prefix, so that it is removed with the project. */
 import type { OutgoingMessage } from "../../domain/chat";
 import { getScopePrefix } from "../../services/storage/keys";
-import { type Channel, channelChanged, channelLoaded, readSequenceAdvanced } from "../chatSlice";
+import { type Channel, channelChanged, channelLoaded, readSequencesAdvanced } from "../chatSlice";
+import { selectCompanyRecords } from "../selectors/recordSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk, RootState } from "../types";
 
@@ -46,7 +47,7 @@ export function loadReadSequence(channelId: string): AppThunk {
     const { account } = getState().session;
     const sequence = (await dispatch(readValue(channelId, "readSequence"))) ?? 0;
     if (getState().session.account === account) {
-      dispatch(readSequenceAdvanced({ channelId, sequence }));
+      dispatch(readSequencesAdvanced({ [channelId]: sequence }));
     }
   };
 }
@@ -75,7 +76,20 @@ export function loadChannel(channelId: string): AppThunk {
 export function markChannelRead(channelId: string, sequence: number): AppThunk {
   return async (dispatch, getState) => {
     if (sequence > (getState().chat.readSequences[channelId] ?? 0)) {
-      dispatch(readSequenceAdvanced({ channelId, sequence }));
+      dispatch(readSequencesAdvanced({ [channelId]: sequence }));
+      await dispatch(writeValue(channelId, "readSequence", sequence));
+    }
+  };
+}
+
+/** Read positions are stored only on the phone, so a new one starts behind the latest messages. */
+export function markAllChannelsRead(): AppThunk {
+  return async (dispatch, getState) => {
+    const lastSequences = selectCompanyRecords(getState(), "projects")
+      .filter((project) => project.lastMessageSequence > 0)
+      .map((project) => [project.id, project.lastMessageSequence] as const);
+    dispatch(readSequencesAdvanced(Object.fromEntries(lastSequences)));
+    for (const [channelId, sequence] of lastSequences) {
       await dispatch(writeValue(channelId, "readSequence", sequence));
     }
   };

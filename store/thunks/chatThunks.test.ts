@@ -2,7 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import { fetchMissedMessages, receiveMessage } from "./chatHistoryThunks";
 import { discardMessage, resendMessages, sendMessage } from "./chatOutboxThunks";
-import { loadChannel, markChannelRead, saveDraft } from "./chatStorageThunks";
+import { loadChannel, markAllChannelsRead, markChannelRead, saveDraft } from "./chatStorageThunks";
 import { removeProjectScopes } from "./scopeThunks";
 import { signOut } from "./sessionThunks";
 import { getScopePrefix } from "../../services/storage/keys";
@@ -52,6 +52,16 @@ describe("storage", () => {
 
     expect(getChannel()).toEqual({ history: buildMessages(1), outbox: [], draft: "On my way" });
     expect(phone.state.chat.readSequences[CHANNEL_ID]).toBe(1);
+  });
+
+  it("stores the latest message of each project as read", async () => {
+    const projects = [buildProject({ id: CHANNEL_ID, lastMessageSequence: 40 })];
+    phone = await startTestPhone({ records: { projects } });
+
+    await dispatch(markAllChannelsRead());
+    await reopenChannel();
+
+    expect(phone.state.chat.readSequences[CHANNEL_ID]).toBe(40);
   });
 
   it.each([

@@ -9,6 +9,9 @@ import { calculateMetrics, DAY_HEADER_HEIGHT } from "../../../domain/planning/ge
 import { buildMember, buildProject } from "../../../test/factories";
 import { buildAssignment, MONDAY } from "../../../test/planningFactories";
 import { renderScreen } from "../../../test/renderScreen";
+import { installFakeClock } from "../../../test/timeFactories";
+
+installFakeClock("10:00");
 
 // Each render of a cell renders one Touchable with the cell's accessible name.
 jest.mock("../../../components/basics/Touchable", () => ({

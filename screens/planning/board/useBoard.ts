@@ -2,41 +2,24 @@ import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { buildRows } from "../../../domain/planning/board";
+import { buildRows, listRowMembers, listRowProjects } from "../../../domain/planning/board";
 import {
   type BoardGeometry,
   calculateGeometry,
   calculateMetrics,
 } from "../../../domain/planning/geometry";
 import { buildProjectLabels, type Label } from "../../../domain/planning/labels";
-import { isProjectClosed, sortProjects } from "../../../domain/projects";
+import type { WeekPlan } from "../../../domain/planning/weekPlan";
+import { isProjectClosed } from "../../../domain/projects";
 import { useCompanyRecords, useCompanyTable } from "../../../hooks/useRecords";
-import type { Member, Project } from "../../../types/records";
-import { sortBy, sortByName } from "../../../utils/collections";
-import { useWeekPlan, type WeekPlan } from "../useWeekPlan";
+import type { Project } from "../../../types/records";
+import { useWeekPlan } from "../useWeekPlan";
 
 export interface Board {
   plan: WeekPlan;
   geometry: BoardGeometry;
   openProjects: readonly Project[];
   projectLabels: ReadonlyMap<string, Label>;
-}
-
-/** Workers come first. A deactivated member keeps a row in the weeks where they are planned. */
-function listRowMembers(members: readonly Member[], plan: WeekPlan): Member[] {
-  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.memberId));
-  const rowMembers = members.filter((member) => member.active || plannedIds.has(member.id));
-  return sortBy(
-    sortByName(rowMembers, (member) => member.name),
-    (member) => Number(member.role !== "worker"),
-  );
-}
-
-function listRowProjects(projects: readonly Project[], plan: WeekPlan): Project[] {
-  const plannedIds = new Set(plan.assignments.map((assignment) => assignment.projectId));
-  return sortProjects(
-    projects.filter((project) => !isProjectClosed(project) || plannedIds.has(project.id)),
-  );
 }
 
 export function useBoard(weekStart: string): Board {
