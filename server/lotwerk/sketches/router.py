@@ -8,10 +8,10 @@ from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.records.writes import delete_record, insert_record
 from lotwerk.sketches.models import Sketch
 from lotwerk.sketches.schemas import SketchCreate, SketchRead, SketchUpdate
-from lotwerk.sketches.service import complete_fields
+from lotwerk.sketches.service import apply_sketch_update, complete_fields
 
 router = APIRouter(prefix="/sketches", tags=["sketches"], route_class=IdempotentRoute)
 
@@ -40,10 +40,7 @@ async def update_sketch(
     sketch_id: UUID, payload: SketchUpdate, transaction: MemberTransaction
 ) -> SketchRead:
     sketch = await get_writable_record(transaction, Sketch, sketch_id)
-    changes = await complete_fields(
-        transaction, payload.get_changes(), project_id=sketch.project_id
-    )
-    await update_record(transaction, sketch, changes)
+    await apply_sketch_update(transaction, sketch, payload=payload)
     return serialize_record(transaction, SketchRead, sketch)
 
 

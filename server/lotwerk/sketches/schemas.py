@@ -48,6 +48,9 @@ class SketchCreate(SketchFields, ProjectRecordCreate):
 class SketchUpdate(SketchFields, RecordUpdate):
     vector_json: VectorJson = OMITTED
     png_ref: UUID = OMITTED
+    # The `pngRef` of the drawing that the edit started from. If another drawing is stored by now,
+    # that one is kept as a copy.
+    previous_png_ref: UUID | None = Field(default=None, exclude=True)
 
 
 class SketchRead(ProjectRecordRead):

@@ -3,13 +3,14 @@ from uuid import uuid4
 
 import pytest
 
-from lotwerk.input_limits import MAX_SKETCH_VECTOR_BYTES
+from lotwerk.input_limits import MAX_NAME_LENGTH, MAX_SKETCH_VECTOR_BYTES
 from tests.clients import read_success
 from tests.factories import (
     build_payload,
     create_node,
     create_project,
     create_record,
+    list_records,
     read_error,
     update_record,
     upload_file,
@@ -30,6 +31,13 @@ def post_sketch(client, **fields):
 
 def create_sketch(client, **fields):
     return read_success(post_sketch(client, **fields))
+
+
+def redraw_sketch(client, sketch, *, vector_json):
+    """Save a new drawing that started from `sketch`."""
+    png_ref = upload_file(client)["fileRef"]
+    fields = {"vector_json": vector_json, "png_ref": png_ref, "previous_png_ref": sketch["pngRef"]}
+    return update_record(client, "/sketches", sketch, **fields)
 
 
 def create_deleted_node_id(client, *, project_id):
@@ -86,6 +94,44 @@ def test_new_png_deletes_superseded_png(owner_client, project_id):
     update_record(owner_client, "/sketches", sketch, png_ref=str(uuid4()))
 
     assert owner_client.get(f"/files/{png_ref}").status_code == 404
+
+
+def test_consecutive_edits_leave_one_sketch(owner_client, project_id):
+    sketch = create_sketch(owner_client, project_id=project_id)
+    sketch = redraw_sketch(owner_client, sketch, vector_json='{"version":2}')
+
+    redraw_sketch(owner_client, sketch, vector_json='{"version":3}')
+
+    assert len(list_records(owner_client, "/sketches")) == 1
+
+
+def test_concurrent_edits_keep_both_drawings(owner_client, project_id):
+    sketch = create_sketch(owner_client, project_id=project_id, name="Wand")
+    redraw_sketch(owner_client, sketch, vector_json='{"version":2}')
+
+    redraw_sketch(owner_client, sketch, vector_json='{"version":3}')
+
+    vectors = {item["name"]: item["vectorJson"] for item in list_records(owner_client, "/sketches")}
+    assert vectors == {"Wand": '{"version":3}', "Wand (2)": '{"version":2}'}
+
+
+def test_concurrent_edits_keep_first_png(owner_client, project_id):
+    sketch = create_sketch(owner_client, project_id=project_id)
+    first_edit = redraw_sketch(owner_client, sketch, vector_json='{"version":2}')
+
+    redraw_sketch(owner_client, sketch, vector_json='{"version":3}')
+
+    assert owner_client.get(f"/files/{first_edit['pngRef']}").status_code == 200
+
+
+def test_name_of_copy_stays_within_limit(owner_client, project_id):
+    sketch = create_sketch(owner_client, project_id=project_id, name="x" * MAX_NAME_LENGTH)
+    redraw_sketch(owner_client, sketch, vector_json='{"version":2}')
+
+    redraw_sketch(owner_client, sketch, vector_json='{"version":3}')
+
+    name_lengths = [len(item["name"]) for item in list_records(owner_client, "/sketches")]
+    assert name_lengths == [MAX_NAME_LENGTH, MAX_NAME_LENGTH]
 
 
 def test_base_file_outlives_its_photo(owner_client, project_id):
