@@ -10,6 +10,7 @@ import {
   type Point,
   type Rectangle,
   type Size,
+  subtractPoints,
 } from "./geometry";
 import type { DimensionLength, LabeledShape, Shape, TextShape } from "./vector";
 import { measureText, wrapText } from "../../utils/textLayout";
@@ -110,6 +111,12 @@ export function translateShape(shape: Shape, requestedOffset: Point, sheet: Size
     default:
       return { ...shape, start: addPoints(shape.start, offset), end: addPoints(shape.end, offset) };
   }
+}
+
+export function centerShapeAt(shape: Shape, center: Point, sheet: Size): Shape {
+  const { x, y, width, height } = getShapeBounds(shape, sheet);
+  const offset = subtractPoints(center, { x: x + width / 2, y: y + height / 2 });
+  return translateShape(shape, offset, sheet);
 }
 
 export function getNextShapeId(shapes: readonly Shape[]): number {

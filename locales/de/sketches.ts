@@ -18,6 +18,7 @@ export const sketches = {
   choosePhoto: "Foto wählen",
   canvas_one: "Zeichenfläche, {{count}} Element",
   canvas_other: "Zeichenfläche, {{count}} Elemente",
+  move: "Verschieben",
   redo: "Wiederholen",
   zoomIn: "Vergrößern",
   zoomOut: "Ganze Skizze zeigen",
@@ -32,6 +33,7 @@ export const sketches = {
   },
   hints: {
     select: "Antippen ändert, Ziehen verschiebt",
+    move: "Tippen Sie auf die neue Stelle",
     pen: "Ein Finger zeichnet, zwei Finger zoomen",
     line: "Ziehen oder Anfang und Ende antippen",
     rectangle: "Ziehen oder zwei Ecken antippen",

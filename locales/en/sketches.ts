@@ -18,6 +18,7 @@ export const sketches = {
   choosePhoto: "Choose a photo",
   canvas_one: "Drawing area, {{count}} shape",
   canvas_other: "Drawing area, {{count}} shapes",
+  move: "Move",
   redo: "Redo",
   zoomIn: "Zoom in",
   zoomOut: "Show whole sketch",
@@ -32,6 +33,7 @@ export const sketches = {
   },
   hints: {
     select: "Tap a shape to change it, drag to move it",
+    move: "Tap where it should go",
     pen: "Draw with one finger, zoom with two",
     line: "Drag, or tap the start and the end",
     rectangle: "Drag, or tap two opposite corners",

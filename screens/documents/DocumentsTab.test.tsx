@@ -4,6 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { DocumentsTab } from "./DocumentsTab";
 import { MAX_UPLOAD_BYTES } from "../../constants/limits";
 import { buildErrorResponse, buildProject } from "../../test/factories";
+import { pressButton } from "../../test/interactions";
 import { answerUploads, buildDocument } from "../../test/mediaFactories";
 import { renderScreen } from "../../test/renderScreen";
 
@@ -24,10 +25,6 @@ function renderTab({ role = "owner", documents = [], pickedNames = [] } = {}) {
     params: { projectId: project.id },
     records: { projects: [project], documents },
   });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 function listRequestBodies(phone) {

@@ -3,6 +3,7 @@ import { Linking } from "react-native";
 
 import { SiteCoordinatesSheet } from "./SiteCoordinatesSheet";
 import { buildErrorResponse, buildProject } from "../../test/factories";
+import { pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import { SiteCard } from "../projects/SiteCard";
 
@@ -21,10 +22,6 @@ function renderWithProject(Component, fields = {}) {
   });
   const Screen = () => <Component project={project} onClose={jest.fn()} />;
   return renderScreen(Screen, { records: { projects: [project] } });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 describe("Navigate", () => {

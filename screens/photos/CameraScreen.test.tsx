@@ -5,6 +5,7 @@ import { AppState, Linking } from "react-native";
 import { CameraScreen } from "./CameraScreen";
 import { selectProjectRecords } from "../../store/selectors/recordSelectors";
 import { buildProject, buildRecord } from "../../test/factories";
+import { pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 const mockGetPermission = jest.fn();
@@ -46,10 +47,6 @@ async function renderCamera({ granted = true } = {}) {
     await fireEventAsync(screen.getByTestId("camera"), "cameraReady");
   }
   return { listPhotos: () => selectProjectRecords(phone.state, "photos", project.id) };
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 it("tags each shot of a series with the chosen room", async () => {

@@ -3,13 +3,13 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PhotoChoice } from "./PhotoChoice";
+import { PhotoTile } from "./PhotoTile";
 import { BottomSheet, Button } from "../../components";
 import { spacing } from "../../constants/theme";
+import { sortNewestFirst } from "../../domain/photos";
 import { useProjectRecords } from "../../hooks/useRecords";
 import type { ProjectProps } from "../../types/navigation";
 import type { Photo } from "../../types/records";
-import { sortBy } from "../../utils/collections";
 
 const COLUMN_COUNT = 3;
 
@@ -31,10 +31,7 @@ export function PhotoPickerSheet({
 }: PhotoPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const photos = useProjectRecords("photos", projectId);
-  const sortedPhotos = useMemo(
-    () => sortBy(photos, (photo) => -Date.parse(photo.takenAt)),
-    [photos],
-  );
+  const sortedPhotos = useMemo(() => sortNewestFirst(photos), [photos]);
   return (
     <BottomSheet title={title} onClose={onClose} isTall>
       <FlashList
@@ -45,9 +42,9 @@ export function PhotoPickerSheet({
         contentContainerStyle={styles.grid}
         renderItem={({ item: photo }) => (
           <View style={styles.cell}>
-            <PhotoChoice
+            <PhotoTile
               photo={photo}
-              isChecked={selectedIds?.includes(photo.id)}
+              isSelected={selectedIds?.includes(photo.id)}
               onPress={() => onSelect(photo)}
             />
           </View>

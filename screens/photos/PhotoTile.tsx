@@ -44,6 +44,7 @@ function CornerMark({
   );
 }
 
+/** A square thumbnail, as wide as its parent. */
 export function PhotoTile({
   photo,
   isSelected,

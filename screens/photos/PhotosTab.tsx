@@ -23,7 +23,7 @@ export function PhotosTab({ projectId }: ProjectProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWritable = useIsProjectWritable(projectId);
-  const { photos, choice } = useRoomFilter(projectId);
+  const { photos, nodeId, choice } = useRoomFilter(projectId);
   const [importPhotos] = useLibraryImport({ projectId, nodeId: null });
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const isSelecting = isWritable && selectedIds !== null && photos.length > 0;
@@ -33,7 +33,7 @@ export function PhotosTab({ projectId }: ProjectProps): ReactElement {
   const cameraAction: Action = {
     label: t("photos.take"),
     icon: "camera-outline",
-    onPress: () => navigation.navigate("Camera", { projectId }),
+    onPress: () => navigation.navigate("Camera", { projectId, nodeId }),
   };
   if (photos.length === 0) {
     return (

@@ -12,6 +12,8 @@ const ALL_ROOMS = "all";
 interface RoomFilter {
   /** The matching photos, the newest first. */
   photos: Photo[];
+  /** Undefined unless the filter is one room. */
+  nodeId: string | undefined;
   /** A value is `ALL_ROOMS`, a node id, or null for the photos without a room. */
   choice: SingleChoiceProps<string | null>;
 }
@@ -45,6 +47,7 @@ export function useRoomFilter(projectId: string): RoomFilter {
   ];
   return {
     photos,
+    nodeId: nodes.find(({ id }) => id === value)?.id,
     choice: { label: t("structure.kinds.room"), options, value, onChange: setChosenValue },
   };
 }

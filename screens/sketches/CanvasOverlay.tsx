@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Drawing } from "./useDrawing";
-import { AppText, Button } from "../../components";
+import { AppText, IconButton } from "../../components";
 import { radii, spacing } from "../../constants/theme";
 import { hasLabel } from "../../domain/sketch/shapes";
 import { useTheme } from "../../hooks/useTheme";
@@ -12,23 +12,23 @@ import { useTheme } from "../../hooks/useTheme";
 export function CanvasOverlay({ drawing }: { drawing: Drawing }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { selectedShape, tool, vector } = drawing;
+  const { selectedShape, isMovePending, tool, vector } = drawing;
   const panelStyle = [styles.panel, { backgroundColor: colors.surfaceVariant }];
 
-  if (selectedShape) {
+  if (selectedShape && !isMovePending) {
     return (
       <View style={[panelStyle, styles.actions]}>
         {hasLabel(selectedShape) && (
-          <Button
-            variant="text"
+          <IconButton
             icon="pencil-outline"
             label={t("common.edit")}
             onPress={() => drawing.editLabel(selectedShape)}
           />
         )}
-        <Button
-          variant="destructive"
+        <IconButton icon="cursor-move" label={t("sketches.move")} onPress={drawing.startMove} />
+        <IconButton
           icon="trash-can-outline"
+          color="error"
           label={t("common.delete")}
           onPress={() => drawing.deleteShape(selectedShape)}
         />
@@ -41,7 +41,7 @@ export function CanvasOverlay({ drawing }: { drawing: Drawing }): ReactElement |
   return (
     <View style={[panelStyle, styles.hint]}>
       <AppText variant="small" align="center">
-        {t(`sketches.hints.${tool}`)}
+        {t(`sketches.hints.${isMovePending ? "move" : tool}`)}
       </AppText>
     </View>
   );
@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     maxWidth: "92%",
     borderRadius: radii.control,
   },
-  actions: { flexDirection: "row", paddingHorizontal: spacing.xs },
+  actions: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.xs },
   hint: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, pointerEvents: "none" },
 });

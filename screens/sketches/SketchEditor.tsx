@@ -92,7 +92,9 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
     }
   });
 
-  const actions = !isReadOnly && (
+  const actions = isReadOnly ? (
+    <ZoomButton {...viewportControl} />
+  ) : (
     <>
       <HistoryButtons drawing={drawing} />
       <Button variant="text" label={t("common.save")} isBusy={isSaving} onPress={saveSketch} />

@@ -5,6 +5,7 @@ import { ShapeView } from "./ShapeView";
 import { SketchEditorScreen } from "./SketchEditorScreen";
 import { deleteRecord } from "../../store/thunks/writeThunks";
 import { buildProject, buildRecord } from "../../test/factories";
+import { pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import { buildMixedShapes, buildVectorJson } from "../../test/sketchFactories";
 
@@ -32,10 +33,6 @@ async function openSketch({ shapes = [], vectorJson = buildVectorJson(shapes), s
   return { phone, sketch };
 }
 
-function pressControl(role, name) {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
 function firePanEvent(handlerName, [x, y], numberOfPointers = 1) {
   const event = { x, y, changeX: 0, changeY: 0, numberOfPointers };
   return act(async () => getByGestureTestId("sketch-pan").handlers[handlerName](event, true));
@@ -58,7 +55,7 @@ function tapCanvas([x, y]) {
 
 /** Returns the queued request. */
 async function saveSketch(phone) {
-  await pressControl("button", "Save");
+  await pressButton("Save");
   await fireEventAsync(screen.getByTestId("sketch-export", { hidden: true }), "layout");
   const getLastRequest = () => phone.state.writeQueue.writes.at(-1)?.request;
   await waitFor(() => expect(getLastRequest()).toHaveProperty("body.pngRef"));
@@ -94,7 +91,7 @@ it("saves a dimension with its typed length and unit", async () => {
   await dragFinger([100, 200], [700, 200]);
   await fireEventAsync.changeText(screen.getByLabelText("Length"), "88,5");
   await pressControl("radio", "cm");
-  await pressControl("button", "Done");
+  await pressButton("Done");
 
   expect(await saveShapes(phone)).toMatchObject([{ length: { value: "88.500", unit: "cm" } }]);
 });
@@ -131,6 +128,17 @@ it("recolours the selected shape", async () => {
   expect(await saveShapes(phone)).toEqual([{ ...LABEL, ink: "blue" }]);
 });
 
+it("moves the selected shape to a tapped point", async () => {
+  const { phone } = await openSketch({ shapes: [LABEL] });
+  await pressControl("radio", "Select");
+  await tapCanvas([500, 500]);
+
+  await pressButton("Move");
+  await tapCanvas([300, 900]);
+
+  expect(await saveShapes(phone)).toEqual([{ ...LABEL, center: { x: 300, y: 900 } }]);
+});
+
 it("queues the captured PNG from a file URI", async () => {
   const { phone } = await openSketch();
 
@@ -157,7 +165,7 @@ it("asks before leaving with an unsaved stroke", async () => {
   await openSketch();
 
   await dragFinger([100, 200], [700, 200]);
-  await pressControl("button", "Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });

@@ -67,12 +67,22 @@ export function useCanvasGesture(
     finishDraft();
   }
 
+  function handleTap(screenPoint: Point): void {
+    if (drawing.isMovePending) {
+      drawing.finishMove(toSheetPoint(viewport, screenPoint));
+    } else if (drawing.tool === "select") {
+      selectShapeAt(screenPoint);
+    } else {
+      placePoint(screenPoint);
+    }
+  }
+
   const tap = Gesture.Tap()
     .withTestId("sketch-tap")
     .runOnJS(true)
     .enabled(!isReadOnly)
     .maxDistance(TAP_TOLERANCE)
-    .onStart(drawing.tool === "select" ? selectShapeAt : placePoint);
+    .onStart(handleTap);
 
   const pan = Gesture.Pan()
     .withTestId("sketch-pan")

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../components";
 import { MAX_SKETCH_VECTOR_BYTES } from "../../constants/limits";
+import type { Point } from "../../domain/sketch/geometry";
 import { createHistory, pushState, redoStep, undoStep } from "../../domain/sketch/history";
-import { upsertShape } from "../../domain/sketch/shapes";
+import { centerShapeAt, upsertShape } from "../../domain/sketch/shapes";
 import type { ToolName } from "../../domain/sketch/tools";
 import {
   exceedsSizeLimit,
@@ -19,6 +20,8 @@ export interface Drawing {
   tool: ToolName;
   ink: InkName;
   selectedShape: Shape | undefined;
+  /** Whether the next tap moves the selected shape. */
+  isMovePending: boolean;
   /** The shape whose text or length is being typed. A new one is not yet in `vector`. */
   labeledShape: LabeledShape | undefined;
   canUndo: boolean;
@@ -27,6 +30,8 @@ export interface Drawing {
   /** Also recolours the selected shape. */
   selectInk(ink: InkName): void;
   selectShape(shape: Shape | undefined): void;
+  startMove(): void;
+  finishMove(center: Point): void;
   editLabel(shape: LabeledShape | undefined): void;
   /** Adds or replaces a shape, as one undo step. */
   commitShape(shape: Shape): void;
@@ -42,11 +47,11 @@ export function useDrawing(initialVector: SketchVector, initialInk: InkName): Dr
   const [tool, setTool] = useState<ToolName>("pen");
   // Dimensions keep a colour of their own, so that they stand out from what they measure.
   const [inks, setInks] = useState({ drawing: initialInk, dimension: "amber" as InkName });
-  const [selectedShapeId, setSelectedShapeId] = useState<number>();
+  const [selection, setSelection] = useState<{ shapeId?: number; isMovePending?: boolean }>({});
   const [labeledShape, editLabel] = useState<LabeledShape>();
 
   const vector = history.present;
-  const selectedShape = vector.shapes.find(({ id }) => id === selectedShapeId);
+  const selectedShape = vector.shapes.find(({ id }) => id === selection.shapeId);
   const inkGroup = tool === "dimension" ? "dimension" : "drawing";
 
   function commitShape(shape: Shape): void {
@@ -63,18 +68,27 @@ export function useDrawing(initialVector: SketchVector, initialInk: InkName): Dr
     tool,
     ink: selectedShape?.ink ?? inks[inkGroup],
     selectedShape,
+    isMovePending: Boolean(selectedShape && selection.isMovePending),
     labeledShape,
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     editLabel,
     commitShape,
-    selectShape: (shape) => setSelectedShapeId(shape?.id),
+    selectShape: (shape) => setSelection({ shapeId: shape?.id }),
+    startMove: () => setSelection({ ...selection, isMovePending: true }),
     undoChange: () => setHistory(undoStep),
     redoChange: () => setHistory(redoStep),
 
     selectTool(nextTool) {
       setTool(nextTool);
-      setSelectedShapeId(undefined);
+      setSelection({});
+    },
+
+    finishMove(center) {
+      if (selectedShape) {
+        commitShape(centerShapeAt(selectedShape, center, vector.sheet));
+        setSelection({ shapeId: selectedShape.id });
+      }
     },
 
     selectInk(ink) {

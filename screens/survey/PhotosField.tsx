@@ -13,8 +13,8 @@ import { useProjectRecords } from "../../hooks/useRecords";
 import { useTheme } from "../../hooks/useTheme";
 import type { ProjectProps } from "../../types/navigation";
 import type { Photo } from "../../types/records";
-import { PhotoChoice } from "../photos/PhotoChoice";
 import { PhotoPickerSheet } from "../photos/PhotoPickerSheet";
+import { PhotoTile } from "../photos/PhotoTile";
 
 /** Chooses the entry's photos. A photo that is taken from here is chosen without a further tap. */
 export function PhotosField({
@@ -54,9 +54,9 @@ export function PhotosField({
         </View>
         {offeredPhotos.map((photo) => (
           <View key={photo.id} style={styles.cell}>
-            <PhotoChoice
+            <PhotoTile
               photo={photo}
-              isChecked={photoIds.includes(photo.id)}
+              isSelected={photoIds.includes(photo.id)}
               onPress={() => togglePhoto(photo)}
             />
           </View>

@@ -8,7 +8,7 @@ import { ConditionField } from "./ConditionField";
 import { entrySchema } from "./entrySchema";
 import { PhotosField } from "./PhotosField";
 import { useSurveyItems } from "./useSurveyItems";
-import { AppText, FormScreen, FormTextField, useConfirm } from "../../components";
+import { AppText, FormScreen, FormTextField } from "../../components";
 import { findTreeNode, getNodePath } from "../../domain/structure";
 import {
   buildEntryCreation,
@@ -17,15 +17,13 @@ import {
   getPhotoChoices,
   resolvePhotoChoices,
 } from "../../domain/survey";
+import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
 import { useProjectRecords } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
-import { useAppDispatch } from "../../hooks/useStore";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import { deleteRecord } from "../../store/thunks/writeThunks";
 import type { ProjectRecordEditorParams } from "../../types/navigation";
-import type { SurveyEntry } from "../../types/records";
 import { NodeField } from "../structure/NodeField";
 
 /** The Sync screen names the entry; every other caller names the node. */
@@ -37,8 +35,6 @@ export function SurveyEntryForm(params: SurveyEntryParams): ReactElement {
   const { projectId, rejectedWriteId } = params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const { formatInput } = useFormatter();
   const { canManage } = usePermissions();
   const nodes = useProjectRecords("structureNodes", projectId);
@@ -59,6 +55,10 @@ export function SurveyEntryForm(params: SurveyEntryParams): ReactElement {
   const { field: nodeField, fieldState: nodeState } = useController({ control, name: "nodeId" });
   const node = findTreeNode(nodes, nodeField.value);
   const nextItem = initialRecord ? undefined : findNextItem(items, node?.id);
+  const deleteEntry = useConfirmedDeletion("surveyEntries", savedEntry, {
+    title: t("survey.deleteTitle"),
+    message: t("survey.deleteMessage", { room: getNodePath(nodes, savedEntry?.nodeId) }),
+  });
 
   async function saveEntry(values: z.output<typeof entrySchema>): Promise<boolean> {
     if (!node) {
@@ -74,19 +74,6 @@ export function SurveyEntryForm(params: SurveyEntryParams): ReactElement {
         : buildEntryCreation({ ...assessment, projectId, nodeId }),
     );
     return true;
-  }
-
-  async function confirmDeletion(entry: SurveyEntry): Promise<boolean> {
-    const isConfirmed = await confirm({
-      title: t("survey.deleteTitle"),
-      message: t("survey.deleteMessage", { room: getNodePath(nodes, entry.nodeId) }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteRecord("surveyEntries", entry));
-    }
-    return isConfirmed;
   }
 
   function openNode(nodeId: string): void {
@@ -108,7 +95,7 @@ export function SurveyEntryForm(params: SurveyEntryParams): ReactElement {
       }
       onSubmit={saveEntry}
       onSaved={nextItem && ((): void => openNode(nextItem.id))}
-      onDelete={savedEntry && ((): Promise<boolean> => confirmDeletion(savedEntry))}
+      onDelete={deleteEntry}
     >
       {(!node || nodeState.isDirty) && (
         <NodeField

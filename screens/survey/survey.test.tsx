@@ -4,6 +4,7 @@ import { SurveyEntryScreen } from "./SurveyEntryScreen";
 import { SurveyScreen } from "./SurveyScreen";
 import { deleteRecord } from "../../store/thunks/writeThunks";
 import { buildProject, buildRecord } from "../../test/factories";
+import { pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 const mockSavePrintedDocument = jest.fn();
@@ -30,10 +31,6 @@ function renderSurvey(Screen, { entry, role, status = "active", nodeId = bathroo
       surveyEntries: [buildRecord({ projectId, nodeId: bathroom.id, ...defaults, ...entry })],
     },
   });
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 describe("SurveyScreen", () => {
