@@ -63,6 +63,7 @@ export { TopBar } from "./layout/TopBar";
 export { useBottomInset } from "./layout/useBottomInset";
 export { useSyncRefreshControl } from "./layout/useSyncRefreshControl";
 export { CheckRow } from "./lists/CheckRow";
+export { GridCells } from "./lists/GridCells";
 export { GroupedRow } from "./lists/GroupedRow";
 export { ListRow } from "./lists/ListRow";
 export { OnlineRow } from "./lists/OnlineRow";

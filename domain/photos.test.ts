@@ -1,4 +1,4 @@
-import { buildPhotoDeleteWrite, groupPhotosByDay } from "./photos";
+import { buildPhotoDeleteWrite, groupPhotosByDay, resolveTakenAt } from "./photos";
 import { buildProject, buildRecord } from "../test/factories";
 import { buildPhoto } from "../test/mediaFactories";
 
@@ -19,7 +19,7 @@ it("fills a row before it starts the next", () => {
 
   const [day] = groupPhotosByDay(photos, "Europe/Berlin", 3);
 
-  expect(day.rows.map((row) => row.photos)).toEqual([photos.slice(0, 3), photos.slice(3)]);
+  expect(day.rows.map((row) => row.items)).toEqual([photos.slice(0, 3), photos.slice(3)]);
 });
 
 it("removes a deleted photo from the survey entry that shows it", () => {
@@ -32,4 +32,24 @@ it("removes a deleted photo from the survey entry that shows it", () => {
     { operation: "delete", recordId: photo.id },
     { operation: "update", recordId: entries[0].id, fields: { photoIds: ["other"] } },
   ]);
+});
+
+describe("resolveTakenAt", () => {
+  const now = new Date("2027-01-12T08:00:00Z");
+
+  it("reads an EXIF date in the device's time zone", () => {
+    const expectedDate = new Date(2026, 6, 3, 14, 5, 9);
+
+    expect(resolveTakenAt("2026:07:03 14:05:09", now)).toBe(expectedDate.toISOString());
+  });
+
+  it.each([
+    undefined,
+    "    :  :     :  :  ",
+    "2026:02:30 10:00:00",
+    "2000:01:01 00:00:00",
+    "2031:01:01 10:00:00",
+  ])("falls back to the present for %j", (exifDateTime) => {
+    expect(resolveTakenAt(exifDateTime, now)).toBe(now.toISOString());
+  });
 });

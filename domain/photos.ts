@@ -1,25 +1,37 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
+import { parseISO } from "date-fns/parseISO";
 
 import { toLocalDate } from "./calendar";
 import { buildDeleteWrite, buildUpdateChange } from "./replication/changes";
 import type { Photo, SurveyEntry } from "../types/records";
 import type { WriteDraft } from "../types/replication";
 import { groupBy, sortBy } from "../utils/collections";
+import { type GridRow, splitIntoRows } from "../utils/grid";
 
-export interface PhotoRow {
-  id: string;
-  photos: Photo[];
-}
+/** A camera whose clock was never set counts from 1970, 1980 or 2000. */
+const MIN_EXIF_YEAR = 2001;
+const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 
 interface PhotoDay {
   date: string;
-  rows: PhotoRow[];
+  rows: GridRow<Photo>[];
 }
 
 /** Converting between time zones is too slow to repeat for all photos whenever one is added. */
 const getPhotoDate = weakMapMemoize((photo: Photo, timeZone: string) =>
   toLocalDate(photo.takenAt, timeZone),
 );
+
+/**
+ * Returns the instant of an EXIF date, which is in the device's time zone. A missing,
+ * malformed or implausible date gives `now`.
+ */
+export function resolveTakenAt(exifDateTime: unknown, now: Date): string {
+  const [, year, month, day, time] = EXIF_DATE_TIME_PATTERN.exec(String(exifDateTime)) ?? [];
+  const exifDate =
+    Number(year) >= MIN_EXIF_YEAR ? parseISO(`${year}-${month}-${day}T${time}`) : now;
+  return (exifDate < now ? exifDate : now).toISOString();
+}
 
 export function sortNewestFirst(photos: readonly Photo[]): Photo[] {
   return sortBy(photos, (photo) => -Date.parse(photo.takenAt));
@@ -34,10 +46,7 @@ export function groupPhotosByDay(
   const photosByDate = groupBy(photos, (photo) => getPhotoDate(photo, timeZone));
   return Array.from(photosByDate, ([date, dayPhotos]) => ({
     date,
-    rows: Array.from({ length: Math.ceil(dayPhotos.length / columnCount) }, (_, rowIndex) => ({
-      id: String(rowIndex),
-      photos: dayPhotos.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-    })),
+    rows: splitIntoRows(dayPhotos, columnCount),
   }));
 }
 

@@ -22,6 +22,13 @@ interface PreparedImage {
   height: number;
 }
 
+interface LibraryPhoto {
+  /** The original, for `prepareImage`. */
+  uri: string;
+  /** The EXIF tag `DateTimeOriginal`, which screenshots and forwarded photos lack. */
+  exifDateTime: unknown;
+}
+
 interface ImageOptions {
   /** The limit for the longer side, in pixels. */
   maxSide?: number;
@@ -76,22 +83,26 @@ export async function createThumbnailBase64(sourceUri: string): Promise<string> 
   return base64 ?? "";
 }
 
-/** Returns the originals' URIs, for `prepareImage`. The system's picker needs no permission. */
-export async function pickLibraryUris(maxCount: number): Promise<string[]> {
+/** The system's picker needs no permission. */
+export async function pickLibraryPhotos(maxCount: number): Promise<LibraryPhoto[]> {
   const { assets } = await runExternalActivity(() =>
     launchImageLibraryAsync({
       mediaTypes: "images",
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
+      exif: true,
     }),
   );
-  return (assets ?? []).map((asset) => asset.uri);
+  return (assets ?? []).map(({ uri, exif }) => ({
+    uri,
+    exifDateTime: exif?.DateTimeOriginal as unknown,
+  }));
 }
 
 /** Resolves to null when the user cancels. */
 export async function pickLibraryImage(options?: ImageOptions): Promise<PreparedImage | null> {
-  const [uri] = await pickLibraryUris(1);
-  return uri ? prepareImage(uri, options) : null;
+  const [photo] = await pickLibraryPhotos(1);
+  return photo ? prepareImage(photo.uri, options) : null;
 }
 
 /** Takes one picture with the system's camera. Resolves to null when the user cancels. */

@@ -12,6 +12,7 @@ import {
 import { type Block, keepTogether, repeatHeader } from "./pagination";
 import type { ColorName } from "../constants/theme";
 import { sumBy } from "../utils/collections";
+import { splitIntoRows } from "../utils/grid";
 import { wrapText } from "../utils/textLayout";
 
 interface Column {
@@ -166,10 +167,7 @@ function renderImage({ dataUri }: PrintedImage): Html {
 /** Three uncropped images in a row, each with its caption. */
 export function buildImageGrid(images: readonly PrintedImage[]): Block[] {
   const columns = Array.from({ length: IMAGES_PER_ROW }, () => ({}));
-  const rows = Array.from({ length: Math.ceil(images.length / IMAGES_PER_ROW) }, (_, rowIndex) =>
-    images.slice(rowIndex * IMAGES_PER_ROW, (rowIndex + 1) * IMAGES_PER_ROW),
-  );
-  return rows.flatMap((row) => {
+  return splitIntoRows(images, IMAGES_PER_ROW).flatMap(({ items: row }) => {
     const captions = row.map(({ caption }) => caption);
     return keepTogether([
       buildSpace(8),

@@ -23,6 +23,8 @@ interface RecordListProps<Item> {
   renderItem(item: Item): ReactElement;
   /** "rows" joins a section's items into one card; "cards" only spaces them. */
   variant?: "rows" | "cards";
+  /** Lets pictures use the whole width of a tablet. */
+  isFullWidth?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   listRef?: Ref<RecordListRef<Item>>;
@@ -57,12 +59,14 @@ export function RecordList<Item extends { id: string }>({
   sections,
   renderItem,
   variant = "rows",
+  isFullWidth = false,
   header,
   footer,
   listRef,
 }: RecordListProps<Item>): ReactElement {
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const entryStyle = [styles.entry, !isFullWidth && layout.readableWidth];
   const entries = useMemo(
     () => (sections ?? [{ key: "all", items: items ?? [] }]).flatMap(flattenSection),
     [items, sections],
@@ -71,7 +75,7 @@ export function RecordList<Item extends { id: string }>({
   function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
     if (entry.type === "item" && variant === "rows") {
       return (
-        <View style={[styles.entry, entry.isLast && styles.spaced]}>
+        <View style={[entryStyle, entry.isLast && styles.spaced]}>
           <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>
             {renderItem(entry.item)}
           </GroupedRow>
@@ -79,7 +83,7 @@ export function RecordList<Item extends { id: string }>({
       );
     }
     return (
-      <View style={[styles.entry, styles.spaced]}>
+      <View style={[entryStyle, styles.spaced]}>
         {entry.type === "header" ? <SectionHeader {...entry.header} /> : renderItem(entry.item)}
       </View>
     );
@@ -93,10 +97,10 @@ export function RecordList<Item extends { id: string }>({
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={
-        header ? <View style={[styles.entry, styles.spaced]}>{header}</View> : null
+        header ? <View style={[entryStyle, styles.spaced]}>{header}</View> : null
       }
       ListFooterComponent={
-        footer ? <View style={[styles.entry, styles.spaced]}>{footer}</View> : null
+        footer ? <View style={[entryStyle, styles.spaced]}>{footer}</View> : null
       }
       contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom }}
       // Otherwise a record that is added at the top would appear above the visible area.
@@ -109,6 +113,6 @@ export function RecordList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  entry: { ...layout.readableWidth, paddingHorizontal: spacing.lg, gap: spacing.md },
+  entry: { paddingHorizontal: spacing.lg, gap: spacing.md },
   spaced: { paddingBottom: spacing.md },
 });

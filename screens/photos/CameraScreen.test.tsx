@@ -70,6 +70,17 @@ it("adds a note to the last shot only", async () => {
   expect(listPhotos()).toMatchObject([{ note: "" }, { note: "Damp" }]);
 });
 
+it("dates a library photo by its EXIF data", async () => {
+  const { listPhotos } = await renderCamera();
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "file:///800x600.jpeg", exif: { DateTimeOriginal: "2024:07:03 14:05:00" } }],
+  });
+
+  await pressButton("Choose from library");
+
+  expect(listPhotos()).toMatchObject([{ takenAt: new Date(2024, 6, 3, 14, 5).toISOString() }]);
+});
+
 it("turns the torch on", async () => {
   await renderCamera();
 

@@ -1,16 +1,16 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { type Action, RecordList } from "../../components";
-import { layout } from "../../constants/styles";
-import { MAX_CONTENT_WIDTH, spacing } from "../../constants/theme";
-import { groupPhotosByDay, type PhotoRow } from "../../domain/photos";
+import { type Action, GridCells, RecordList } from "../../components";
+import { spacing } from "../../constants/theme";
+import { groupPhotosByDay } from "../../domain/photos";
 import { useDayTitle } from "../../hooks/useDayTitle";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Photo } from "../../types/records";
 
 const TILE_GAP = 6;
-const COLUMN_COUNTS = { phone: 3, tablet: 5 };
+const MIN_COLUMN_COUNT = 3;
+const TABLET_COLUMN_WIDTH = 190;
 
 interface PhotoGridProps {
   /** The newest first. */
@@ -25,34 +25,36 @@ export function PhotoGrid({ photos, header, action, renderTile }: PhotoGridProps
   const { timeZone } = useFormatter();
   const formatDay = useDayTitle();
   const { width } = useWindowDimensions();
-  const columnCount = width < MAX_CONTENT_WIDTH ? COLUMN_COUNTS.phone : COLUMN_COUNTS.tablet;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TABLET_COLUMN_WIDTH));
   const days = useMemo(
     () => groupPhotosByDay(photos, timeZone, columnCount),
     [photos, timeZone, columnCount],
   );
-
-  function renderRow(row: PhotoRow): ReactElement {
-    const cells = Array.from({ length: columnCount }, (_, columnIndex) => row.photos[columnIndex]);
-    return (
-      <View style={styles.row}>
-        {cells.map((photo, columnIndex) => (
-          <View key={columnIndex} style={layout.fill}>
-            {photo && renderTile(photo)}
-          </View>
-        ))}
-      </View>
-    );
-  }
 
   const sections = days.map(({ date, rows }, dayIndex) => ({
     key: date,
     header: { title: formatDay(date), action: dayIndex === 0 ? action : undefined },
     items: rows,
   }));
-  return <RecordList variant="cards" header={header} sections={sections} renderItem={renderRow} />;
+  return (
+    <RecordList
+      isFullWidth
+      variant="cards"
+      header={header}
+      sections={sections}
+      renderItem={({ items }) => (
+        <GridCells
+          items={items}
+          columnCount={columnCount}
+          renderItem={renderTile}
+          style={styles.row}
+        />
+      )}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   // The margin reduces the list's spacing between cards to the gap between tiles.
-  row: { flexDirection: "row", gap: TILE_GAP, marginTop: TILE_GAP - spacing.md },
+  row: { gap: TILE_GAP, marginTop: TILE_GAP - spacing.md },
 });

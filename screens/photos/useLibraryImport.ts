@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../components";
+import { resolveTakenAt } from "../../domain/photos";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";
 import { describeError } from "../../services/errorMessages";
-import { pickLibraryUris } from "../../services/imagePreparation";
+import { pickLibraryPhotos } from "../../services/imagePreparation";
 import { addPhoto, type PhotoTarget } from "../../store/thunks/photoThunks";
 
 const MAX_SELECTION_COUNT = 50;
@@ -18,18 +19,19 @@ export function useLibraryImport(
   const dispatch = useAppDispatch();
 
   return useAction(async () => {
-    const uris = await pickLibraryUris(MAX_SELECTION_COUNT);
+    const photos = await pickLibraryPhotos(MAX_SELECTION_COUNT);
     const errors: unknown[] = [];
-    for (const uri of uris) {
-      await dispatch(addPhoto(uri, target)).then(onPhotoAdded, (error: unknown) =>
+    for (const { uri, exifDateTime } of photos) {
+      const takenAt = resolveTakenAt(exifDateTime, new Date());
+      await dispatch(addPhoto(uri, target, takenAt)).then(onPhotoAdded, (error: unknown) =>
         errors.push(error),
       );
     }
     if (errors.length > 0) {
       const reason = describeError(errors[0]);
       showToast(t("photos.notAdded", { count: errors.length, reason }), { isError: true });
-    } else if (uris.length > 0) {
-      showToast(t("photos.added", { count: uris.length }));
+    } else if (photos.length > 0) {
+      showToast(t("photos.added", { count: photos.length }));
     }
   });
 }

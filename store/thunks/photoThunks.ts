@@ -21,10 +21,13 @@ function selectPhotoFileName(state: RootState, takenAt: string): string {
 }
 
 /** Prepares the picture at `sourceUri` and queues it with its record. Resolves to the photo's id. */
-export function addPhoto(sourceUri: string, target: PhotoTarget): AppThunk<Promise<string>> {
+export function addPhoto(
+  sourceUri: string,
+  target: PhotoTarget,
+  takenAt = new Date().toISOString(),
+): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
     const id = createUuid();
-    const takenAt = new Date().toISOString();
     const { uri, mime } = await prepareImage(sourceUri);
     const name = selectPhotoFileName(getState(), takenAt);
     await dispatch(
