@@ -2,6 +2,7 @@ import { writeFile } from "node:fs/promises";
 
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { drawRoom } from "../../dev/seed/demoImages";
+import { uploadPhoto } from "../../dev/seed/media";
 import { createProject } from "../support/factories";
 import { pickFiles } from "../support/files";
 import { expect, test } from "../support/fixtures";
@@ -84,6 +85,30 @@ test("a sketch on a library photo gets a PNG in the photo's format", async ({ ph
   const png = Buffer.from(await (await owner.sendRequest("GET", `/files/${pngRef}`)).arrayBuffer());
   await writeFile(test.info().outputPath("sketch.png"), png);
   expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1600, 1200]);
+});
+
+test("a sketch drawn on a project photo is shared as a PNG", async ({ phone, owner, page }) => {
+  const { id: projectId, name } = await createProject(owner);
+  const image = drawRoom({ palette: "sand", details: [] }).toPngFile("wall.png");
+  const { fileRef } = await uploadPhoto(owner, image, {
+    projectId,
+    takenAt: "2027-01-04T08:00:00Z",
+  });
+  await phone.openAs(owner);
+  await phone.openProject(name, "Photos");
+  await phone.tapButton(/^Photo, /);
+  await phone.tapButton("Draw on this");
+  await dragOnCanvas(phone, [0.2, 0.5], [0.8, 0.5]);
+  await phone.tapButton("Save");
+  await expect(phone.getText("“Sketch 1” was saved in Sketches")).toBeVisible();
+  await phone.goBack();
+  await phone.openTab("Sketches");
+
+  await phone.tapButton("Actions for Sketch 1");
+  const [download] = await Promise.all([page.waitForEvent("download"), phone.tapButton("Share")]);
+
+  expect(download.suggestedFilename()).toBe("Sketch 1.png");
+  expect(await waitForUploadedSketch(owner)).toMatchObject({ baseFileRef: fileRef });
 });
 
 test("two fingers zoom the sheet without drawing on it", async ({ phone, owner }) => {

@@ -4,6 +4,8 @@ export const sketches = {
   open: "{{name}} öffnen",
   actions: "Aktionen für {{name}}",
   details: "Name und Raum",
+  save: "Fertig",
+  saved: "„{{name}}“ ist unter Skizzen gespeichert",
   deleteTitle: "Skizze löschen?",
   deleteMessage: "„{{name}}“ wird für alle gelöscht. Die Fotos des Projekts bleiben.",
   empty: {

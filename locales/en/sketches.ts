@@ -4,6 +4,8 @@ export const sketches = {
   open: "Open {{name}}",
   actions: "Actions for {{name}}",
   details: "Name and room",
+  save: "Save",
+  saved: "“{{name}}” was saved in Sketches",
   deleteTitle: "Delete sketch?",
   deleteMessage: "“{{name}}” will be deleted for everyone. The project's photos stay.",
   empty: {

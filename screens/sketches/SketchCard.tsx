@@ -23,7 +23,10 @@ function Preview({ vector, photoUri }: { vector: SketchVector; photoUri?: string
     <View
       aria-hidden
       onLayout={handleLayout}
-      style={[styles.preview, { backgroundColor: colors.surfaceVariant }]}
+      style={[
+        styles.preview,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
+      ]}
     >
       {viewport && (
         <SketchPicture
@@ -90,5 +93,5 @@ export function SketchCard({ sketch, onOpen, onShowActions }: SketchCardProps): 
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
-  preview: { width: "100%", aspectRatio: 4 / 3, overflow: "hidden" },
+  preview: { width: "100%", aspectRatio: 4 / 3, borderBottomWidth: 1, overflow: "hidden" },
 });

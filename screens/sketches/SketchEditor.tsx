@@ -97,7 +97,7 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
   ) : (
     <>
       <HistoryButtons drawing={drawing} />
-      <Button variant="text" label={t("common.save")} isBusy={isSaving} onPress={saveSketch} />
+      <Button variant="text" label={t("sketches.save")} isBusy={isSaving} onPress={saveSketch} />
     </>
   );
   const subtitle = getNodePath(nodes, details.nodeId);

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { type SketchContent, SketchEditor } from "./SketchEditor";
+import { useGridSize } from "./useGridSize";
 import { useSketchPhoto } from "./useSketchPhoto";
-import { DarkAppearance, EmptyState, ScreenLayout, TopBar } from "../../components";
+import { DarkAppearance, EmptyState, ScreenLayout, showToast, TopBar } from "../../components";
 import { layout } from "../../constants/styles";
 import { createVector, parseVector, serializeVector } from "../../domain/sketch/vector";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
@@ -64,14 +65,19 @@ function SketchLoader(params: SketchEditorParams): ReactElement {
   const [storedVector] = useState(() => initialRecord && parseVector(initialRecord.vectorJson));
   const baseFileRef = initialRecord?.baseFileRef ?? sourcePhoto?.fileRef ?? null;
   const photo = useSketchPhoto(projectId, baseFileRef, importedPhotoUri);
+  const gridSize = useGridSize();
   const name = initialRecord?.name || t("sketches.defaultName", { number: sketchCount + 1 });
 
-  function saveContent({ vector, details }: SketchContent, pngUri: string): Promise<void> {
+  async function saveContent({ vector, details }: SketchContent, pngUri: string): Promise<void> {
     const sketch = { ...details, id: editor.recordId, projectId, baseFileRef };
     const drawing = { vectorJson: serializeVector(vector), pngUri, importedPhotoUri };
     // A sketch that was deleted elsewhere while it was open is created again.
     const savedRecord = editor.isDeletedElsewhere ? undefined : editor.savedRecord;
-    return dispatch(saveSketch({ ...sketch, ...drawing }, { ...editor, savedRecord }));
+    await dispatch(saveSketch({ ...sketch, ...drawing }, { ...editor, savedRecord }));
+    // The photo viewer, to which the editor may return, does not show sketches.
+    if (sourcePhoto) {
+      showToast(t("sketches.saved", { name: details.name }));
+    }
   }
 
   if (storedVector === null) {
@@ -87,7 +93,7 @@ function SketchLoader(params: SketchEditorParams): ReactElement {
     <SketchEditor
       projectId={projectId}
       initialContent={{
-        vector: storedVector ?? createVector(photo.size),
+        vector: storedVector ?? createVector(photo.size ?? gridSize),
         details: { name, nodeId: (initialRecord ?? sourcePhoto)?.nodeId ?? null },
       }}
       photo={photo}

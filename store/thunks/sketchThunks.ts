@@ -5,8 +5,7 @@ import type { WriteDraft } from "../../types/replication";
 import { pickChangedFields } from "../../utils/collections";
 import type { AppThunk } from "../types";
 import { releaseFile } from "./fileDeletionThunks";
-import { loadFile } from "./fileThunks";
-import { shareLocalFile } from "./shareThunks";
+import { shareStoredFile } from "./shareThunks";
 import { enqueueUpload } from "./uploadThunks";
 import { deleteRecord } from "./writeThunks";
 
@@ -82,9 +81,5 @@ export function deleteSketch(sketch: Sketch): AppThunk {
 }
 
 export function shareSketch({ projectId, pngRef, name }: Sketch): AppThunk {
-  return async (dispatch) => {
-    const { path } = await dispatch(loadFile({ scopeId: projectId, fileRef: pngRef }));
-    const fileName = buildSharedFileName(name, PNG_MIME);
-    await dispatch(shareLocalFile({ path, name: fileName, mime: PNG_MIME }));
-  };
+  return shareStoredFile({ scopeId: projectId, fileRef: pngRef, name, mime: PNG_MIME });
 }
