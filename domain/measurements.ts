@@ -68,11 +68,15 @@ export function formatDeduction(
 }
 
 /** Returns "2 × (3 + 3) × 2.5 − 1.5 × 2". Pass the formatter's `formatInput`, which never rounds. */
-export function formatArithmetic(input: QuantityInput, formatNumber: FormatNumber): string {
+export function formatArithmetic(
+  input: QuantityInput,
+  formatNumber: FormatNumber,
+  deductionSeparator = " ",
+): string {
   return [
     formatFormula(input.formula, formatNumber, input.dims),
     ...listAppliedDeductions(input).map((deduction) => formatDeduction(deduction, formatNumber)),
-  ].join(" − ");
+  ].join(`${deductionSeparator}− `);
 }
 
 /** Returns the measurement together with the others of its group, if it has one. */

@@ -41,7 +41,7 @@ test("a new company gets from sign-up through an offline measurement to a quote'
     await phone.openTab("More");
     await phone.tapRow("Catalogue");
     await phone.tapButton("Add item");
-    await phone.fillFields({ Name: "Lay floor tiles", "Unit price": "32.50", Formula: "l*w" });
+    await phone.fillFields({ Name: "Lay floor tiles", "Unit price, net": "32.50", Formula: "l*w" });
     await phone.tapButton("Save");
     await expect(phone.getRow("Lay floor tiles")).toBeVisible();
     await phone.goBack();

@@ -55,7 +55,7 @@ test("acceptance 3: the formula l*w gives 14.700 m² for 4.2 by 3.5", async ({ p
   await phone.openTab("More");
   await phone.tapRow("Catalogue");
   await phone.tapButton("New item");
-  await phone.fillFields({ Name: "Lay floor tiles", "Unit price": "32,50", Formula: "l*w" });
+  await phone.fillFields({ Name: "Lay floor tiles", "Unit price, net": "32,50", Formula: "l*w" });
   await phone.tapButton("Save");
   await expect(phone.getRow("Lay floor tiles")).toContainText("€32.50");
   await phone.goBack();
@@ -152,7 +152,7 @@ test("promoting a free item links its measurement to the new item", async ({ pho
 
   await phone.tapButton("Actions for Skirting");
   await phone.tapButton("Add to catalogue");
-  await phone.fillFields({ "Unit price": "6.40" });
+  await phone.fillFields({ "Unit price, net": "6.40" });
   await phone.tapButton("Save");
 
   await expect.poll(() => owner.listRecords("/measurements")).toMatchObject([{ freeName: null }]);

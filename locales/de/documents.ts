@@ -32,7 +32,7 @@ export const documents = {
   awaitingUpload: {
     title: "Noch nicht hochgeladen",
     message:
-      "Die Datei liegt noch auf dem Handy, auf dem sie hinzugefügt wurde. Sie erscheint, sobald es Empfang hat.",
+      "Die Datei liegt noch auf dem Gerät, auf dem sie hinzugefügt wurde. Sie erscheint, sobald es Empfang hat.",
   },
   problems: {
     password: {
@@ -48,7 +48,7 @@ export const documents = {
     viewerFailed: {
       title: "Anzeige nicht möglich",
       message:
-        "Vielleicht reicht der Arbeitsspeicher dieses Handys nicht. Die Datei ist unverändert.",
+        "Vielleicht reicht der Arbeitsspeicher dieses Geräts nicht. Die Datei ist unverändert.",
     },
     unsupported: {
       title: "Keine Vorschau",

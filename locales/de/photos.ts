@@ -4,7 +4,7 @@ export const photos = {
   previous: "Vorheriges Foto",
   next: "Nächstes Foto",
   take: "Foto aufnehmen",
-  chooseFromLibrary: "Aus Galerie wählen",
+  chooseFromLibrary: "Aus der Galerie wählen",
   edit: "Foto bearbeiten",
   drawOnThis: "Einzeichnen",
   allRooms: "Alle Räume",

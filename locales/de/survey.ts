@@ -42,7 +42,7 @@ export const survey = {
     missingPhotos_one: "{{count}} Foto fehlt auf diesem Gerät",
     missingPhotos_other: "{{count}} Fotos fehlen auf diesem Gerät",
     missingPhotosMessage:
-      "Das Protokoll zeigt dafür leere Rahmen. Sie können es neu erstellen, sobald alles synchronisiert ist.",
+      "Das Protokoll zeigt dafür leere Rahmen. Sie können es neu erstellen, sobald alles abgeglichen ist.",
     createAnyway: "Trotzdem erstellen",
     author: "Erstellt von",
     overview: "Übersicht",

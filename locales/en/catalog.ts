@@ -26,7 +26,7 @@ export const catalog = {
   threshold: "Deduct only openings larger than",
   thresholdHint:
     "Where VOB/C is agreed, commonly 2.5 m² for painting and 0.1 m² for tiling. Leave empty to deduct every opening.",
-  unitPrice: "Unit price",
+  unitPrice: "Unit price, net",
   empty: {
     title: "No items yet",
     message: "Keep your services, materials and machines here, each with its price and formula.",

@@ -5,7 +5,7 @@ import { fillFields, listQueuedRequests, pressButton, pressControl } from "../..
 import { buildCatalogItem, buildMeasurement, SITE } from "../../test/measuringFactories";
 import { renderScreen } from "../../test/renderScreen";
 
-const REQUIRED_FIELDS = { Name: "Prime walls", "Unit price": "2.60" };
+const REQUIRED_FIELDS = { Name: "Prime walls", "Unit price, net": "2.60" };
 
 it("shows a live example of a preset", async () => {
   await renderScreen(CatalogItemFormScreen);
@@ -21,7 +21,7 @@ it.each([
 ])("reads the price %s as %s", async (text, unitPrice) => {
   const phone = await renderScreen(CatalogItemFormScreen);
 
-  await fillFields({ ...REQUIRED_FIELDS, "Unit price": text });
+  await fillFields({ ...REQUIRED_FIELDS, "Unit price, net": text });
   await pressButton("Save");
 
   expect(listQueuedRequests(phone)).toMatchObject([{ body: { unitPrice } }]);
@@ -71,7 +71,7 @@ it("links every measurement of a promoted free item", async () => {
     records: { projects: [SITE], measurements },
   });
 
-  await fillFields({ "Unit price": "9.80" });
+  await fillFields({ "Unit price, net": "9.80" });
   await pressButton("Save");
 
   const [{ body: item }, ...links] = listQueuedRequests(phone);

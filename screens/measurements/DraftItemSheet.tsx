@@ -41,7 +41,12 @@ export function DraftItemSheet({
     >
       {item.itemId === null && (
         <>
-          <FormTextField control={form.control} name="freeName" label={t("common.name")} />
+          <FormTextField
+            control={form.control}
+            name="freeName"
+            label={t("common.name")}
+            autoFocus={item.freeName === ""}
+          />
           <UnitField />
         </>
       )}

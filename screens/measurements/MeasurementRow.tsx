@@ -28,23 +28,23 @@ export function MeasurementRow({
   const { formatInput, formatQuantity } = useFormatter();
   const content = (
     <>
-      <View style={layout.fieldRow}>
-        <AppText weight="medium" style={layout.fill}>
-          {title}
-        </AppText>
-        <AppText weight="semibold" isNumeric>
-          {formatQuantity(measurement.quantity, measurement.unit)}
-        </AppText>
-      </View>
       <View style={layout.row}>
-        <AppText variant="small" color="textSecondary" style={layout.fill}>
-          {formatArithmetic(measurement, formatInput)}
+        <AppText weight="medium" style={layout.shrink}>
+          {title}
         </AppText>
         {measurement.groupId && (
           <View role="img" aria-label={t("measurements.modes.group")}>
             <Icon name="link-variant" size={16} />
           </View>
         )}
+      </View>
+      <View style={[layout.row, styles.calculation]}>
+        <AppText variant="small" color="textSecondary" style={layout.fill}>
+          {formatArithmetic(measurement, formatInput, "\n")}
+        </AppText>
+        <AppText weight="semibold" isNumeric>
+          {formatQuantity(measurement.quantity, measurement.unit)}
+        </AppText>
       </View>
     </>
   );
@@ -69,5 +69,6 @@ export function MeasurementRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  calculation: { alignItems: "flex-end" },
   beforeMenu: { flex: 1, paddingRight: 0 },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { G, Path, Text } from "react-native-svg";
 
 import { fontFamilies } from "../../constants/theme";
 import type { Variable } from "../../domain/formula";
 import { useTheme } from "../../hooks/useTheme";
+
+/** On a smaller phone, the diagram would push the dimension fields out of view. */
+const MIN_WINDOW_HEIGHT = 700;
 
 const OUTLINE_PATH = "M40 32 86 2h104v66l-46 30H40z";
 const INNER_EDGES_PATH = "M40 32h104v66M144 32l46-30";
@@ -23,8 +26,9 @@ interface RoomDiagramProps {
 /** A room with a dimension line for each length that is needed. */
 export function RoomDiagram({ variables, focusedVariable }: RoomDiagramProps): ReactElement | null {
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   const lines = DIMENSION_LINES.filter(({ variable }) => variables.includes(variable));
-  if (lines.length === 0) {
+  if (lines.length === 0 || height < MIN_WINDOW_HEIGHT) {
     return null;
   }
   return (

@@ -39,7 +39,7 @@ function describeDeletion(subtree: NodeRecords): string {
     untagged && t("structure.deletion.untagged", { records: untagged }),
     t("structure.deletion.irreversible"),
   ];
-  return sentences.filter(Boolean).join(" ");
+  return sentences.filter(Boolean).join("\n\n");
 }
 
 /** Returns a function that counts what a node holds, asks, and then deletes it. */
