@@ -13,11 +13,6 @@ from lotwerk.events.sockets import broadcast_missed_changes, emit_changed, emit_
 from lotwerk.maintenance import delete_expired_data, run_periodically
 from lotwerk.resources import Resources
 
-EVENT_EMITTERS = {
-    EventName.CHANGED: emit_changed,
-    EventName.MESSAGE: emit_message,
-    EventName.SESSION_ENDED: emit_session_ended,
-}
 PERIODIC_JOBS = [
     (delete_expired_data, timedelta(hours=1)),
     (retry_unrendered_calcdocs, timedelta(minutes=1)),
@@ -26,7 +21,13 @@ PERIODIC_JOBS = [
 
 async def run_background_tasks(resources: Resources, socket_server: socketio.AsyncServer) -> None:
     async def emit_event(event: Event) -> None:
-        await EVENT_EMITTERS[event.name](socket_server, resources, event)
+        match event.name:
+            case EventName.CHANGED:
+                await emit_changed(socket_server, event)
+            case EventName.MESSAGE:
+                await emit_message(socket_server, resources, event)
+            case EventName.SESSION_ENDED:
+                await emit_session_ended(socket_server, event)
 
     listener = EventListener(
         resources.settings,

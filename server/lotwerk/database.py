@@ -58,6 +58,11 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
         pool_size=settings.database_pool_size,
+        # An overflow connection is opened for one request, which costs more than it has to wait.
+        max_overflow=0,
+        # The most recently used connection has the statements prepared and planned.
+        pool_use_lifo=True,
+        connect_args={"prepared_statement_cache_size": 300, "server_settings": {"timezone": "UTC"}},
         json_serializer=serialize_json,
         json_deserializer=pydantic_core.from_json,
         # Statement parameters are personal data and must not reach the log through an exception.

@@ -1,6 +1,7 @@
 """Builds the server. Run it with `uvicorn --factory lotwerk.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -28,6 +29,7 @@ from lotwerk.resources import Clock, FileStore, MailTransport, Resources, get_sy
 from lotwerk.routers import ROUTERS
 from lotwerk.settings import Settings
 
+GC_ALLOCATION_THRESHOLD = 50_000
 UNCOMPRESSED_TYPES = (
     *DEFAULT_EXCLUDED_CONTENT_TYPES,
     "application/pdf",
@@ -49,6 +51,12 @@ def add_middleware(app: FastAPI, settings: Settings) -> None:
             allow_headers=["*"],
         )
     app.add_middleware(RequestLogMiddleware)
+
+
+def tune_garbage_collector() -> None:
+    """Keep collections from scanning the loaded modules, and from running many times a request."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_app(
@@ -75,6 +83,7 @@ def create_app(
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        tune_garbage_collector()
         background_task = asyncio.create_task(run_background_tasks(resources, socket_server))
         yield
         background_task.cancel()

@@ -3,15 +3,18 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum, auto
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.resources import Resources
 
 ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 class TokenKind(StrEnum):
@@ -26,8 +29,8 @@ class TokenClaims:
     session_id: UUID
 
 
-def load_signing_key(resources: Resources) -> jwt.Key:
-    return jwt.Key.load(resources.settings.secret_key.get_secret_value(), ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(resources: Resources, claims: TokenClaims, kind: TokenKind) -> str:
@@ -38,18 +41,25 @@ def encode_token(resources: Resources, claims: TokenClaims, kind: TokenKind) -> 
     }
     if kind is TokenKind.ACCESS:
         payload["exp"] = resources.get_current_time() + ACCESS_TOKEN_LIFETIME
-    return jwt.encode(payload, load_signing_key(resources), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(resources.settings.secret_key), ALGORITHM)
 
 
-def decode_token(resources: Resources, token: str, kind: TokenKind) -> TokenClaims:
-    signing_key = load_signing_key(resources)
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret_key: SecretStr, token: str, kind: TokenKind) -> tuple[TokenClaims, int]:
+    """Return the claims and the `exp` timestamp, which the caller must check on every use."""
+    signing_key = load_signing_key(secret_key)
     try:
-        # PyJWT would compare `exp` with the system time instead of the injected clock.
         payload = jwt.decode(
             token, signing_key, [ALGORITHM], audience=kind, options={"verify_exp": False}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, f"{kind} token is invalid") from error
-    if kind is TokenKind.ACCESS and payload["exp"] <= resources.get_current_time().timestamp():
+    claims = TokenClaims(company_id=UUID(payload["cid"]), session_id=UUID(payload["sid"]))
+    return claims, payload.get("exp", 0)
+
+
+def decode_token(resources: Resources, token: str, kind: TokenKind) -> TokenClaims:
+    claims, expiry_timestamp = verify_token(resources.settings.secret_key, token, kind)
+    if kind is TokenKind.ACCESS and expiry_timestamp <= resources.get_current_time().timestamp():
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "access token has expired")
-    return TokenClaims(company_id=UUID(payload["cid"]), session_id=UUID(payload["sid"]))
+    return claims

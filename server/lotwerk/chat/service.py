@@ -45,6 +45,7 @@ async def store_message(transaction: WriteTransaction, payload: ChatMessageCreat
         return stored_message
 
     project.last_message_sequence += 1
+    transaction.has_chat_message = True
     message = ChatMessage(
         id=payload.id,
         project_id=project.id,

@@ -40,4 +40,4 @@ async def emit_message(server: socketio.AsyncServer, resources: Resources, event
         message = await session.get(ChatMessage, event.record_id)
     # The project may have been deleted since the event was published.
     if message is not None:
-        await emit_to_recipients(server, resources, event, ChatMessageRead.model_validate(message))
+        await emit_to_recipients(server, event, ChatMessageRead.model_validate(message))

@@ -4,20 +4,26 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
 import asyncpg
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, make_url, select
+from sqlalchemy import Select, Text, Uuid, bindparam, cast, func, make_url, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lotwerk.auth.models import AuthSession
+from lotwerk.members.models import Member, Role
+from lotwerk.projects.models import Project
 from lotwerk.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 CHANNEL_NAME = "lotwerk_events"
 RECONNECT_DELAY_SECONDS = 0.5
-NOTIFY = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
+# A NOTIFY payload is limited to 8,000 bytes, of which a session id takes 40.
+MAX_RECIPIENTS_PER_NOTIFICATION = 150
 
 
 class EventName(StrEnum):
@@ -27,19 +33,53 @@ class EventName(StrEnum):
 
 
 class Event(BaseModel):
-    """Holds ids only: a NOTIFY payload is limited to 8,000 bytes."""
-
     name: EventName
     company_id: UUID
     # When set, only the members who may see this project receive the event.
     project_id: UUID | None
     revision: int
+    # The message, the ended session, or the project whose feed is the only one that changed.
     record_id: UUID | None = None
+    # The recipients, which `publish_event` fills in.
+    session_ids: list[str] = []
+
+
+def build_notify_statement(select_session_ids: Select[UUID]) -> Select[Any]:
+    """Build a statement that sends the `event` parameter once for each batch of recipients."""
+    batch_index = func.row_number().over() // MAX_RECIPIENTS_PER_NOTIFICATION
+    session_id, batch = select_session_ids.add_columns(batch_index).subquery().columns
+    recipients = func.jsonb_build_object("session_ids", func.array_agg(session_id))
+    payload = cast(bindparam("event", type_=JSONB).concat(recipients), Text)
+    return select(func.pg_notify(CHANNEL_NAME, payload)).group_by(batch)
+
+
+SELECT_COMPANY_SESSIONS = (
+    select(AuthSession.id)
+    .join(Member)
+    .where(Member.company_id == bindparam("company_id"), Member.active)
+)
+SELECT_PROJECT_SESSIONS = SELECT_COMPANY_SESSIONS.join(
+    Project, Project.company_id == Member.company_id
+).where(
+    Project.id == bindparam("project_id"),
+    (Member.role != Role.WORKER) | (Member.id == Project.member_ids.any_()),
+)
+NOTIFY_COMPANY = build_notify_statement(SELECT_COMPANY_SESSIONS)
+NOTIFY_PROJECT = build_notify_statement(SELECT_PROJECT_SESSIONS)
+NOTIFY_ENDED_SESSION = build_notify_statement(select(bindparam("record_id", type_=Uuid())))
 
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
-    """Deliver `event` to every server process when the session's transaction commits."""
-    await session.execute(NOTIFY, {"payload": event.model_dump_json()})
+    """Deliver `event` to every server process when the session's transaction commits.
+
+    The recipients are computed here, so an open socket loses access with the write that takes it
+    away, and no process needs a query to deliver the event.
+    """
+    if event.name is EventName.SESSION_ENDED:
+        statement = NOTIFY_ENDED_SESSION
+    else:
+        statement = NOTIFY_PROJECT if event.project_id else NOTIFY_COMPANY
+    await session.execute(statement, dict(event, event=event))
 
 
 class EventListener:

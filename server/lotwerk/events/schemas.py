@@ -8,5 +8,5 @@ class ChangedEvent(ApiModel):
 
     # None when the server may have missed events.
     revision: int | None
-    # Set when the write changed records of this project only.
+    # Set when pulling this project's feed is enough.
     project_id: UUID | None

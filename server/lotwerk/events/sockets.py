@@ -6,16 +6,12 @@ from functools import partial
 
 import socketio
 from pydantic import ValidationError
-from sqlalchemy import bindparam, select
 
-from lotwerk.auth.models import AuthSession
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.database import JsonObject
 from lotwerk.errors import ApiError, ErrorCode
 from lotwerk.events.bus import Event, EventName
 from lotwerk.events.schemas import ChangedEvent
-from lotwerk.members.models import Member, Role
-from lotwerk.projects.models import Project
 from lotwerk.records.transactions import begin_read
 from lotwerk.resources import Resources
 from lotwerk.schemas import ApiModel
@@ -27,18 +23,6 @@ logger = logging.getLogger(__name__)
 EventHandler = Callable[[Resources, TokenClaims, object], Awaitable[ApiModel]]
 
 UNKNOWN_CHANGE = ChangedEvent(revision=None, project_id=None)
-
-SELECT_COMPANY_SESSIONS = (
-    select(AuthSession.id)
-    .join(Member)
-    .where(Member.company_id == bindparam("company_id"), Member.active)
-)
-SELECT_PROJECT_SESSIONS = SELECT_COMPANY_SESSIONS.join(
-    Project, Project.company_id == Member.company_id
-).where(
-    Project.id == bindparam("project_id"),
-    (Member.role != Role.WORKER) | (Member.id == Project.member_ids.any_()),
-)
 
 
 def serialize_payload(payload: ApiModel) -> JsonObject:
@@ -90,27 +74,18 @@ def create_socket_server(
     return server
 
 
-async def emit_to_recipients(
-    server: socketio.AsyncServer, resources: Resources, event: Event, payload: ApiModel
-) -> None:
-    """Compute the recipients per event, so that an open socket loses access immediately."""
-    statement = SELECT_PROJECT_SESSIONS if event.project_id else SELECT_COMPANY_SESSIONS
-    parameters = {"company_id": event.company_id, "project_id": event.project_id}
-    async with resources.session_factory() as session:
-        rooms = [str(session_id) for session_id in await session.scalars(statement, parameters)]
+async def emit_to_recipients(server: socketio.AsyncServer, event: Event, payload: ApiModel) -> None:
     # An empty `to` would broadcast to every connected socket.
-    if rooms:
-        await server.emit(event.name, serialize_payload(payload), to=rooms)
+    if event.session_ids:
+        await server.emit(event.name, serialize_payload(payload), to=event.session_ids)
 
 
-async def emit_changed(server: socketio.AsyncServer, resources: Resources, event: Event) -> None:
-    payload = ChangedEvent(revision=event.revision, project_id=event.project_id)
-    await emit_to_recipients(server, resources, event, payload)
+async def emit_changed(server: socketio.AsyncServer, event: Event) -> None:
+    payload = ChangedEvent(revision=event.revision, project_id=event.record_id)
+    await emit_to_recipients(server, event, payload)
 
 
-async def emit_session_ended(
-    server: socketio.AsyncServer, resources: Resources, event: Event
-) -> None:
+async def emit_session_ended(server: socketio.AsyncServer, event: Event) -> None:
     """Make the phone of the revoked session `event.record_id` pull, and so learn of its end."""
     await server.emit(EventName.CHANGED, serialize_payload(UNKNOWN_CHANGE), to=str(event.record_id))
 

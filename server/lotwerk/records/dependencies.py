@@ -49,7 +49,7 @@ async def open_transaction(
         yield transaction
         if idempotency_key:
             response = request.state.response
-            store_response(transaction, idempotency_key=idempotency_key, response=response)
+            await store_response(transaction, idempotency_key=idempotency_key, response=response)
 
 
 # With the default scope, FastAPI would send the response before the commit can fail.

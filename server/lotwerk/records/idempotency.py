@@ -6,11 +6,17 @@ from typing import Annotated, Any
 
 from fastapi import Header, Request, Response
 from fastapi.routing import APIRoute
+from sqlalchemy import bindparam, insert, select
 
 from lotwerk.records.models import StoredResponse
 from lotwerk.records.transactions import WriteTransaction
 
 STORED_RESPONSE_LIFETIME = timedelta(days=90)
+
+SELECT_STORED_RESPONSE = select(StoredResponse).filter_by(
+    member_id=bindparam("member_id"), idempotency_key=bindparam("idempotency_key")
+)
+INSERT_STORED_RESPONSE = insert(StoredResponse).execution_options(dml_strategy="raw")
 
 IdempotencyKey = Annotated[str | None, Header(pattern=r"^[!-~]{1,200}$")]
 
@@ -41,20 +47,20 @@ class IdempotentRoute(APIRoute):
 
 
 async def reject_repeated_write(transaction: WriteTransaction, *, idempotency_key: str) -> None:
-    stored = await transaction.session.get(StoredResponse, (transaction.member.id, idempotency_key))
+    parameters = {"member_id": transaction.member.id, "idempotency_key": idempotency_key}
+    stored = await transaction.session.scalar(SELECT_STORED_RESPONSE, parameters)
     if stored is not None:
         raise RepeatedWriteError(stored)
 
 
-def store_response(
+async def store_response(
     transaction: WriteTransaction, *, idempotency_key: str, response: Response
 ) -> None:
-    transaction.session.add(
-        StoredResponse(
-            member_id=transaction.member.id,
-            idempotency_key=idempotency_key,
-            status_code=response.status_code,
-            body=response.body,
-            created_at=transaction.now,
-        )
-    )
+    values = {
+        "member_id": transaction.member.id,
+        "idempotency_key": idempotency_key,
+        "status_code": response.status_code,
+        "body": response.body,
+        "created_at": transaction.now,
+    }
+    await transaction.session.execute(INSERT_STORED_RESPONSE, values)

@@ -1,15 +1,20 @@
 """Scoped queries. Every id in a path or a payload is resolved through these functions."""
 
 from collections.abc import Collection, Sequence
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 
 from lotwerk.errors import ConflictError, ErrorCode, NotFoundError
 from lotwerk.projects.models import Project
 from lotwerk.records.models import ProjectRecord, Record
-from lotwerk.records.permissions import build_visibility
+from lotwerk.records.permissions import (
+    build_role_visibility,
+    build_viewer_parameters,
+    build_visibility,
+)
 from lotwerk.records.transactions import Transaction
 
 RecordT = TypeVar("RecordT", bound=Record)
@@ -41,14 +46,24 @@ async def count_visible_records(
     return (await transaction.session.execute(statement)).scalar_one()
 
 
+@cache
+def build_record_query(model: type[Record], *, is_worker: bool) -> Select[Any]:
+    """Built once, because SQLAlchemy takes longer to build it than PostgreSQL to answer it."""
+    visibility = build_role_visibility(model, is_worker=is_worker)
+    return select(model).where(visibility, model.id == bindparam("record_id"))
+
+
 async def get_visible_record(
     transaction: Transaction,
     model: type[RecordT],
     record_id: UUID,
     *conditions: ColumnElement[bool],
 ) -> RecordT:
-    statement = select_visible(transaction, model).where(model.id == record_id, *conditions)
-    record = await transaction.session.scalar(statement)
+    statement = build_record_query(model, is_worker=transaction.member.is_worker)
+    if conditions:
+        statement = statement.where(*conditions)
+    parameters = build_viewer_parameters(transaction.member) | {"record_id": record_id}
+    record: RecordT | None = await transaction.session.scalar(statement, parameters)
     if record is None:
         raise RecordNotFoundError(model, record_id)
     return record

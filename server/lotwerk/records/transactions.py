@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.models import AuthSession
@@ -35,7 +35,7 @@ INCREMENT_REVISION = (
 )
 STAMP_PROJECTS = (
     update(Project)
-    .where(Project.id.in_(bindparam("project_ids")))
+    .where(Project.id == any_(bindparam("project_ids", type_=ARRAY(Uuid))))
     .values(revision=bindparam("new_revision"))
     .execution_options(dml_strategy="core_only")
 )
@@ -55,6 +55,8 @@ class WriteTransaction(Transaction):
 
     changed_project_ids: set[UUID] = field(default_factory=set)
     has_company_changes: bool = False
+    # A message concerns only its project's members, but its sequence is in the company feed.
+    has_chat_message: bool = False
     has_discarded_files: bool = False
 
     @property
@@ -110,10 +112,12 @@ async def publish_changes(transaction: WriteTransaction) -> None:
             STAMP_PROJECTS, {"project_ids": project_ids, "new_revision": transaction.revision}
         )
     concerns_one_project = len(project_ids) == 1 and not transaction.has_company_changes
+    project_id = project_ids[0] if concerns_one_project else None
     event = Event(
         name=EventName.CHANGED,
         company_id=transaction.company.id,
-        project_id=project_ids[0] if concerns_one_project else None,
+        project_id=project_id,
         revision=transaction.revision,
+        record_id=None if transaction.has_chat_message else project_id,
     )
     await publish_event(transaction.session, event)

@@ -12,9 +12,13 @@ from sqlalchemy import (
     CompoundSelect,
     Integer,
     Select,
+    Text,
     Uuid,
     bindparam,
-    literal,
+    cast,
+    func,
+    literal_column,
+    null,
     select,
     text,
     tuple_,
@@ -22,7 +26,9 @@ from sqlalchemy import (
 )
 
 from lotwerk.records.models import ProjectRecord, Record, Tombstone
-from lotwerk.records.serialization import load_serialized_records
+from lotwerk.records.permissions import VIEWER_COMPANY_ID, VIEWER_ID, build_viewer_parameters
+from lotwerk.records.schemas import RecordRead
+from lotwerk.records.serialization import redact_office_fields
 from lotwerk.records.transactions import Transaction
 from lotwerk.sync.collections import READ_SCHEMAS
 from lotwerk.sync.cursor import Cursor
@@ -33,20 +39,26 @@ CURSOR_POSITION = tuple_(
     bindparam("cursor_revision", type_=BigInteger()), bindparam("cursor_id", type_=Uuid())
 )
 ROW_LIMIT = bindparam("row_limit", type_=Integer())
+SCHEMAS_BY_TABLE = {model.__tablename__: schema for model, schema in READ_SCHEMAS.items()}
 
 
 class Change(NamedTuple):
     revision: int
     record_id: UUID
     table_name: str
-    is_deleted: bool
+    # The row as JSON, which lets one query return rows of all tables. None for a deletion.
+    row_json: str | None
 
 
 def select_record_changes(
     model: type[Record], *conditions: ColumnElement[bool]
 ) -> Select[*tuple[Any, ...]]:
+    table = model.metadata.tables[model.__tablename__]
+    row_json = cast(func.row_to_json(table.table_valued()), Text)
+    # Not a bound parameter, which each execution would have to process for each table.
+    table_name = literal_column(f"'{table.name}'", Text)
     return (
-        select(model.revision, model.id, literal(model.__tablename__), literal(False))
+        select(model.revision, model.id, table_name, row_json)
         .where(tuple_(model.revision, model.id) > CURSOR_POSITION, *conditions)
         .order_by(model.revision, model.id)
         .limit(ROW_LIMIT)
@@ -55,8 +67,8 @@ def select_record_changes(
 
 def select_deletions() -> Select[*tuple[Any, ...]]:
     return (
-        select(Tombstone.revision, Tombstone.record_id, Tombstone.table_name, literal(True))
-        .where(Tombstone.company_id == bindparam("company_id"), Tombstone.scope_id == SCOPE_ID)
+        select(Tombstone.revision, Tombstone.record_id, Tombstone.table_name, cast(null(), Text))
+        .where(Tombstone.company_id == VIEWER_COMPANY_ID, Tombstone.scope_id == SCOPE_ID)
         .where(tuple_(Tombstone.revision, Tombstone.record_id) > CURSOR_POSITION)
         .order_by(Tombstone.revision, Tombstone.record_id)
         .limit(ROW_LIMIT)
@@ -75,7 +87,7 @@ def build_change_query(
         scope_column = model.project_id if issubclass(model, ProjectRecord) else model.company_id
         conditions = [scope_column == SCOPE_ID]
         if is_worker:
-            conditions.append(model.build_worker_condition(bindparam("member_id", type_=Uuid())))
+            conditions.append(model.build_worker_condition(VIEWER_ID))
         selects.append(select_record_changes(model, *conditions))
     return union_all(*selects).order_by(text("revision, record_id")).limit(ROW_LIMIT)
 
@@ -86,9 +98,7 @@ async def list_changes(
     statement = build_change_query(
         is_project_scope=scope_id != transaction.company.id, is_worker=transaction.member.is_worker
     )
-    parameters = {
-        "company_id": transaction.company.id,
-        "member_id": transaction.member.id,
+    parameters = build_viewer_parameters(transaction.member) | {
         "scope_id": scope_id,
         "cursor_revision": cursor.revision,
         "cursor_id": cursor.record_id,
@@ -97,18 +107,13 @@ async def list_changes(
     return [Change(*row) for row in await transaction.session.execute(statement, parameters)]
 
 
-async def load_changed_records(transaction: Transaction, changes: Sequence[Change]) -> FeedRecords:
-    ids_by_table: defaultdict[str, list[UUID]] = defaultdict(list)
+def parse_changed_records(transaction: Transaction, changes: Sequence[Change]) -> FeedRecords:
+    items_by_table: defaultdict[str, list[RecordRead]] = defaultdict(list)
     for change in changes:
-        if not change.is_deleted:
-            ids_by_table[change.table_name].append(change.record_id)
-    items_by_table = {
-        model.__tablename__: await load_serialized_records(
-            transaction, model, schema, model.id.in_(ids_by_table[model.__tablename__])
-        )
-        for model, schema in READ_SCHEMAS.items()
-        if model.__tablename__ in ids_by_table
-    }
+        if change.row_json is not None:
+            schema = SCHEMAS_BY_TABLE[change.table_name]
+            item = schema.model_validate_json(change.row_json, by_alias=False, by_name=True)
+            items_by_table[change.table_name].append(redact_office_fields(transaction.member, item))
     return FeedRecords.model_validate(items_by_table)
 
 
@@ -142,10 +147,10 @@ async def read_feed_page(
         revision=next_cursor.revision - 1 if has_more else latest_revision,
         has_more=has_more,
         is_reset=is_reset,
-        records=await load_changed_records(transaction, changes),
+        records=parse_changed_records(transaction, changes),
         deletions=[
             FeedDeletion.from_table_name(change.table_name, change.record_id)
             for change in changes
-            if change.is_deleted
+            if change.row_json is None
         ],
     )

@@ -27,7 +27,7 @@ async def read_company_feed(query: FeedQuery, transaction: MemberSnapshot) -> Fe
     is_first_page = query.cursor is None or page.is_reset
     if is_first_page and page.has_more:
         await add_project_list_records(transaction, page)
-    if transaction.member.is_worker:
+    if transaction.member.is_worker and page.cursor != query.cursor:
         await add_visible_ids(transaction, page)
     return page
 

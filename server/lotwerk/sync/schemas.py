@@ -80,6 +80,7 @@ class FeedPage(ApiModel):
     is_reset: bool
     records: FeedRecords
     deletions: list[FeedDeletion]
-    # Set in a worker's company feed. The phone drops all other projects and contacts.
+    # Set in a worker's company feed, unless the cursor was current. The phone drops all other
+    # projects and contacts.
     visible_project_ids: list[UUID] | None = None
     visible_contact_ids: list[UUID] | None = None

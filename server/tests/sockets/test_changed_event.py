@@ -59,6 +59,28 @@ def test_write_skips_deactivated_member(
     assert contact["revision"] not in collect_revisions(worker_socket)
 
 
+def test_write_reaches_company_whose_session_ids_exceed_one_notification(
+    owner_client, worker_socket, execute_sql
+):
+    execute_sql(
+        "INSERT INTO auth_sessions (id, member_id, expires_at)"
+        " SELECT gen_random_uuid(), :id, '2030-01-01' FROM generate_series(1, 400)",
+        id=owner_client.member_id,
+    )
+
+    revision = create_contact(owner_client)["revision"]
+
+    worker_socket.wait_for_revision(revision)
+    assert {"revision": revision, "projectId": None} in worker_socket.list_payloads("changed")
+
+
+def test_chat_message_asks_for_company_feed(owner_socket, worker_socket, project, collect_events):
+    message = owner_socket.emit_event("message", {"channelId": project["id"], "text": "Moin"})
+
+    expected_event = {"revision": message["revision"], "projectId": None}
+    assert expected_event in collect_events(worker_socket, "changed")
+
+
 def test_reconnected_listener_tells_every_socket_to_pull(owner_client, owner_socket, execute_sql):
     owner_socket.wait_for_revision(create_contact(owner_client)["revision"])
     owner_socket.events.clear()

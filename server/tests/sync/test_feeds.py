@@ -88,6 +88,12 @@ def test_worker_removed_from_project_is_told_to_drop_it(owner_client, worker_cli
     assert (page["visibleProjectIds"], page["visibleContactIds"]) == ([], [])
 
 
+def test_unchanged_feed_of_worker_omits_visible_ids(worker_client):
+    cursor = read_page(worker_client)["cursor"]
+
+    assert read_page(worker_client, cursor=cursor)["visibleProjectIds"] is None
+
+
 def test_feed_of_unassigned_project_is_not_found(owner_client, worker_client):
     project = create_project(owner_client)
 
