@@ -4,7 +4,7 @@ import { createServices, type Services } from "../services";
 import { reachabilityChanged, socketConnectionChanged } from "./connectionSlice";
 import { rootReducer } from "./rootReducer";
 import { receiveMessage } from "./thunks/chatHistoryThunks";
-import { requestPull } from "./thunks/pullThunks";
+import { pullAnnouncedChange } from "./thunks/pullThunks";
 import { expireSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";
 import type { AppStore } from "./types";
@@ -46,14 +46,10 @@ export function createRuntime(options: RuntimeOptions): Runtime {
   });
 
   const { socket } = services.realtime;
-  socket.on("changed", ({ projectId }: Schemas["ChangedEvent"]) => {
-    void store.dispatch(requestPull(projectId ?? undefined));
-  });
-  socket.on("message", (message: ChatMessage) => {
-    void store.dispatch(receiveMessage(message));
-    // The unread count comes from the project's record in the company feed.
-    void store.dispatch(requestPull());
-  });
+  socket.on("changed", (event: Schemas["ChangedEvent"]) =>
+    store.dispatch(pullAnnouncedChange(event)),
+  );
+  socket.on("message", (message: ChatMessage) => void store.dispatch(receiveMessage(message)));
   socket.on("disconnect", () => store.dispatch(socketConnectionChanged(false)));
   socket.on("connect", () => {
     store.dispatch(socketConnectionChanged(true));

@@ -27,7 +27,7 @@ function filterScopeRecords(records, scopeId) {
   );
 }
 
-export class TestPhone {
+class TestPhone {
   readonly device = createFakeDevice();
   readonly keyValueStore = new FakeKeyValueStore();
   /**

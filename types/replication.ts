@@ -29,6 +29,8 @@ export interface WriteDraft {
   request: WriteRequest;
   /** The first change names the record that the Sync screen shows for this write. */
   changes: [RecordChange, ...RecordChange[]];
+  /** Queued once if the server rejects this write: the part that must happen anyway. */
+  fallback?: WriteDraft;
 }
 
 export type WriteStatus =

@@ -60,7 +60,7 @@ export const optionalAmount = parseWith((text) => parseAmount(text, 2)).refine(
 );
 
 /** A price per unit, which may have fractions of a cent and may be negative. */
-export const optionalSignedPrice = parseWith((text) => parseAmount(text, 5));
+const optionalSignedPrice = parseWith((text) => parseAmount(text, 5));
 export const optionalPrice = optionalSignedPrice.refine(
   (price) => Number(price) >= 0,
   NOT_NEGATIVE,

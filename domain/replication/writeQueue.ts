@@ -10,6 +10,12 @@ export function isNotAccepted(write: QueuedWrite): boolean {
   return write.status.name === "rejected" || write.status.name === "blocked";
 }
 
+/** Returns undefined for a write that changes several scopes. */
+export function getSharedScopeId({ changes }: QueuedWrite): string | undefined {
+  const [{ scopeId }] = changes;
+  return changes.every((change) => change.scopeId === scopeId) ? scopeId : undefined;
+}
+
 export function listBlockedWrites(
   writes: readonly QueuedWrite[],
   rejectedWriteId: string,

@@ -3,7 +3,7 @@ import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { hasErrorCode, StorageError } from "../../services/apiErrors";
 import { fetchFeedPage } from "../../services/replicationService";
 import { getResponseCachePrefix } from "../../services/storage/keys";
-import type { FeedPage } from "../../types/records";
+import type { FeedPage, Schemas } from "../../types/records";
 import { processConcurrently } from "../../utils/concurrency";
 import { pullFailed, pullProgressed, pullSucceeded } from "../connectionSlice";
 import { projectRequested, pullRequested, pullStarted } from "../recordsSlice";
@@ -87,7 +87,8 @@ function pullDueScopes(): AppThunk {
       if (!areStoredScopesLoaded) {
         await dispatch(loadStoredProjectScopes());
       }
-      if (dueScopeIds.includes(COMPANY_SCOPE_ID)) {
+      const projects = selectConfirmedProjects(getState());
+      if (dueScopeIds.some((scopeId) => !(scopeId in projects))) {
         await dispatch(pullCompany());
       }
       await dispatch(pullOutdatedProjects(dueScopeIds));
@@ -109,6 +110,18 @@ export function requestPull(scopeId: string = COMPANY_SCOPE_ID): AppThunk<Promis
   return (dispatch) => {
     dispatch(pullRequested(scopeId));
     return dispatch(requestTask("pull", pullDueScopes()));
+  };
+}
+
+export function pullAnnouncedChange({
+  projectId,
+  revision,
+}: Schemas["ChangedEvent"]): AppThunk<void> {
+  return (dispatch, getState) => {
+    const scopeId = projectId ?? COMPANY_SCOPE_ID;
+    if (revision === null || revision > (getState().records.scopes[scopeId]?.revision ?? 0)) {
+      void dispatch(requestPull(scopeId));
+    }
   };
 }
 

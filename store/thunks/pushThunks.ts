@@ -1,12 +1,16 @@
 /** Replays the write queue in order. */
-import { findRejectedDependencyId, isUnsent } from "../../domain/replication/writeQueue";
+import {
+  findRejectedDependencyId,
+  getSharedScopeId,
+  isUnsent,
+} from "../../domain/replication/writeQueue";
 import { ConnectionError } from "../../services/apiErrors";
 import { sendWrite } from "../../services/replicationService";
 import type { QueuedWrite, WriteStatus } from "../../types/replication";
 import { selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
 import { requestPull } from "./pullThunks";
-import { saveWrite } from "./queueEntryThunks";
+import { appendWrite, saveWrite } from "./queueEntryThunks";
 import { requestTask } from "./taskThunks";
 
 /** A blocked write is due again once the write that blocked it was retried or corrected. */
@@ -30,11 +34,19 @@ function pushWrite(write: QueuedWrite): AppThunk {
     const status: WriteStatus = rejectedWriteId
       ? { name: "blocked", rejectedWriteId }
       : await sendWrite(api, write);
-    await dispatch(saveWrite({ ...write, status }));
+    if (status.name === "rejected" && write.fallback) {
+      await dispatch(appendWrite(write.fallback));
+      await dispatch(saveWrite({ ...write, status, fallback: undefined }));
+    } else {
+      await dispatch(saveWrite({ ...write, status }));
+    }
     if (status.name === "waiting") {
       throw new ConnectionError(`server deferred the write with sequence=${write.sequence}`);
     }
-    void dispatch(requestPull());
+    // The reason for a rejection, such as a closed project, is in the company feed.
+    void dispatch(
+      requestPull(status.name === "acknowledged" ? getSharedScopeId(write) : undefined),
+    );
   };
 }
 

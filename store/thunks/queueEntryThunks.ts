@@ -1,8 +1,10 @@
-/** Changes entries of the write queue on disk first, and then in the store. */
-import type { QueuedWrite } from "../../types/replication";
+/** Keeps the entries of the write queue on disk and in the store in step. */
+import { v4 as createUuid } from "uuid";
+
+import type { QueuedWrite, WriteDraft } from "../../types/replication";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
-import { writeReplaced, writesRemoved } from "../writeQueueSlice";
+import { writeAppended, writeReplaced, writesRemoved } from "../writeQueueSlice";
 
 export function saveWrite(write: QueuedWrite): AppThunk {
   return async (dispatch, getState, { queueStorage }) => {
@@ -13,6 +15,20 @@ export function saveWrite(write: QueuedWrite): AppThunk {
 
 export function requeueWrite(write: QueuedWrite): AppThunk {
   return saveWrite({ ...write, status: { name: "waiting", serverErrorCount: 0 } });
+}
+
+export function appendWrite(draft: WriteDraft): AppThunk {
+  return async (dispatch, getState) => {
+    const sequence = getState().writeQueue.nextSequence;
+    const write: QueuedWrite = { ...draft, id: createUuid(), sequence, status: { name: "saving" } };
+    dispatch(writeAppended(write));
+    try {
+      await dispatch(requeueWrite(write));
+    } catch (error) {
+      dispatch(writesRemoved([write.id]));
+      throw error;
+    }
+  };
 }
 
 export function removeWrites(writes: readonly QueuedWrite[]): AppThunk {

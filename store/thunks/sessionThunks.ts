@@ -44,13 +44,12 @@ export function stopSynchronization(): AppThunk {
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    // Android can invalidate the keystore. Signing in again then finds the queues intact.
+    // Android can invalidate the keystore, and a read can fail. Nothing is removed then, so that
+    // signing in again finds the queues intact.
     const session = await loadStoredSession(device.secretStorage).catch(() => null);
-    if (session) {
-      await dispatch(openSession(session));
-    } else {
-      dispatch(sessionClosed({ expiredEmail: null }));
-    }
+    const showSignIn = (): unknown =>
+      dispatch(sessionClosed({ expiredEmail: session?.email ?? null }));
+    await (session ? dispatch(openSession(session)).catch(showSignIn) : showSignIn());
   };
 }
 

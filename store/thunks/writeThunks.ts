@@ -1,6 +1,4 @@
 /** The one way in which screens change records, online and offline. */
-import { v4 as createUuid } from "uuid";
-
 import {
   buildCreateWrite,
   buildDeleteWrite,
@@ -9,26 +7,19 @@ import {
   type UpdateFields,
 } from "../../domain/replication/changes";
 import type { CollectionName, RecordOf } from "../../types/records";
-import type { QueuedWrite, WriteDraft } from "../../types/replication";
+import type { WriteDraft } from "../../types/replication";
 import type { AppThunk } from "../types";
-import { writeAppended, writesRemoved } from "../writeQueueSlice";
 import { requestPush } from "./pushThunks";
-import { requeueWrite } from "./queueEntryThunks";
+import { appendWrite } from "./queueEntryThunks";
 
 /**
  * Shows the write's changes at once, and resolves when the write is on disk. If it cannot be
  * stored, the changes are withdrawn and the promise rejects with a `StorageError`.
  */
 export function enqueueWrite(draft: WriteDraft): AppThunk {
-  return async (dispatch, getState) => {
-    const sequence = getState().writeQueue.nextSequence;
-    const write: QueuedWrite = { ...draft, id: createUuid(), sequence, status: { name: "saving" } };
-    dispatch(writeAppended(write));
+  return async (dispatch) => {
     try {
-      await dispatch(requeueWrite(write));
-    } catch (error) {
-      dispatch(writesRemoved([write.id]));
-      throw error;
+      await dispatch(appendWrite(draft));
     } finally {
       void dispatch(requestPush());
     }
