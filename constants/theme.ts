@@ -31,7 +31,7 @@ const lightColors = {
   transparent: "transparent",
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { fontFamilies, MAX_FONT_SCALE, typography } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
-export interface AppTextInputProps extends TextInputProps {
+interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

@@ -24,8 +24,8 @@ interface ListRowProps {
   /** A control of its own, outside the row's touch target. */
   accessory?: ReactNode;
   onPress?(): void;
-  /** Makes the row a checkbox, a radio button or a switch for screen readers. */
-  choice?: { role: "checkbox" | "radio" | "switch"; isChecked: boolean };
+  /** Makes the row a checkbox or a radio button for screen readers. */
+  choice?: { role: "checkbox" | "radio"; isChecked: boolean };
 }
 
 export function ListRow({
