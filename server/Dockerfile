@@ -22,7 +22,4 @@ USER 10001
 EXPOSE 8000
 HEALTHCHECK --interval=15s --timeout=10s --start-period=60s \
     CMD ["python", "-c", "from urllib.request import urlopen; urlopen('http://127.0.0.1:8000/health/ready')"]
-# The keep-alive timeout exceeds the proxy's, so that the proxy never reuses a closing connection.
-CMD ["uvicorn", "--factory", "lotwerk.main:create_app", "--host", "0.0.0.0", "--port", "8000", \
-    "--log-level", "warning", "--no-server-header", \
-    "--timeout-keep-alive", "130", "--timeout-graceful-shutdown", "25"]
+CMD ["python", "-m", "lotwerk", "--host", "0.0.0.0", "--port", "8000"]

@@ -1,4 +1,6 @@
 import secrets
+import subprocess
+import sys
 
 import pytest
 from fastapi.testclient import TestClient
@@ -15,6 +17,22 @@ from tests.factories import read_error
 def test_weak_secret_is_refused(secret_key):
     with pytest.raises(ValidationError, match="SECRET_KEY must be a random string"):
         Settings(database_url="postgresql://localhost/lotwerk", secret_key=secret_key)
+
+
+def test_command_exits_on_weak_secret_with_several_workers(settings, pytestconfig):
+    environment = {
+        "DATABASE_URL": str(settings.database_url),
+        "SECRET_KEY": "changeme",
+        "WEB_CONCURRENCY": "2",
+    }
+    command = [sys.executable, "-m", "lotwerk", "--port=0"]
+
+    result = subprocess.run(
+        command, cwd=pytestconfig.rootpath, env=environment, capture_output=True, timeout=60
+    )
+
+    assert result.returncode == 1
+    assert b"SECRET_KEY must be a random string" in result.stderr
 
 
 def test_smtp_url_with_another_scheme_is_refused(settings):
