@@ -7,7 +7,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 import pydantic_core
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, Uuid, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Table, Text, Uuid, make_url
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
@@ -47,6 +47,11 @@ class Base(DeclarativeBase):
             list[JsonObject]: JSONB(none_as_null=True),
         },
     )
+
+    @classmethod
+    def get_table(cls) -> Table:
+        """Return the table, for a statement that should skip the ORM's work on each execution."""
+        return cls.metadata.tables[cls.__tablename__]
 
 
 def serialize_json(value: object) -> str:

@@ -74,6 +74,7 @@ def create_app(
         settings=settings,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         snapshot_factory=async_sessionmaker(snapshot_engine, expire_on_commit=False),
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         file_store=file_store or create_file_store(settings),
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
         send_mail=send_mail or create_smtp_transport(settings),

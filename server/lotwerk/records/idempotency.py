@@ -16,7 +16,7 @@ STORED_RESPONSE_LIFETIME = timedelta(days=90)
 SELECT_STORED_RESPONSE = select(StoredResponse).filter_by(
     member_id=bindparam("member_id"), idempotency_key=bindparam("idempotency_key")
 )
-INSERT_STORED_RESPONSE = insert(StoredResponse).execution_options(dml_strategy="raw")
+INSERT_STORED_RESPONSE = insert(StoredResponse.get_table())
 
 IdempotencyKey = Annotated[str | None, Header(pattern=r"^[!-~]{1,200}$")]
 

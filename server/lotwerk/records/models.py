@@ -6,7 +6,6 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     BigInteger,
-    BindParameter,
     ColumnElement,
     ForeignKey,
     ForeignKeyConstraint,
@@ -23,7 +22,7 @@ CompanyReference = Annotated[UUID, mapped_column(ForeignKey("companies.id", onde
 # A member row is deleted only together with its company.
 MemberReference = Annotated[UUID, mapped_column(ForeignKey("members.id", ondelete="CASCADE"))]
 
-MemberId = UUID | BindParameter[UUID]
+MemberId = UUID | ColumnElement[UUID]
 
 
 class Record(Base):

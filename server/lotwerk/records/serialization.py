@@ -13,10 +13,12 @@ from lotwerk.records.transactions import Transaction
 SchemaT = TypeVar("SchemaT", bound=RecordRead)
 
 
+def clear_office_fields(item: SchemaT) -> SchemaT:
+    return item.model_copy(update=dict.fromkeys(item.OFFICE_ONLY_FIELDS))
+
+
 def redact_office_fields(member: Member, item: SchemaT) -> SchemaT:
-    if item.OFFICE_ONLY_FIELDS and member.is_worker:
-        return item.model_copy(update=dict.fromkeys(item.OFFICE_ONLY_FIELDS))
-    return item
+    return clear_office_fields(item) if item.OFFICE_ONLY_FIELDS and member.is_worker else item
 
 
 def serialize_record(transaction: Transaction, schema: type[SchemaT], record: Record) -> SchemaT:

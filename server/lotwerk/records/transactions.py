@@ -26,18 +26,18 @@ SELECT_MEMBER = (
 SELECT_MEMBER_AND_COMPANY = SELECT_MEMBER.add_columns(Company).join(
     Company, Company.id == Member.company_id
 )
-INCREMENT_REVISION = (
-    update(Company)
-    .where(Company.id == bindparam("locked_company_id"))
-    .values(latest_revision=Company.latest_revision + 1)
-    .returning(Company)
-    .execution_options(synchronize_session=False)
+COMPANIES = Company.get_table()
+INCREMENT_REVISION = select(Company).from_statement(
+    update(COMPANIES)
+    .where(COMPANIES.c.id == bindparam("locked_company_id"))
+    .values(latest_revision=COMPANIES.c.latest_revision + 1)
+    .returning(COMPANIES)
 )
+PROJECTS = Project.get_table()
 STAMP_PROJECTS = (
-    update(Project)
-    .where(Project.id == any_(bindparam("project_ids", type_=ARRAY(Uuid))))
+    update(PROJECTS)
+    .where(PROJECTS.c.id == any_(bindparam("project_ids", type_=ARRAY(Uuid))))
     .values(revision=bindparam("new_revision"))
-    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -101,7 +101,9 @@ async def begin_write(resources: Resources, claims: TokenClaims) -> AsyncIterato
 
 
 async def lock_company(session: AsyncSession, *, company_id: UUID) -> Company | None:
-    return await session.scalar(INCREMENT_REVISION, {"locked_company_id": company_id})
+    parameters = {"locked_company_id": company_id}
+    company: Company | None = await session.scalar(INCREMENT_REVISION, parameters)
+    return company
 
 
 async def publish_changes(transaction: WriteTransaction) -> None:

@@ -9,10 +9,14 @@ from lotwerk.members.models import Member
 from lotwerk.members.schemas import MemberRead
 from lotwerk.projects.models import Project
 from lotwerk.projects.schemas import ProjectRead
-from lotwerk.records.permissions import build_visibility
+from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
 from lotwerk.records.serialization import load_serialized_records, serialize_record
 from lotwerk.records.transactions import Transaction
 from lotwerk.sync.schemas import FeedPage
+
+SELECT_WORKER_PROJECTS = select(Project.id, Project.contact_id).where(
+    build_role_visibility(Project, is_worker=True)
+)
 
 
 async def add_project_list_records(transaction: Transaction, page: FeedPage) -> None:
@@ -34,9 +38,7 @@ async def add_project_list_records(transaction: Transaction, page: FeedPage) -> 
 
 async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:
     """Tell a worker's phone what to keep: losing access to a record leaves no tombstone."""
-    statement = select(Project.id, Project.contact_id).where(
-        build_visibility(Project, transaction.member)
-    )
-    projects = (await transaction.session.execute(statement)).all()
+    parameters = build_viewer_parameters(transaction.member)
+    projects = (await transaction.session.execute(SELECT_WORKER_PROJECTS, parameters)).all()
     page.visible_project_ids = [project.id for project in projects]
     page.visible_contact_ids = list({project.contact_id for project in projects})

@@ -1,5 +1,6 @@
 """The position of a phone in a change feed."""
 
+import re
 from dataclasses import dataclass
 from typing import Self
 from uuid import UUID
@@ -7,6 +8,8 @@ from uuid import UUID
 from lotwerk.errors import ErrorCode, InvalidInputError
 
 MAX_UUID = UUID(int=2**128 - 1)
+# The revision has at most 18 digits, so that it fits a bigint.
+TOKEN_PATTERN = re.compile(r"([0-9a-f]{32})\.([0-9]{1,18})\.([0-9a-f]{32})")
 
 
 @dataclass(frozen=True)
@@ -23,8 +26,8 @@ class Cursor:
 
     @classmethod
     def parse_token(cls, token: str) -> Self:
-        try:
-            epoch, revision, record_id = token.split(".")
-            return cls(UUID(epoch), int(revision), UUID(record_id))
-        except ValueError:
-            raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "cursor is malformed") from None
+        match = TOKEN_PATTERN.fullmatch(token)
+        if match is None:
+            raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "cursor is malformed")
+        epoch, revision, record_id = match.groups()
+        return cls(UUID(epoch), int(revision), UUID(record_id))

@@ -24,10 +24,9 @@ HAS_RUNNING_TIMER = exists().where(
 )
 # A conflict returns no row instead of aborting the transaction, so its cause can still be queried.
 INSERT_ENTRY = (
-    insert(TimeEntry)
+    insert(TimeEntry.get_table())
     .on_conflict_do_nothing()
     .returning(HAS_RUNNING_TIMER.label("has_running_timer"))
-    .execution_options(dml_strategy="raw")
 )
 
 

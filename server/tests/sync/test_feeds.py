@@ -100,6 +100,34 @@ def test_feed_of_unassigned_project_is_not_found(owner_client, worker_client):
     assert worker_client.get(f"/projects/{project['id']}/sync").status_code == 404
 
 
+def test_feed_of_other_company_project_is_not_found(owner_client, other_company_client):
+    project = create_project(owner_client)
+
+    assert other_company_client.get(f"/projects/{project['id']}/sync").status_code == 404
+
+
+def test_project_feed_refuses_inactive_member(owner_client, office_client, execute_sql):
+    project = create_project(owner_client)
+    execute_sql("UPDATE members SET active = false WHERE id = :id", id=office_client.member_id)
+
+    response = office_client.get(f"/projects/{project['id']}/sync")
+
+    assert read_error(response) == (401, "session_ended")
+
+
+def test_project_feed_starts_over_in_new_epoch(owner_client, execute_sql):
+    task = create_task(owner_client, project_id=create_project(owner_client)["id"])
+    path = f"/projects/{task['projectId']}/sync"
+    cursor = read_page(owner_client, path)["cursor"]
+    execute_sql(
+        "UPDATE members SET epoch = gen_random_uuid() WHERE id = :id", id=owner_client.member_id
+    )
+
+    page = read_page(owner_client, path, cursor=cursor)
+
+    assert (page["isReset"], list_ids(page, "tasks")) == (True, [task["id"]])
+
+
 def test_project_cannot_take_company_id(owner_client):
     payload = {
         "id": owner_client.member["companyId"],

@@ -1,0 +1,112 @@
+"""The statement that authenticates a session, checks its access to a scope and reads a page.
+
+Every write makes several phones run it, so it is one statement and needs no transaction: all of
+its parts see the same committed revisions.
+"""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Integer,
+    Select,
+    Subquery,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    null,
+    select,
+    text,
+    tuple_,
+    union_all,
+)
+
+from lotwerk.companies.models import Company
+from lotwerk.members.models import Member, Role
+from lotwerk.projects.models import Project
+from lotwerk.records.models import ProjectRecord, Record, Tombstone
+from lotwerk.records.transactions import SELECT_MEMBER_AND_COMPANY
+from lotwerk.sync.collections import READ_SCHEMAS
+
+ScopeModel = type[Company] | type[Project]
+
+SCOPE_ID = bindparam("scope_id", type_=Uuid())
+CURSOR_POSITION = tuple_(
+    bindparam("cursor_revision", type_=BigInteger()), bindparam("cursor_id", type_=Uuid())
+)
+ROW_LIMIT = bindparam("row_limit", type_=Integer())
+
+# The member of the parameter `session_id`. It has no row when the session has ended.
+VIEWER = SELECT_MEMBER_AND_COMPANY.with_only_columns(
+    Member.id,
+    Member.company_id,
+    Member.epoch,
+    (Member.role == Role.WORKER).label("is_worker"),
+    Company.latest_revision,
+    maintain_column_froms=True,
+).cte("viewer")
+
+
+def build_role_condition(model: type[Record]) -> ColumnElement[bool]:
+    is_worker = select(VIEWER.c.is_worker).correlate(None).scalar_subquery()
+    member_id = select(VIEWER.c.id).correlate(None).scalar_subquery()
+    return ~is_worker | model.build_worker_condition(member_id)
+
+
+def select_records(model: type[Record]) -> Select[*tuple[Any, ...]]:
+    """Select each row as JSON, which lets a union combine rows of all tables."""
+    table = model.get_table()
+    row_json = cast(func.row_to_json(table.table_valued()), Text)
+    scope_column = model.project_id if issubclass(model, ProjectRecord) else model.company_id
+    return (
+        select(model.revision, model.id, literal_column(f"'{table.name}'", Text), row_json)
+        .where(scope_column == SCOPE_ID, build_role_condition(model))
+        .where(tuple_(model.revision, model.id) > CURSOR_POSITION)
+        .order_by(model.revision, model.id)
+        .limit(ROW_LIMIT)
+    )
+
+
+def select_deletions() -> Select[*tuple[Any, ...]]:
+    row_json = cast(null(), Text).label("row_json")
+    return (
+        select(Tombstone.revision, Tombstone.record_id, Tombstone.table_name, row_json)
+        .where(Tombstone.company_id == bindparam("company_id"), Tombstone.scope_id == SCOPE_ID)
+        .where(tuple_(Tombstone.revision, Tombstone.record_id) > CURSOR_POSITION)
+        .order_by(Tombstone.revision, Tombstone.record_id)
+        .limit(ROW_LIMIT)
+    )
+
+
+def select_changes(scope_model: ScopeModel) -> Subquery:
+    is_project_scope = scope_model is Project
+    models = [
+        model for model in READ_SCHEMAS if issubclass(model, ProjectRecord) == is_project_scope
+    ]
+    changes = union_all(select_deletions(), *(select_records(model) for model in models))
+    return changes.order_by(text("revision, record_id")).limit(ROW_LIMIT).subquery("changes")
+
+
+@cache
+def build_feed_query(scope_model: ScopeModel) -> Select[*tuple[Any, ...]]:
+    """Each row has the viewer's columns and one change. Without changes, there is one null row."""
+    is_visible_scope = (
+        (scope_model.id == SCOPE_ID)
+        & (scope_model.company_id == VIEWER.c.company_id)
+        & build_role_condition(scope_model)
+    )
+    has_access = scope_model.id.is_not(None)
+    changes = select_changes(scope_model)
+    return (
+        select(VIEWER.c.epoch, VIEWER.c.is_worker, VIEWER.c.latest_revision)
+        .add_columns(has_access.label("has_access"), changes)
+        .select_from(VIEWER)
+        .outerjoin(scope_model, is_visible_scope)
+        .outerjoin(changes, has_access)
+        .order_by(changes.c.revision, changes.c.record_id)
+    )
