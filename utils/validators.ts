@@ -59,9 +59,8 @@ export const optionalAmount = parseWith((text) => parseAmount(text, 2)).refine(
   NOT_NEGATIVE,
 );
 
-/** A price per unit, which may have fractions of a cent and may be negative. */
-const optionalSignedPrice = parseWith((text) => parseAmount(text, 5));
-export const optionalPrice = optionalSignedPrice.refine(
+/** A price per unit, which may have fractions of a cent. */
+export const optionalPrice = parseWith((text) => parseAmount(text, 5)).refine(
   (price) => Number(price) >= 0,
   NOT_NEGATIVE,
 );

@@ -1,5 +1,5 @@
 /** Rules of the write queue. */
-import type { QueuedWrite } from "../../types/replication";
+import type { QueuedWrite, RecordChange } from "../../types/replication";
 
 export function isUnsent(write: QueuedWrite): boolean {
   return write.status.name === "saving" || write.status.name === "waiting";
@@ -25,6 +25,14 @@ export function listBlockedWrites(
   );
 }
 
+/** Returns the ids that exist only once the change is accepted: a new record's or version's. */
+function listIntroducedIds({ operation, recordId, fields }: RecordChange): string[] {
+  if (operation === "create") {
+    return [recordId];
+  }
+  return "versionId" in fields && typeof fields.versionId === "string" ? [fields.versionId] : [];
+}
+
 /** Returns the id of the rejected write without which `write` would refer to a missing record. */
 export function findRejectedDependencyId(
   writes: readonly QueuedWrite[],
@@ -35,9 +43,7 @@ export function findRejectedDependencyId(
     (earlier) =>
       earlier.sequence < write.sequence &&
       isNotAccepted(earlier) &&
-      earlier.changes.some(
-        (change) => change.operation === "create" && requestJson.includes(change.recordId),
-      ),
+      earlier.changes.flatMap(listIntroducedIds).some((id) => requestJson.includes(id)),
   );
   return dependency?.status.name === "blocked" ? dependency.status.rejectedWriteId : dependency?.id;
 }

@@ -13,8 +13,9 @@ import {
   selectConfirmedWrites,
   selectOutdatedProjectIds,
 } from "../selectors/replicaSelectors";
-import { selectMemberId } from "../selectors/sessionSelectors";
+import { selectIsCompanyLoaded, selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
+import { markAllChannelsRead } from "./chatStorageThunks";
 import { removeWrites } from "./queueEntryThunks";
 import { loadStoredProjectScopes, removeProjectScopes, storeFeedPage } from "./scopeThunks";
 import { requestTask } from "./taskThunks";
@@ -73,7 +74,11 @@ function pullOutdatedProjects(dueScopeIds: readonly string[]): AppThunk {
 
 function pullCompany(): AppThunk {
   return async (dispatch, getState) => {
+    const isFirstPull = !selectIsCompanyLoaded(getState());
     await dispatch(pullScope(COMPANY_SCOPE_ID));
+    if (isFirstPull) {
+      void dispatch(markAllChannelsRead());
+    }
     const projects = selectConfirmedProjects(getState());
     await dispatch(removeProjectScopes((projectId) => !(projectId in projects)));
   };
