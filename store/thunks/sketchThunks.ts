@@ -59,7 +59,13 @@ export function saveSketch(
       const drawing = { vectorJson, pngRef, updatedAt: new Date().toISOString() };
       const derivedFields = { uploadState: "pending" } as const;
       if (savedRecord) {
-        const changedFields = { ...pickChangedFields(savedRecord, details), ...drawing };
+        // If the server holds another drawing than the one that was edited, it keeps that as a copy.
+        const previousPngRef = initialRecord?.pngRef;
+        const changedFields = {
+          ...pickChangedFields(savedRecord, details),
+          ...drawing,
+          previousPngRef,
+        };
         await saveWrite(buildUpdateWrite("sketches", savedRecord, changedFields, derivedFields));
       } else {
         const sketch = { id, projectId, ...details, ...drawing, ...derivedFields };
