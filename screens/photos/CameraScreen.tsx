@@ -1,6 +1,6 @@
-import { type StaticScreenProps, useIsFocused } from "@react-navigation/native";
+import { type StaticScreenProps, useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { CameraView } from "expo-camera";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -31,6 +31,8 @@ export function CameraScreen({ route }: StaticScreenProps<CameraParams>): ReactE
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [nodeId, setNodeId] = useState(route.params.nodeId ?? null);
   const [photoIds, setPhotoIds] = useState<string[]>([]);
+  // The camera stops while another screen covers this one.
+  useFocusEffect(useCallback(() => (): void => setCameraState("starting"), []));
 
   const target = { projectId, nodeId };
   const recordShot = (photoId: string): void => setPhotoIds((ids) => [photoId, ...ids]);

@@ -86,7 +86,7 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
   const [saveSketch, isSaving] = useAction(async () => {
     // The screen stays mounted while it slides away, and must not save a second time.
     if (navigation.isFocused()) {
-      await onSave({ vector, details }, await exportPng());
+      await exportPng((pngUri) => onSave({ vector, details }, pngUri));
       allowLeaving();
       navigation.goBack();
     }

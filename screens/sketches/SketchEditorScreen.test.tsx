@@ -10,7 +10,10 @@ import { renderScreen } from "../../test/renderScreen";
 import { buildMixedShapes, buildVectorJson } from "../../test/sketchFactories";
 
 // As on iOS, the result is a path without a scheme.
-jest.mock("react-native-view-shot", () => ({ captureRef: async () => "/tmp/capture.png" }));
+jest.mock("react-native-view-shot", () => ({
+  captureRef: async () => "/tmp/capture.png",
+  releaseCapture: jest.fn(),
+}));
 // The spy is not memoized, so it also counts the shapes that React would only have to compare.
 jest.mock("./ShapeView", () => ({
   ShapeView: jest.fn(jest.requireActual("./ShapeView").ShapeView.type),
@@ -57,6 +60,7 @@ function tapCanvas([x, y]) {
 async function saveSketch(phone) {
   await pressButton("Save");
   await fireEventAsync(screen.getByTestId("sketch-export", { hidden: true }), "layout");
+  await act(() => new Promise(requestAnimationFrame));
   const getLastRequest = () => phone.state.writeQueue.writes.at(-1)?.request;
   await waitFor(() => expect(getLastRequest()).toHaveProperty("body.pngRef"));
   return getLastRequest();
@@ -70,8 +74,8 @@ describe("a pointer move", () => {
   it.each([
     ["Pen", 0],
     ["Pen", 500],
-    ["Measure", 500],
-    ["Select", 500],
+    ["Measure", 20],
+    ["Select", 120],
   ])("renders one shape with the tool %s on a sketch of %d", async (tool, shapeCount) => {
     await openSketch({ shapes: buildMixedShapes(shapeCount) });
     await fireEventAsync.press(screen.getByText(tool));

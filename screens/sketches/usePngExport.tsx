@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { SketchPicture } from "./SketchPicture";
 import type { SketchVector } from "../../domain/sketch/vector";
@@ -10,11 +10,13 @@ import { createRefusal, StorageError } from "../../services/apiErrors";
 /** In pixels. */
 const PNG_LONG_SIDE = 1600;
 
+type StoreFile = (uri: string) => Promise<void>;
+
 interface PngExport {
   /** Must be mounted behind the canvas. It has content only during an export. */
   exportView: ReactElement | undefined;
-  /** Resolves to the URI of a temporary file. */
-  exportPng(): Promise<string>;
+  /** `storeFile` receives the URI of a temporary file, and must copy it. */
+  exportPng(storeFile: StoreFile): Promise<void>;
 }
 
 /** Captures a second rendering of the whole sheet, so that zoom and selection are not in the PNG. */
@@ -22,18 +24,26 @@ export function usePngExport({ sheet, shapes }: SketchVector, photoUri?: string)
   const viewRef = useRef<View>(null);
   const [rendering, setRendering] = useState<{ resolve(): void; reject(error: Error): void }>();
 
-  async function exportPng(): Promise<string> {
+  async function captureSheet(): Promise<string> {
     try {
       await new Promise<void>((resolve, reject) => setRendering({ resolve, reject }));
       // A layout event can precede the mounting of the native view by one frame.
       await new Promise(requestAnimationFrame);
-      const location = await captureRef(viewRef, { format: "png" }).catch((cause: unknown) => {
+      return await captureRef(viewRef, { format: "png" }).catch((cause: unknown) => {
         throw new StorageError("capturing the sketch failed", { cause });
       });
-      // iOS returns a path, and Android a URI.
-      return location.startsWith("/") ? `file://${location}` : location;
     } finally {
       setRendering(undefined);
+    }
+  }
+
+  async function exportPng(storeFile: StoreFile): Promise<void> {
+    const location = await captureSheet();
+    // Android returns a URI in the cache directory. iOS returns a path outside it.
+    if (location.startsWith("/")) {
+      await storeFile(`file://${location}`).finally(() => releaseCapture(location));
+    } else {
+      await storeFile(location);
     }
   }
 
