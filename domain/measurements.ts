@@ -5,7 +5,7 @@ import { evaluateFormula, formatFormula, type FormatNumber, FormulaError } from 
 import { roundQuantity, sumDecimals, toDecimal } from "./money";
 import { MAX_DECIMAL_VALUE } from "../constants/limits";
 import type { CatalogItem, Measurement, RecordTable, Schemas } from "../types/records";
-import { sortBy } from "../utils/collections";
+import { groupBy, sortBy } from "../utils/collections";
 
 export type Deduction = Schemas["Deduction"];
 type ItemReference = Pick<Measurement, "itemId" | "freeName">;
@@ -89,8 +89,19 @@ export function listGroupMembers(
   );
 }
 
+function sortLatestFirst(measurements: readonly Measurement[]): Measurement[] {
+  return sortBy(measurements, ({ createdAt }) => createdAt).reverse();
+}
+
+/** Returns the latest measurement of each free item, the latest first. */
+export function listRecentFreeItems(measurements: readonly Measurement[]): Measurement[] {
+  const freeItems = sortLatestFirst(measurements).filter(({ itemId }) => itemId === null);
+  return [...groupBy(freeItems, ({ freeName }) => freeName).values()].flatMap(
+    ([latest]) => latest ?? [],
+  );
+}
+
 /** Returns the measured catalogue items, the latest first. */
 export function listRecentItemIds(measurements: readonly Measurement[]): string[] {
-  const latestFirst = sortBy(measurements, ({ createdAt }) => createdAt).reverse();
-  return [...new Set(latestFirst.flatMap(({ itemId }) => itemId ?? []))];
+  return [...new Set(sortLatestFirst(measurements).flatMap(({ itemId }) => itemId ?? []))];
 }

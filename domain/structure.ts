@@ -71,6 +71,11 @@ export function listSubtree(nodes: readonly StructureNode[], rootId: string): Tr
   return root ? tree.slice(rootIndex, rootIndex + root.descendantCount + 1) : [];
 }
 
+export function findOnlyRoom(nodes: readonly StructureNode[]): StructureNode | undefined {
+  const rooms = nodes.filter(({ kind }) => kind === "room");
+  return rooms.length === 1 ? rooms[0] : undefined;
+}
+
 export function countRooms(nodes: readonly StructureNode[], parentId: string): number {
   return listSubtree(nodes, parentId).filter(({ id, kind }) => id !== parentId && kind === "room")
     .length;

@@ -75,7 +75,7 @@ function buildFindings(protocol: SurveyProtocol, item: SurveyItem, index: number
   if (!entry) {
     return [];
   }
-  const title = `${index + 1}. ${item.path}`;
+  const title = `${t("survey.protocol.number")} ${index + 1} · ${item.path}`;
   const estimate =
     protocol.includesEstimates && entry.estimate && protocol.formatter.formatMoney(entry.estimate);
   const textBlocks = [

@@ -1,5 +1,6 @@
 export const measurements = {
   actions: "Aktionen für {{title}}",
+  recentFreeItems: "In diesem Projekt schon aufgemessen",
   addItem: "Hinzufügen",
   detach: "Aus der Gruppe lösen",
   detachHint: "Behält die Maße und lässt sich einzeln ändern",

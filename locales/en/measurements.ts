@@ -1,5 +1,6 @@
 export const measurements = {
   actions: "Actions for {{title}}",
+  recentFreeItems: "Already measured in this project",
   addItem: "Add item",
   detach: "Detach from group",
   detachHint: "It keeps its dimensions and can be changed on its own",

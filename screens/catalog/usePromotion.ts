@@ -43,8 +43,12 @@ export function usePromotion(source: PromotionSource | undefined): Promotion | u
     ({ itemId, freeName, unit }) =>
       itemId === null && freeName === sourceRecord.freeName && unit === sourceRecord.unit,
   );
+  const [firstTrade = "", ...otherTrades] = project?.trades ?? [];
   return {
-    itemFields: { ...toItemFields(sourceRecord), trade: project?.trades[0] ?? "" },
+    itemFields: {
+      ...toItemFields(sourceRecord),
+      trade: otherTrades.length === 0 ? firstTrade : "",
+    },
     async linkRecords(item) {
       // A price per another unit must not apply to the recorded quantities.
       for (const record of matchingRecords.filter(({ unit }) => unit === item.unit)) {

@@ -1,17 +1,42 @@
 import type { ReactElement, ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 
-import { FormSheet, FormTextField } from "../../components";
+import { ChipRow, FormSheet, FormTextField } from "../../components";
 import type { DraftItem } from "../../domain/measurementDrafts";
-import { useCompanyRecord } from "../../hooks/useRecords";
+import { listRecentFreeItems } from "../../domain/measurements";
+import { useCompanyRecord, useProjectRecords } from "../../hooks/useRecords";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
+import type { ProjectProps } from "../../types/navigation";
 import { requiredText } from "../../utils/validators";
 import { FormulaField, UnitField } from "../catalog/FormulaFields";
 import { applyDefaultFormula, formulaSchema } from "../catalog/formulaSchema";
 
 const draftItemSchema = formulaSchema.extend({ freeName: requiredText.nullable() });
 
-interface DraftItemSheetProps {
+type DraftItemValues = z.input<typeof draftItemSchema>;
+
+/** Repeats a free item exactly, so that its measurements add up to one line of a quote. */
+function RecentFreeItems({ projectId }: ProjectProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { control, reset } = useFormContext<DraftItemValues>();
+  const selectedName = useWatch({ control, name: "freeName" });
+  const freeItems = listRecentFreeItems(useProjectRecords("measurements", projectId));
+  if (freeItems.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow
+      label={t("measurements.recentFreeItems")}
+      options={freeItems.map(({ freeName }) => ({ value: freeName, label: freeName ?? "" }))}
+      value={selectedName}
+      onChange={(name) => reset(freeItems.find(({ freeName }) => freeName === name))}
+    />
+  );
+}
+
+interface DraftItemSheetProps extends ProjectProps {
   item: DraftItem;
   footer: ReactNode;
   onSave(item: DraftItem): void;
@@ -20,6 +45,7 @@ interface DraftItemSheetProps {
 
 /** Edits a free item, or the formula with which a catalogue item is measured here. */
 export function DraftItemSheet({
+  projectId,
   item,
   footer,
   onSave,
@@ -41,12 +67,8 @@ export function DraftItemSheet({
     >
       {item.itemId === null && (
         <>
-          <FormTextField
-            control={form.control}
-            name="freeName"
-            label={t("common.name")}
-            autoFocus={item.freeName === ""}
-          />
+          <RecentFreeItems projectId={projectId} />
+          <FormTextField control={form.control} name="freeName" label={t("common.name")} />
           <UnitField />
         </>
       )}

@@ -107,6 +107,7 @@ export function ItemsSection({ projectId, draft }: ProjectProps & DraftProps): R
       )}
       {openSheet?.name === "item" && (
         <DraftItemSheet
+          projectId={projectId}
           item={openSheet.item}
           footer={
             isGroup &&

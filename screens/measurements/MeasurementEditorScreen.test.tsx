@@ -55,6 +55,17 @@ it("fills in the room's last dimensions on request", async () => {
   expect(screen.getByText("30.000 m²")).toBeOnTheScreen();
 });
 
+it("repeats a free item of the project with its formula", async () => {
+  await renderEditor({ nodeId: HALL.id });
+  await pressButton("Item: Choose");
+  await pressButton("Free item");
+
+  await pressControl("radio", MEASUREMENT.freeName);
+  await pressButton("Done");
+
+  expect(screen.getByRole("button", { name: /^Walls/ })).toHaveTextContent(/2 × \(l \+ w\) × h/);
+});
+
 it("updates the result while a dimension is typed with a decimal comma", async () => {
   await renderEditor();
 

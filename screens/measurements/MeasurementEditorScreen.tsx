@@ -26,7 +26,7 @@ import {
   toDraft,
 } from "../../domain/measurementDrafts";
 import { getItemName } from "../../domain/measurements";
-import { findTreeNode } from "../../domain/structure";
+import { findOnlyRoom, findTreeNode } from "../../domain/structure";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useCompanyTable, useProjectRecords } from "../../hooks/useRecords";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
@@ -47,10 +47,11 @@ function useInitialValues(
   const nodes = useProjectRecords("structureNodes", projectId);
   const catalogItems = useCompanyTable("catalogItems");
   const { nodeIds, items, dims, deductions } = toDraft(measurements);
+  const defaultNodeId = measurements.length === 0 && (nodeId ?? findOnlyRoom(nodes)?.id);
   return {
     mode: measurements[0]?.groupId ? "group" : "single",
     // A rejected write may name a room that has been deleted meanwhile.
-    nodeIds: nodeId ? [nodeId] : nodeIds.filter((id) => findTreeNode(nodes, id)),
+    nodeIds: defaultNodeId ? [defaultNodeId] : nodeIds.filter((id) => findTreeNode(nodes, id)),
     items: sortByName(items, (item) => getItemName(item, catalogItems)),
     dims: formatDimensions(dims, formatter),
     deductions,

@@ -78,5 +78,11 @@ export function PhotosField({
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", maxWidth: 140, padding: spacing.xs },
-  camera: { width: "100%", aspectRatio: 1, gap: spacing.xs, borderRadius: radii.tile },
+  camera: {
+    width: "100%",
+    aspectRatio: 1,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.tile,
+  },
 });
