@@ -7,10 +7,11 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import { Dialog } from "react-native-paper";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Modal } from "react-native-paper";
 
 import { radii, spacing } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../basics/AppText";
 import { Button } from "../basics/Button";
 import { CoveredView } from "../layout/CoveredView";
@@ -41,6 +42,7 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   // On iOS, Paper applies `maxWidth` to the content but not to the surface behind it.
   const dialogWidth = Math.min(width - 2 * spacing.xl, MAX_DIALOG_WIDTH);
@@ -63,10 +65,15 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         <SheetHost>{children}</SheetHost>
       </CoveredView>
       {question && (
-        <Dialog
+        // Paper's `Dialog` would give the backdrop an English label.
+        <Modal
           visible
+          overlayAccessibilityLabel={t("common.close")}
           onDismiss={() => answerQuestion(false)}
-          style={[styles.dialog, { width: dialogWidth }]}
+          contentContainerStyle={[
+            styles.dialog,
+            { width: dialogWidth, backgroundColor: colors.surface },
+          ]}
           testID="dialog"
         >
           <ScrollView
@@ -79,7 +86,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
             </AppText>
             <AppText color="textSecondary">{question.message}</AppText>
           </ScrollView>
-          <Dialog.Actions style={styles.actions}>
+          <View style={styles.actions}>
             {question.cancelLabel !== null && (
               <Button
                 variant="text"
@@ -92,8 +99,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               label={question.confirmLabel}
               onPress={() => answerQuestion(true)}
             />
-          </Dialog.Actions>
-        </Dialog>
+          </View>
+        </Modal>
       )}
     </ConfirmContext>
   );
@@ -101,6 +108,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: "center", borderRadius: radii.sheet },
-  texts: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-  actions: { flexWrap: "wrap", paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  texts: { gap: spacing.lg, padding: spacing.xl },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
 });
