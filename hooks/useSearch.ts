@@ -1,22 +1,13 @@
 import { useMemo } from "react";
 
-import { buildSearchText, createSearchMatcher } from "../domain/search";
+import { createItemSearch } from "../domain/search";
 
 /** Filters `items` by `query`. `getTexts` must be stable, or the index is rebuilt on each render. */
-export function useSearch<Item>(
+export function useSearch<Item extends object>(
   items: readonly Item[],
   query: string,
   getTexts: (item: Item) => readonly (string | null | undefined)[],
 ): readonly Item[] {
-  const searchTexts = useMemo(
-    () => items.map((item) => buildSearchText(getTexts(item))),
-    [items, getTexts],
-  );
-  return useMemo(() => {
-    if (query.trim() === "") {
-      return items;
-    }
-    const isMatch = createSearchMatcher(query);
-    return items.filter((_item, index) => isMatch(searchTexts[index] ?? ""));
-  }, [items, searchTexts, query]);
+  const searchItems = useMemo(() => createItemSearch(getTexts), [getTexts]);
+  return useMemo(() => searchItems(items, query), [searchItems, items, query]);
 }
