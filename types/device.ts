@@ -54,6 +54,8 @@ export interface SharedFile {
 
 export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
+  /** Shows the file in another app. Where none can be asked directly, it opens the share sheet. */
+  openFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

@@ -33,7 +33,7 @@ it("hands any other type to the system", async () => {
 
   await fireEventAsync.press(screen.getByRole("button", { name: "Open in another app" }));
 
-  expect(phone.device.sharing.shareFile.mock.calls).toMatchObject([[{ name: "Plan.dwg" }]]);
+  expect(phone.device.sharing.openFile.mock.calls).toMatchObject([[{ name: "Plan.dwg" }]]);
 });
 
 it("explains that a colleague has yet to upload the file", async () => {

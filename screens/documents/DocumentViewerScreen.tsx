@@ -52,11 +52,7 @@ function DocumentViewer({ document }: { document: ProjectDocument }): ReactEleme
     <ScreenLayout topBar={<TopBar title={name} subtitle={subtitle} actions={actions} />}>
       <UploadFailureNotice isStrip owners={[document]} />
       {storedFile.file ? (
-        <FileContent
-          file={{ path: storedFile.file.path, name, mime }}
-          onPageCount={setPageCount}
-          onOpenExternally={() => shareDocument(document)}
-        />
+        <FileContent file={{ path: storedFile.file.path, name, mime }} onPageCount={setPageCount} />
       ) : (
         <UnavailableFile {...storedFile} />
       )}

@@ -5,7 +5,9 @@ import { View } from "react-native";
 import { EmptyState, FileSpinner, type IconName, ZoomableImage } from "../../components";
 import { layout } from "../../constants/styles";
 import { getFileKind } from "../../domain/files";
-import { useServices } from "../../hooks/useStore";
+import { useAction } from "../../hooks/useAction";
+import { useAppDispatch, useServices } from "../../hooks/useStore";
+import { openLocalFile } from "../../store/thunks/shareThunks";
 import type { SharedFile } from "../../types/device";
 
 const PROBLEM_ICONS = {
@@ -20,17 +22,14 @@ type Problem = keyof typeof PROBLEM_ICONS;
 interface FileContentProps {
   file: SharedFile;
   onPageCount(pageCount: number): void;
-  onOpenExternally(): void;
 }
 
 /** Shows a local PDF or image. For any other file, it offers the phone's other apps. */
-export function FileContent({
-  file,
-  onPageCount,
-  onOpenExternally,
-}: FileContentProps): ReactElement {
+export function FileContent({ file, onPageCount }: FileContentProps): ReactElement {
   const { t } = useTranslation();
   const { fileStorage, PdfView } = useServices().device;
+  const dispatch = useAppDispatch();
+  const [openExternally] = useAction(() => dispatch(openLocalFile(file)));
   const kind = getFileKind(file.mime);
   // The base64 content of a PDF, or the URI of an image.
   const [source, setSource] = useState<string | null>(null);
@@ -59,7 +58,7 @@ export function FileContent({
         action={{
           label: t("documents.openExternally"),
           icon: "open-in-new",
-          onPress: onOpenExternally,
+          onPress: openExternally,
         }}
       />
     );

@@ -29,12 +29,7 @@ export function FileViewerScreen({ route }: StaticScreenProps<FileViewerParams>)
   );
   return (
     <ScreenLayout topBar={topBar}>
-      <FileContent
-        key={file.path}
-        file={file}
-        onPageCount={setPageCount}
-        onOpenExternally={shareFile}
-      />
+      <FileContent key={file.path} file={file} onPageCount={setPageCount} />
     </ScreenLayout>
   );
 }

@@ -12,6 +12,11 @@ export function shareLocalFile(file: SharedFile): AppThunk {
     runExternalActivity(() => device.sharing.shareFile(file));
 }
 
+export function openLocalFile(file: SharedFile): AppThunk {
+  return (_dispatch, _getState, { device }) =>
+    runExternalActivity(() => device.sharing.openFile(file));
+}
+
 /** Downloads the file unless it is on the phone, and opens the share sheet. */
 export function shareStoredFile({
   name,

@@ -39,7 +39,11 @@ export function createFakeDevice(): DeviceServices {
   return {
     secretStorage: createFakeSecretStorage(),
     fileStorage: createFakeFileStorage(),
-    sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      openFile: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
     printing: { printToPdf: jest.fn(async () => "file:///cache/print.pdf") },
     crashReporting: { setEnabled: jest.fn(async () => {}), reportCrash: jest.fn() },
     biometrics: {

@@ -53,6 +53,10 @@ export class File extends Entry {
     return this.stats.size;
   }
 
+  get contentUri() {
+    return `content://lotwerk/${this.name}`;
+  }
+
   get parentDirectory() {
     return new Directory(path.dirname(this.uri));
   }
