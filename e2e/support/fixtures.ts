@@ -19,7 +19,8 @@ interface Fixtures {
   /** The owner of a new, empty company. */
   owner: ApiUser;
   phone: Phone;
-  /** Another device, with its own storage and network. */
+  /** Creates another device, with its own storage and network. */
+  createPhone: () => Promise<Phone>;
   secondPhone: Phone;
   /** The app's console warnings and uncaught errors. A test fails unless it ends up empty. */
   consoleProblems: string[];
@@ -61,14 +62,22 @@ export const test = baseTest.extend<Fixtures>({
     await page.unrouteAll({ behavior: "ignoreErrors" });
   },
 
-  secondPhone: async ({ browser, t, consoleProblems }, provide) => {
-    const context = await browser.newContext();
-    const page = await context.newPage();
-    await preparePage(page, browser, consoleProblems);
-    await provide(new Phone(page, t));
-    await page.unrouteAll({ behavior: "ignoreErrors" });
-    await context.close();
+  createPhone: async ({ browser, t, consoleProblems }, provide) => {
+    const pages: Page[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      const page = await context.newPage();
+      pages.push(page);
+      await preparePage(page, browser, consoleProblems);
+      return new Phone(page, t);
+    });
+    for (const page of pages) {
+      await page.unrouteAll({ behavior: "ignoreErrors" });
+      await page.context().close();
+    }
   },
+
+  secondPhone: async ({ createPhone }, provide) => provide(await createPhone()),
 });
 
 export { expect };
