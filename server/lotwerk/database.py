@@ -63,10 +63,11 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
         pool_size=settings.database_pool_size,
-        # An overflow connection is opened for one request, which costs more than it has to wait.
+        # Opening an overflow connection for one request costs more than waiting for a pooled one.
         max_overflow=0,
         # The most recently used connection has the statements prepared and planned.
         pool_use_lifo=True,
+        # The feeds read timestamps as JSON, which PostgreSQL formats in the `timezone`.
         connect_args={"prepared_statement_cache_size": 300, "server_settings": {"timezone": "UTC"}},
         json_serializer=serialize_json,
         json_deserializer=pydantic_core.from_json,
