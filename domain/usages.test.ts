@@ -1,4 +1,5 @@
-import { buildUsageUpdate, deriveHours, listRecentItemIds } from "./usages";
+import { buildUsageUpdate, deriveHours, listNameSuggestions, listRecentItemIds } from "./usages";
+import { buildAssignment } from "../test/planningFactories";
 import { buildUsage } from "../test/siteWorkFactories";
 import vectors from "../test/vectors/usageHours.json";
 
@@ -15,6 +16,18 @@ it("lists each used catalogue item once, the latest first", () => {
   ];
 
   expect(listRecentItemIds(usages)).toEqual(["primer", "paint"]);
+});
+
+it("suggests each logged or reserved name of a kind once, the latest first", () => {
+  const assignments = [
+    buildAssignment({ materialName: "Primer", unit: "l" }),
+    buildAssignment({ machineName: "Lift" }),
+  ];
+
+  expect(listNameSuggestions("material", [buildUsage(), buildUsage()], assignments)).toEqual([
+    { name: "Primer", unit: "l" },
+    { name: "Tile adhesive", unit: "kg" },
+  ]);
 });
 
 it("sends the unchanged price together with a changed unit", () => {

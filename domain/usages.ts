@@ -1,7 +1,8 @@
+import { getReservationName, getResourceKind } from "./planning/assignments";
 import { buildUpdateWrite } from "./replication/changes";
-import type { Usage } from "../types/records";
+import type { Assignment, Usage } from "../types/records";
 import type { WriteDraft } from "../types/replication";
-import { pickChangedFields, sortBy } from "../utils/collections";
+import { groupBy, pickChangedFields, sortBy } from "../utils/collections";
 
 export const USAGE_KINDS = ["material", "machine"] as const satisfies readonly Usage["kind"][];
 
@@ -27,6 +28,24 @@ export function listRecentItemIds(usages: readonly Usage[]): string[] {
   const latestFirst = sortBy(usages, (usage) => -Date.parse(usage.date));
   const itemIds = new Set(latestFirst.flatMap((usage) => usage.itemId ?? []));
   return [...itemIds].slice(0, MAX_RECENT_ITEM_COUNT);
+}
+
+/** Returns the free and reserved names of `kind` on a site, each once and the latest first. */
+export function listNameSuggestions(
+  kind: Usage["kind"],
+  usages: readonly Usage[],
+  assignments: readonly Assignment[],
+): { name: string; unit: Assignment["unit"] }[] {
+  const logged = usages
+    .filter((usage) => usage.kind === kind)
+    .flatMap(({ freeName, unit, date }) => (freeName ? { name: freeName, unit, date } : []));
+  const reserved = assignments
+    .filter((assignment) => getResourceKind(assignment) === kind)
+    .map((assignment) => ({ ...assignment, name: getReservationName(assignment) }));
+  const latestFirst = sortBy([...logged, ...reserved], ({ date }) => -Date.parse(date));
+  return [...groupBy(latestFirst, ({ name }) => name)]
+    .slice(0, MAX_RECENT_ITEM_COUNT)
+    .map(([name, [latest]]) => ({ name, unit: latest?.unit ?? null }));
 }
 
 export function buildUsageUpdate(usage: Usage, fields: UsageFields): WriteDraft {

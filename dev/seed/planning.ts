@@ -26,7 +26,7 @@ function listPlanLines({ staff, projects, today }: DemoCompany): PlanLine[] {
     [stairwell, { ...murat, note: "Ab Mittag beim Gerüstaufbau helfen" }, [0]],
     [stairwell, murat, [4, 7, 8]],
     [flat, { ...murat, note: "Schlüssel beim Hausmeister" }, [10, 11]],
-    [stairwell, lena, [0, 1, 2, 7, 8, 10, 11]],
+    [stairwell, lena, [0, 1, 2, 3, 4, ...weekendShift, 7, 8, 10, 11]],
     [attic, { ...anna, note: "Aufmaß mit Frau Dr. Yilmaz, 10 Uhr" }, [3]],
     [bathroom, { machineName: "Fliesenschneider" }, [...new Set([0, 1, todayOffset])]],
     [bathroom, { materialName: "Flexkleber", qty: "75", unit: "kg" }, [todayOffset]],
@@ -46,7 +46,7 @@ export async function seedPlanning(company: DemoCompany): Promise<void> {
   await thomas.post("/assignments/batch", { created });
 
   const absences: Schemas["AbsenceCreate"][] = [
-    { memberId: lena.memberId, kind: "leave", start: getDate(3), end: getDate(4) },
+    { memberId: thomas.memberId, kind: "leave", start: getDate(3), end: getDate(4) },
     { memberId: lena.memberId, kind: "training", start: getDate(9), end: getDate(9) },
   ];
   for (const absence of absences) {

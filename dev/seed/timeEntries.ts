@@ -5,9 +5,8 @@ import { DEMO_TIME_ZONE, type DemoCompany } from "./demoCompany";
 import type { DemoProjects } from "./projects";
 import type { DemoStaff } from "./staff";
 import { addDays, toInstant } from "../../domain/calendar";
+import { MINUTE_MS } from "../../domain/time/rules";
 import type { Schemas } from "../../types/records";
-
-const MINUTE_MS = 60_000;
 
 type EntryFields = Pick<Schemas["TimeEntryCreate"], "breakMin" | "kind" | "note">;
 type Shift = [

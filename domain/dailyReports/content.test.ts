@@ -55,3 +55,13 @@ describe("buildReportContent", () => {
     expect(calculateReportedMinutes(content.timeEntries[0])).toBe(expectedMinutes);
   });
 });
+
+it("reports the minutes between the printed times, whatever their seconds", () => {
+  const entry = buildShift({
+    start: "2027-01-05T07:00:05Z",
+    end: "2027-01-05T08:00:55Z",
+    breakMin: 0,
+  });
+
+  expect(calculateReportedMinutes(entry)).toBe(60);
+});

@@ -1,4 +1,7 @@
 /** Pre-fills a daily report with what its member recorded on the project that day. */
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { startOfMinute } from "date-fns/startOfMinute";
+
 import type { ReportDay } from "./days";
 import type {
   CatalogItem,
@@ -14,7 +17,6 @@ import { addDays, toInstant } from "../calendar";
 import { getItemName } from "../measurements";
 import { sortByLatestCompletion } from "../tasks";
 import { sortByStart } from "../time/days";
-import { calculateWorkedMinutes } from "../time/duration";
 
 export type ReportContent = Schemas["ReportContent"];
 
@@ -85,6 +87,11 @@ export function buildReportContent(
   };
 }
 
-export function calculateReportedMinutes(entry: Schemas["ReportTimeEntry"]): number {
-  return calculateWorkedMinutes({ ...entry, breakStartedAt: null }, Date.parse(entry.end));
+/** Ignores seconds, so that the duration agrees with the times that the customer signs. */
+export function calculateReportedMinutes({
+  start,
+  end,
+  breakMin,
+}: Schemas["ReportTimeEntry"]): number {
+  return Math.max(0, differenceInMinutes(startOfMinute(end), startOfMinute(start)) - breakMin);
 }

@@ -67,7 +67,7 @@ export function buildEntryCreation(
   ]);
 }
 
-/** One request starts `timer` and stops `runningTimer`. */
+/** One request starts `timer` and stops `runningTimer`, which also stops if it is rejected. */
 export function buildTimerStart(
   timer: NewTimeEntry,
   project: Project,
@@ -78,9 +78,12 @@ export function buildTimerStart(
   }
   const stopFields = getStopFields(runningTimer, Date.parse(timer.start));
   const previousTimer = { start: runningTimer.start, breakMin: stopFields.breakMin };
-  return buildCreation({ ...timer, start: stopFields.end }, project, { previousTimer }, [
+  const write = buildCreation({ ...timer, start: stopFields.end }, project, { previousTimer }, [
     buildUpdateChange("timeEntries", runningTimer, stopFields),
   ]);
+  const { breakStartedAt, ...fields } = stopFields;
+  const fallback = buildUpdateWrite("timeEntries", runningTimer, fields, { breakStartedAt });
+  return { ...write, fallback };
 }
 
 export function buildTimerPause(timer: TimeEntry, nowMs: number): WriteDraft {

@@ -88,23 +88,47 @@ test("offline, the chat keeps history and typed text, then fetches what it misse
   await expect(phone.getControl("button", "Send")).toBeEnabled();
 });
 
-test("unread messages are counted until read, and older ones load on scroll", async ({
+test("messages since the installation are unread until the chat is opened", async ({
   phone,
   owner,
   worker,
   project,
 }) => {
-  const messages = Array.from({ length: 60 }, (_, index) => ({ text: `Message ${index + 1}` }));
+  await sendChatMessages(owner, project, { text: "Message 1" });
   await phone.openAs(worker);
-  await sendChatMessages(owner, project, ...messages);
-  const badge = phone.getControl("img", "60 unread messages");
-
-  await expect(phone.getRow(project.name)).toHaveAccessibleName(/60 unread messages/);
+  await sendChatMessages(owner, project, { text: "Message 2" }, { text: "Message 3" });
+  await expect(phone.getRow(project.name)).toHaveAccessibleName(/2 unread messages/);
   await phone.openProject(project.name);
-  await expect(phone.getControl("tab", /^Chat/)).toContainText("60");
+  await expect(phone.getControl("tab", /^Chat/)).toContainText("2");
+
   await phone.openTab("Chat");
+
+  await expect(phone.getControl("tab", /^Chat/)).toHaveText("Chat");
+});
+
+test("an unread message opens from Today without a network", async ({
+  phone,
+  owner,
+  worker,
+  project,
+}) => {
+  await phone.openAs(worker);
+  await phone.openTab("Today");
+  await sendChatMessages(owner, project, { text: "Tiles arrive at 8" });
+  await expect.poll(() => readStorage(phone)).toContain("Tiles arrive at 8");
+  await phone.goOffline();
+
+  await phone.tapButton("1 unread message");
+
+  await expect(phone.getText("Tiles arrive at 8")).toBeVisible();
+});
+
+test("older messages load on scroll", async ({ phone, owner, worker, project }) => {
+  const messages = Array.from({ length: 60 }, (_, index) => ({ text: `Message ${index + 1}` }));
+  await sendChatMessages(owner, project, ...messages);
+  await openChat(phone, worker, project);
+
   await phone.getText("Message 60").hover();
-  await expect(badge).toBeHidden();
 
   await expect(async () => {
     await phone.page.mouse.wheel(0, -2_000);

@@ -182,6 +182,23 @@ test("hours that arrive after the project was closed are accepted once it is reo
   await expect.poll(() => listIntervals(owner)).toEqual([[bathroom.id, "07:00", "17:00", 0]]);
 });
 
+test("a switch to a project that was closed meanwhile still ends the previous timer", async ({
+  phone,
+  owner,
+}) => {
+  const { worker, bathroom, stairwell } = await arrangeSites(owner);
+  await openToday(phone, worker);
+  await phone.goOffline();
+  await tapButtonAt(phone, "07:00", "Start");
+  await setTime(phone, "09:00");
+  await phone.selectOption("Switch project", "Stairwell");
+  await owner.patch(`/projects/${stairwell.id}`, { status: "done" });
+
+  await phone.goOnline();
+
+  await expect.poll(() => listIntervals(owner)).toEqual([[bathroom.id, "07:00", "09:00", 0]]);
+});
+
 test("an entry that overlaps one from the office is named and corrected", async ({
   phone,
   owner,

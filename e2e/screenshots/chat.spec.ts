@@ -28,8 +28,10 @@ test("empty chat, then offline with long text", async ({ phone, owner, t, captur
   await sendChatMessages(colleague, project, { text: "Moment" }, { text });
   await expect(phone.getControl("img", t("chat.unread", { count: 2 }))).toBeVisible();
   await captureScreen("chat-unread");
+  await phone.openTab(t("common.tabs.Today"));
+  await captureScreen("today-unread");
 
-  await phone.openProject(project.name, t("projects.tabs.chat"));
+  await phone.tapButton(t("chat.unread", { count: 2 }));
   await expect(phone.getText(text)).toBeVisible();
   await phone.goOffline();
   await phone.getField(t("chat.message")).fill("Danke, ich rufe gleich beim Bauleiter an.");

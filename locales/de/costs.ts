@@ -5,6 +5,7 @@ export const costs = {
   leftOfQuote: "Rest vom Angebot",
   overQuote: "Über dem Angebot",
   exceeded: "{{amount}} über dem Angebot.",
+  setHourlyRate: "Eintragen",
   noHourlyRate: "Stunden zählen, sobald in den Einstellungen ein Stundensatz steht.",
   unpriced_one: "{{count}} Position noch ohne Preis.",
   unpriced_other: "{{count}} Positionen noch ohne Preis.",

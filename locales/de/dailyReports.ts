@@ -27,12 +27,13 @@ export const dailyReports = {
   submitHint: "Danach kann ihn nur das Büro wieder öffnen.",
   submittedAt: "Abgegeben am {{time}}",
   notSubmitted: "Nicht abgegeben",
-  savePdf: "PDF in Dokumente ablegen",
+  savePdf: "PDF unter Dokumente ablegen",
   reopen: "Bericht wieder öffnen",
   listScopeHint:
     "Fehlende Berichte erscheinen {{dayCount}} Tage lang. Berichte länger abgeschlossener Projekte finden Sie im jeweiligen Projekt.",
   statuses: { pending: "Offen", missing: "Fehlt", draft: "Entwurf", submitted: "Abgegeben" },
   todayStatuses: {
+    unstarted: "Füllt sich im Lauf des Tages",
     pending: "Vorausgefüllt, bitte prüfen",
     draft: "Entwurf, noch nicht abgegeben",
     submitted: "Abgegeben",

@@ -16,6 +16,7 @@ export const planning = {
     hint: "Projekt auf einen Tag ziehen oder Tag antippen",
     planned: "Eingeplant",
     moved: "Verschoben",
+    noColleagues: "Ihr Team fehlt noch.",
     alreadyPlanned: "Das ist dort schon eingeplant.",
     emptyTitle: "Noch nichts zu planen",
     emptyMessage: "Legen Sie ein Projekt an und ziehen Sie es auf die Tage Ihrer Mitarbeiter.",
@@ -23,7 +24,7 @@ export const planning = {
   conflicts: {
     label: "Konflikt",
     title: "Konflikte in dieser Woche",
-    doubleBooked: "{{name}} ist am {{day}} für {{projectCount}} Projekte eingeplant",
+    doubleBooked: "{{name}} ist am {{day}} {{projectCount}}-fach verplant",
     absent: "{{name}} ist am {{day}} eingeplant, aber abwesend",
     more_one: "+1 weiterer",
     more_other: "+{{count}} weitere",

@@ -22,6 +22,7 @@ export const time = {
     edit: "Stoppuhr bearbeiten",
     switchProject: "Projekt wechseln",
     since: "seit {{time}}",
+    travelSince: "Fahrt seit {{time}}",
     breakSince: "Pause seit {{time}}",
     todayTotal: "Heute {{duration}}",
     stopsOther: "Ein Start hier beendet die Zeit auf {{projectName}}.",

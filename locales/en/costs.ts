@@ -5,6 +5,7 @@ export const costs = {
   leftOfQuote: "Left of the quote",
   overQuote: "Over the quote",
   exceeded: "{{amount}} over the quote.",
+  setHourlyRate: "Set rate",
   noHourlyRate: "Hours count once the company has an hourly rate in Settings.",
   unpriced_one: "{{count}} item has no price yet.",
   unpriced_other: "{{count}} items have no price yet.",

@@ -33,11 +33,12 @@ export const dailyReports = {
     "Reports count as missing for {{dayCount}} days. Reports of projects closed some time ago are in the project itself.",
   statuses: { pending: "Open", missing: "Missing", draft: "Draft", submitted: "Submitted" },
   todayStatuses: {
+    unstarted: "Fills in as you work",
     pending: "Pre-filled and ready to check",
     draft: "Draft, not submitted yet",
     submitted: "Submitted",
   },
-  filters: { all: "All", outstanding: "Outstanding", submitted: "Submitted" },
+  filters: { all: "All", outstanding: "Open", submitted: "Submitted" },
   counts: {
     submitted_one: "{{count}} submitted",
     submitted_other: "{{count}} submitted",

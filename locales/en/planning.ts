@@ -16,6 +16,7 @@ export const planning = {
     hint: "Drag a project or tap a day. Hold an entry to move it.",
     planned: "Planned",
     moved: "Moved",
+    noColleagues: "Your team isn't here yet.",
     alreadyPlanned: "This is already planned there.",
     emptyTitle: "Nothing to plan yet",
     emptyMessage: "Create a project, then drag it onto the days of your staff.",

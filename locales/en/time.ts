@@ -22,6 +22,7 @@ export const time = {
     edit: "Edit timer",
     switchProject: "Switch project",
     since: "since {{time}}",
+    travelSince: "Travel since {{time}}",
     breakSince: "Break since {{time}}",
     todayTotal: "Today {{duration}}",
     stopsOther: "Starting here stops the timer on {{projectName}}.",

@@ -7,6 +7,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import type { Schemas } from "../../types/records";
 import { describeUsageKind } from "../../utils/siteWorkTexts";
 import { KIND_ICONS } from "../catalog/itemIcons";
+import { TIME_KIND_ICONS } from "../time/icons";
 
 function TimeRow({ entry }: { entry: Schemas["ReportTimeEntry"] }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ function TimeRow({ entry }: { entry: Schemas["ReportTimeEntry"] }): ReactElement
   ].filter(Boolean);
   return (
     <ListRow
-      icon={entry.kind === "travel" ? "car-outline" : "timer-outline"}
+      icon={TIME_KIND_ICONS[entry.kind]}
       title={t(`dailyReports.timeKinds.${entry.kind}`)}
       subtitle={[timing.join(" · "), entry.note].filter(Boolean).join("\n")}
       value={formatDuration(calculateReportedMinutes(entry))}

@@ -14,12 +14,18 @@ import { useCompanyRecord, useCompanyTable } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
 import { groupBy, sortBy, sortByName } from "../../utils/collections";
 
-function ReportDayRow({ day }: { day: ReportDayWithStatus }): ReactElement {
+interface ReportDayRowProps {
+  day: ReportDayWithStatus;
+  isProjectNamed: boolean;
+}
+
+function ReportDayRow({ day, isProjectNamed }: ReportDayRowProps): ReactElement {
   const { canManage } = usePermissions();
   const { formatDate } = useFormatter();
   const member = useCompanyRecord("members", day.memberId);
+  const project = useCompanyRecord("projects", day.projectId);
   const rowProps = {
-    subtitle: useCompanyRecord("projects", day.projectId)?.name,
+    subtitle: isProjectNamed ? project?.name : undefined,
     trailing: <ReportStatusChip status={day.status} />,
     onPress: useOpenReport(day, day.status),
   };
@@ -61,7 +67,7 @@ export function ReportDayList({ days, isCompanyWide }: ReportDayListProps): Reac
   return (
     <RecordList
       sections={sections}
-      renderItem={(day) => <ReportDayRow day={day} />}
+      renderItem={(day) => <ReportDayRow day={day} isProjectNamed={isCompanyWide} />}
       footer={
         isCompanyWide && (
           <AppText variant="caption" color="textSecondary" align="center">

@@ -20,13 +20,15 @@ const selectMemberReportsByDate = createCrossProjectSelector(
 interface TodayReportRowProps {
   project: Project;
   isOnlySite: boolean;
+  hasTime: boolean;
 }
 
-function TodayReportRow({ project, isOnlySite }: TodayReportRowProps): ReactElement {
+function TodayReportRow({ project, isOnlySite, hasTime }: TodayReportRowProps): ReactElement {
   const { t } = useTranslation();
   const { status, openReport } = useTodayReport(project.id);
   const isSubmitted = status === "submitted";
-  const statusText = t(`dailyReports.todayStatuses.${status}`);
+  const isUnstarted = status === "pending" && !hasTime;
+  const statusText = t(`dailyReports.todayStatuses.${isUnstarted ? "unstarted" : status}`);
   return (
     <ListRow
       icon={isSubmitted ? "clipboard-check-outline" : "clipboard-text-outline"}
@@ -57,7 +59,12 @@ export function TodayReportSection({
   return (
     <RowGroup>
       {projects.map((project) => (
-        <TodayReportRow key={project.id} project={project} isOnlySite={projects.length === 1} />
+        <TodayReportRow
+          key={project.id}
+          project={project}
+          isOnlySite={projects.length === 1}
+          hasTime={entries.some((entry) => entry.projectId === project.id)}
+        />
       ))}
     </RowGroup>
   );

@@ -48,7 +48,8 @@ export function AssignmentFormScreen({
   const projectOptions = useSiteOptions().map(toSheetOption);
   const { savedRecord, isDeletedElsewhere } = useRecordEditor("assignments", params);
   const memberId = findOfferedValue(memberOptions, params.memberId);
-  const projectId = findOfferedValue(projectOptions, params.projectId);
+  const onlyProjectId = projectOptions.length === 1 ? projectOptions[0]?.value : undefined;
+  const projectId = findOfferedValue(projectOptions, params.projectId ?? onlyProjectId);
   const initialInput = savedRecord
     ? buildRecordInput(savedRecord, formatter)
     : buildPresetInput({ ...params, memberId, projectId });

@@ -16,6 +16,7 @@ export function MemberWeek({ weekStart }: { weekStart: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const upcomingDays = days.filter((day) => day.date >= today);
   const shownDays = isExpanded || upcomingDays.every((day) => day.isEmpty) ? days : upcomingDays;
+  const hasHiddenPlan = days.some((day) => !day.isEmpty && !shownDays.includes(day));
 
   function getDayTitle(date: string): string {
     return date === today
@@ -34,9 +35,9 @@ export function MemberWeek({ weekStart }: { weekStart: string }): ReactElement {
   }
   return (
     <ScrollBody key={weekStart}>
-      {shownDays.length < days.length && (
+      {hasHiddenPlan && (
         <Button
-          variant="tonal"
+          variant="text"
           icon="chevron-up"
           label={t("planning.myWeek.showEarlier")}
           onPress={() => setIsExpanded(true)}

@@ -7,7 +7,7 @@ import { useMyTasks } from "./useMyTasks";
 import { ListRow, RowGroup, SectionHeader } from "../../components";
 import { useToday } from "../../hooks/useToday";
 
-const MAX_VISIBLE_TASK_COUNT = 3;
+const MAX_VISIBLE_TASK_COUNT = 2;
 
 export function MyTasksSection(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,10 @@ export function MyTasksSection(): ReactElement {
 
   return (
     <>
-      <SectionHeader title={t("tasks.mine")} action={tasks.length > 0 ? showAllAction : undefined} />
+      <SectionHeader
+        title={t("tasks.mine")}
+        action={tasks.length > MAX_VISIBLE_TASK_COUNT ? showAllAction : undefined}
+      />
       <RowGroup>
         {tasks.slice(0, MAX_VISIBLE_TASK_COUNT).map((task) => (
           <TaskRow key={task.id} task={task} today={today} detail="project" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TIME_KIND_ICONS } from "./icons";
 import { useOpenTimeEntry } from "./useOpenTimeEntry";
 import { Avatar, ListRow, StatusChip } from "../../components";
 import { toLocalDate } from "../../domain/calendar";
@@ -10,12 +11,10 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useIsProjectWritable } from "../../hooks/useRecords";
 import type { TimeEntry } from "../../types/records";
 
-const KIND_ICONS = { work: "timer-outline", travel: "truck-outline" } as const;
-
 /** What a row names, which is whatever the screen around it leaves open. */
-export type EntryLabel = "member" | "project" | "both";
+export type EntryLabel = "kind" | "member" | "project" | "memberAndProject";
 
-function useTimingText({ start, end, breakMin, kind }: TimeEntry): string {
+function useTimingText({ start, end, breakMin, kind }: TimeEntry, label: EntryLabel): string {
   const { t } = useTranslation();
   const { formatDate, formatTime, timeZone } = useFormatter();
 
@@ -30,7 +29,7 @@ function useTimingText({ start, end, breakMin, kind }: TimeEntry): string {
     end
       ? `${formatTime(start)}–${formatEnd(end)}`
       : t("time.timer.since", { time: formatTime(start) }),
-    kind === "travel" && t("time.kinds.travel"),
+    kind === "travel" && label !== "kind" && t("time.kinds.travel"),
     breakMin > 0 && t("time.breakMinutes", { minutes: breakMin }),
   ]
     .filter(Boolean)
@@ -50,23 +49,30 @@ export function TimeEntryRow({
   const member = useCompanyRecord("members", entry.memberId);
   const project = useCompanyRecord("projects", entry.projectId);
   const isWritable = useIsProjectWritable(entry.projectId);
-  const timingText = useTimingText(entry);
+  const timingText = useTimingText(entry, label);
   const isUnconfirmed = needsConfirmation(entry);
   const subtitleLines = [
-    label === "both" && project?.name,
+    label === "memberAndProject" && project?.name,
     timingText,
     entry.note,
     isUnconfirmed && t("time.longEntry.unconfirmed"),
   ];
+  const titles = {
+    kind: t(`time.kinds.${entry.kind}`),
+    member: member?.name,
+    project: project?.name,
+    memberAndProject: member?.name,
+  };
+  const isMemberNamed = label === "member" || label === "memberAndProject";
   const statusLabel = t(entry.breakStartedAt ? "time.break" : "time.timer.running");
 
   return (
     <ListRow
-      title={(label === "project" ? project : member)?.name ?? ""}
+      title={titles[label] ?? ""}
       subtitle={subtitleLines.filter(Boolean).join("\n")}
       subtitleColor={isUnconfirmed ? "warning" : undefined}
-      icon={KIND_ICONS[entry.kind]}
-      leading={label !== "project" && member ? <Avatar person={member} /> : undefined}
+      icon={TIME_KIND_ICONS[entry.kind]}
+      leading={isMemberNamed && member ? <Avatar person={member} /> : undefined}
       value={
         entry.end ? formatDuration(calculateWorkedMinutes(entry, Date.parse(entry.end))) : undefined
       }

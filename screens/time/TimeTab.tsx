@@ -39,6 +39,7 @@ export function TimeTab({ projectId }: ProjectProps): ReactElement | null {
   const navigation = useNavigation();
   const project = useCompanyRecord("projects", projectId);
   const entries = useProjectRecords("timeEntries", projectId);
+  const { canManage } = usePermissions();
   const { startTimer } = useTimer();
   if (!project) {
     return null;
@@ -74,7 +75,7 @@ export function TimeTab({ projectId }: ProjectProps): ReactElement | null {
   );
   return (
     <>
-      <TimeEntryList entries={entries} label="member" header={header} />
+      <TimeEntryList entries={entries} label={canManage ? "member" : "kind"} header={header} />
       {isWritable && <FloatingButton {...addAction} />}
     </>
   );

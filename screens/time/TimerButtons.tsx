@@ -2,6 +2,7 @@ import { type ComponentProps, type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TIME_KIND_ICONS } from "./icons";
 import { useTimer } from "./useTimer";
 import { type Action, Button } from "../../components";
 import { layout } from "../../constants/styles";
@@ -25,7 +26,7 @@ function useTimerActions({ project, timer }: TimerButtonsProps): [left: Action, 
     return [
       {
         label: t("time.kinds.travel"),
-        icon: "truck-outline",
+        icon: TIME_KIND_ICONS.travel,
         onPress: () => startTimer(project, "travel"),
       },
       { label: t("time.timer.start"), icon: "play", onPress: startWork },
@@ -65,11 +66,12 @@ function ToggleButton({ onPress, ...props }: ComponentProps<typeof Button>): Rea
 
 export function TimerButtons(props: TimerButtonsProps): ReactElement {
   const [leftAction, rightAction] = useTimerActions(props);
-  const isOnBreak = Boolean(props.timer?.breakStartedAt);
+  // After a break or a journey, the likely next step is to work, not to stop.
+  const isLeftPrimary = Boolean(props.timer?.breakStartedAt) || props.timer?.kind === "travel";
   return (
     <View style={styles.row}>
-      <ToggleButton {...leftAction} variant={isOnBreak ? "accent" : "onBrand"} />
-      <ToggleButton {...rightAction} variant={isOnBreak ? "onBrand" : "accent"} />
+      <ToggleButton {...leftAction} variant={isLeftPrimary ? "accent" : "onBrand"} />
+      <ToggleButton {...rightAction} variant={isLeftPrimary ? "onBrand" : "accent"} />
     </View>
   );
 }

@@ -42,9 +42,10 @@ function TimerStartButton({ timer }: { timer: TimeEntry }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const openEntry = useOpenTimeEntry();
+  const sinceKey = timer.kind === "travel" ? "time.timer.travelSince" : "time.timer.since";
   const text = timer.breakStartedAt
     ? t("time.timer.breakSince", { time: formatTime(timer.breakStartedAt) })
-    : t("time.timer.since", { time: formatTime(timer.start) });
+    : t(sinceKey, { time: formatTime(timer.start) });
   return (
     <Touchable
       aria-label={`${t("time.timer.edit")}: ${text}`}

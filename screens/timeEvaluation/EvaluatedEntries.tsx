@@ -12,7 +12,7 @@ function getEntryLabel({ memberId, projectId }: EvaluationFilter): EntryLabel {
   if (memberId) {
     return "project";
   }
-  return projectId ? "member" : "both";
+  return projectId ? "member" : "memberAndProject";
 }
 
 export function EvaluatedEntries({ filter, header }: EvaluationListProps): ReactElement {

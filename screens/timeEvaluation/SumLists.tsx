@@ -103,10 +103,11 @@ export function PersonSums({
 export function ProjectSums({ filter, totals, header }: EvaluationListProps): ReactElement {
   const projectsById = useCompanyTable("projects");
   const contactsById = useCompanyTable("contacts");
-  const sums = listLargestFirst(totals.secondsByProjectId).map(({ id, minutes }) => ({
+  const sums = listLargestFirst(totals.secondsByProjectId).map(({ id, minutes }): Sum => ({
     id,
     minutes,
     filter: { ...filter, projectId: id },
+    icon: "briefcase-outline",
     title: projectsById[id]?.name ?? "",
     subtitle: contactsById[projectsById[id]?.contactId ?? ""]?.name,
   }));
@@ -118,12 +119,13 @@ export function WeekSums({ filter, chart, header }: EvaluationListProps): ReactE
   const sums = splitRange(filter.period, "week")
     .map((week) => ({ week, minutes: sumChartMinutes(chart, week) }))
     .filter(({ minutes }) => minutes > 0)
-    .map(({ week, minutes }) => {
+    .map(({ week, minutes }): Sum => {
       const { title, dates } = describePeriod(week);
       return {
         id: week.start,
         minutes,
         filter: { ...filter, period: week },
+        icon: "calendar-week-outline",
         title,
         subtitle: dates,
       };

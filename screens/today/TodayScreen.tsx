@@ -16,6 +16,7 @@ import {
 import { usePermissions } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectLatestEntry } from "../../store/selectors/timeSelectors";
+import { UnreadMessagesRow } from "../chat/UnreadMessagesRow";
 import { TodayReportSection } from "../dailyReports/TodayReportSection";
 import { PlannedTodaySection } from "../planning/PlannedTodaySection";
 import { MyTasksSection } from "../tasks/MyTasksSection";
@@ -73,6 +74,7 @@ function Workday(): ReactElement {
       />
       <UnconfirmedEntryNotice openProjects={sites} />
       <SiteActions projectId={site.id} />
+      <UnreadMessagesRow projectId={site.id} />
       <PlannedTodaySection />
       <MyTasksSection />
       <TodayReportSection currentProjectId={site.id} />

@@ -2,8 +2,9 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FreeItemFields } from "./FreeItemFields";
 import type { UsageInput } from "./usageSchema";
-import { FormTextField, PickerField, SegmentedControl } from "../../components";
+import { PickerField } from "../../components";
 import { listRecentItemIds, USAGE_KINDS } from "../../domain/usages";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useCompanyRecords } from "../../hooks/useRecords";
@@ -14,7 +15,6 @@ import type { ProjectProps } from "../../types/navigation";
 import type { CatalogItem, Usage } from "../../types/records";
 import { CatalogItemSheet } from "../catalog/CatalogItemSheet";
 
-const DEFAULT_UNITS = { material: "pc", machine: "h" } as const;
 const AS_USER_INPUT = { shouldDirty: true };
 
 const selectSiteAndOwnUsages = createCrossProjectSelector(
@@ -28,32 +28,6 @@ function useRecentItemIds(projectId: string): string[] {
     selectSiteAndOwnUsages(state, projectId, selectMemberId(state)),
   );
   return useMemo(() => listRecentItemIds(usages), [usages]);
-}
-
-function FreeItemFields(): ReactElement {
-  const { t } = useTranslation();
-  const { control, setValue } = useFormContext<UsageInput>();
-  const kind = useWatch({ control, name: "kind" });
-
-  function selectKind(nextKind: Usage["kind"]): void {
-    if (nextKind !== kind) {
-      setValue("kind", nextKind, AS_USER_INPUT);
-      setValue("unit", DEFAULT_UNITS[nextKind]);
-      setValue("hours", "");
-    }
-  }
-
-  return (
-    <>
-      <SegmentedControl
-        label={t("usages.kind")}
-        options={USAGE_KINDS.map((value) => ({ value, label: t(`usages.kinds.${value}`) }))}
-        value={kind}
-        onChange={selectKind}
-      />
-      <FormTextField control={control} name="freeName" label={t("usages.name")} />
-    </>
-  );
 }
 
 /** Chooses a catalogue item or describes a free one. A new usage starts with the open catalogue. */
@@ -100,7 +74,7 @@ export function UsageItemFields({
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      {itemId === null && <FreeItemFields />}
+      {itemId === null && <FreeItemFields projectId={projectId} />}
       {isSheetOpen && (
         <CatalogItemSheet
           title={t("usages.title")}

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { MaterialsTab } from "./MaterialsTab";
 import { UsageFormScreen } from "./UsageFormScreen";
 import { buildRecord } from "../../test/factories";
-import { fillFields, listQueuedRequests, pressButton } from "../../test/interactions";
+import { fillFields, listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import { buildUsage, SITE } from "../../test/siteWorkFactories";
 
@@ -22,6 +22,19 @@ it("logs the hours of a catalogue machine", async () => {
 
   expect(listQueuedRequests(phone)).toMatchObject([
     { body: { itemId: item.id, kind: "machine", qty: "2.500", hours: 2.5, unitPrice: null } },
+  ]);
+});
+
+it("takes name and unit from a suggestion", async () => {
+  const records = { projects, usages: [buildUsage()] };
+  const phone = await renderScreen(UsageFormScreen, { params, records });
+
+  await pressControl("radio", "Tile adhesive");
+  await fillFields({ Quantity: "25" });
+  await pressButton("Save");
+
+  expect(listQueuedRequests(phone)).toMatchObject([
+    { body: { freeName: "Tile adhesive", unit: "kg" } },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { markChannelRead, storeMessages } from "./chatStorageThunks";
+import { loadChannel, markChannelRead, storeMessages } from "./chatStorageThunks";
 import { type ChatMessage, getLastSequence, hasOlderMessages } from "../../domain/chat";
 import { fetchMessages } from "../../services/chatService";
 import { messagesReceived } from "../chatSlice";
@@ -42,6 +42,16 @@ export function fetchMissedMessages(channelId: string, latestSequence: number): 
       await dispatch(addMessages(channelId, page.items));
       after = page.nextCursor;
     }
+  };
+}
+
+/** Stores a closed chat's new messages for reading offline. Opening it repeats a failed fetch. */
+export function prefetchMessages(channelId: string, latestSequence: number): AppThunk {
+  return async (dispatch, getState) => {
+    if (!getState().chat.channels[channelId]) {
+      await dispatch(loadChannel(channelId));
+    }
+    await dispatch(fetchMissedMessages(channelId, latestSequence)).catch(() => undefined);
   };
 }
 

@@ -9,6 +9,7 @@ import { BoardGrid } from "./BoardGrid";
 import { CellSheet } from "./CellSheet";
 import { ConflictBanner } from "./ConflictBanner";
 import { DragPreview } from "./DragFeedback";
+import { InviteBanner } from "./InviteBanner";
 import { ProjectTray } from "./ProjectTray";
 import { type Board, useBoard } from "./useBoard";
 import { useBoardDrag } from "./useBoardDrag";
@@ -128,6 +129,7 @@ export function PlanningBoard({ weekStart }: { weekStart: string }): ReactElemen
   return (
     <>
       <ConflictBanner conflicts={conflicts} />
+      {assignments.length === 0 && <InviteBanner />}
       <InteractiveBoard board={board} weekStart={weekStart} />
     </>
   );
