@@ -28,6 +28,7 @@ export const dailyReports = {
   submittedAt: "Abgegeben am {{time}}",
   notSubmitted: "Nicht abgegeben",
   savePdf: "PDF unter Dokumente ablegen",
+  savePdfHint: "Alle im Projekt sehen das PDF.",
   reopen: "Bericht wieder öffnen",
   listScopeHint:
     "Fehlende Berichte erscheinen {{dayCount}} Tage lang. Berichte länger abgeschlossener Projekte finden Sie im jeweiligen Projekt.",

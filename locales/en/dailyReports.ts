@@ -28,6 +28,7 @@ export const dailyReports = {
   submittedAt: "Submitted {{time}}",
   notSubmitted: "Not submitted",
   savePdf: "Save PDF to Documents",
+  savePdfHint: "Everyone in the project can see the PDF.",
   reopen: "Reopen report",
   listScopeHint:
     "Reports count as missing for {{dayCount}} days. Reports of projects closed some time ago are in the project itself.",

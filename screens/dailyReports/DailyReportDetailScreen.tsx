@@ -107,6 +107,9 @@ function PrintBar({ report, content }: ReportProps & { content: ReportContent })
   const [printReport, isPrinting] = useAction(usePrintReport(report, content));
   return (
     <BottomBar>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t("dailyReports.savePdfHint")}
+      </AppText>
       <Button
         icon="file-document-outline"
         label={t("dailyReports.savePdf")}

@@ -71,7 +71,7 @@ function BarColumn({ bar, maxMinutes, isNarrow }: BarColumnProps): ReactElement 
     >
       {!isNarrow && bar.minutes > 0 && (
         <AppText {...AXIS_TEXT_PROPS} weight="semibold" isNumeric>
-          {formatNumber(hours.toFixed(hours < 10 ? 1 : 0))}
+          {formatNumber(hours.toFixed(hours < 100 ? 1 : 0))}
         </AppText>
       )}
       <View
