@@ -5,15 +5,17 @@ import logging
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.tokens import TokenClaims
 from lotwerk.calcdocs.content import CalcDocContent, resolve_draft_content
 from lotwerk.calcdocs.drafts import require_draft
 from lotwerk.calcdocs.models import CalcDoc, CalcDocKind
+from lotwerk.companies.models import Company
 from lotwerk.documents.models import Document
 from lotwerk.einvoices.formats import build_xrechnung_xml, build_zugferd_pdf
 from lotwerk.files.models import DiscardedObject, StoredFile
-from lotwerk.files.store import put_object
+from lotwerk.files.store import purge_discarded_objects, put_object
 from lotwerk.letters.renderer import render_letter
 from lotwerk.letters.wording import Wording
 from lotwerk.members.models import Member, Role
@@ -104,6 +106,15 @@ async def attach_files(
     await insert_record(transaction, document)
 
 
+async def create_owner_transaction(
+    resources: Resources, session: AsyncSession, company: Company
+) -> WriteTransaction:
+    """Write as an owner: the member who finalised may have lost that permission since."""
+    select_owners = select(Member).filter_by(company_id=company.id, role=Role.OWNER)
+    owner = (await session.scalars(select_owners.limit(1))).one()
+    return WriteTransaction(session, owner, company, resources.get_current_time())
+
+
 async def store_final_files(resources: Resources, calcdoc_id: UUID) -> None:
     """Give a final document its files. Of concurrent calls, the first to commit wins."""
     select_unrendered = select(CalcDoc).where(CalcDoc.id == calcdoc_id, IS_UNRENDERED)
@@ -119,13 +130,12 @@ async def store_final_files(resources: Resources, calcdoc_id: UUID) -> None:
         if company is None or calcdoc is None:
             object_keys = [stored_file.object_key for stored_file in stored_files.values()]
             session.add_all(DiscardedObject(object_key=key) for key in object_keys)
-            return
-        # Write as an owner: the member who finalised may have lost that permission since.
-        select_owners = select(Member).filter_by(company_id=company.id, role=Role.OWNER)
-        owner = (await session.scalars(select_owners.limit(1))).one()
-        transaction = WriteTransaction(session, owner, company, resources.get_current_time())
-        await attach_files(transaction, calcdoc, stored_files)
-        await publish_changes(transaction)
+        else:
+            transaction = await create_owner_transaction(resources, session, company)
+            await attach_files(transaction, calcdoc, stored_files)
+            await publish_changes(transaction)
+    # Removes this call's objects if another call won, or a logo that only this document owned.
+    await purge_discarded_objects(resources)
 
 
 async def try_store_final_files(resources: Resources, calcdoc_id: UUID) -> None:

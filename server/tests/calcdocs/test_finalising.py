@@ -1,4 +1,6 @@
+import asyncio
 from unittest.mock import Mock, patch
+from uuid import UUID
 
 import pytest
 
@@ -142,6 +144,16 @@ def test_periodic_job_renders_missing_pdf(owner_client, resources, unrendered_in
 
     invoice = get_calcdoc(owner_client, unrendered_invoice)
     assert "RE-2027-0001" in read_pdf_text(owner_client, invoice)
+
+
+def test_concurrent_rendering_leaves_one_object(owner_client, resources, unrendered_invoice):
+    async def render_twice():
+        calcdoc_id = UUID(unrendered_invoice["id"])
+        await asyncio.gather(*(files.store_final_files(resources, calcdoc_id) for _ in range(2)))
+
+    owner_client.http_client.portal.call(render_twice)
+
+    assert len(resources.file_store.list(owner_client.member["companyId"]).collect()) == 1
 
 
 def test_repeated_finalising_adds_no_second_document(owner_client, project):
