@@ -57,6 +57,12 @@ it("counts only payments on unsettled progress invoices as progress payments", (
   expect(sumProgressPayments(invoices, payments)).toBe("50.00");
 });
 
+it("counts a payment on a cancelled progress invoice as a progress payment", () => {
+  const invoice = buildIssuedInvoice({ invoiceType: "progress", cancelledById: "cancellation" });
+
+  expect(sumProgressPayments([invoice], [buildPayment(invoice, "50.00")])).toBe("50.00");
+});
+
 it("sorts drafts first and then the newest document", () => {
   const [older, newer] = ["2026-12-01", "2027-01-05"].map((issueDate) =>
     buildFinalQuote({ issueDate }),

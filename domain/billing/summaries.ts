@@ -74,18 +74,19 @@ export function sumOutstanding(summaries: readonly CalcDocSummary[]): string {
   return sumAmounts(summaries.map(calculateOpenAmount).filter((amount) => Number(amount) > 0));
 }
 
-/** Returns what a final invoice would deduct now. */
+/** Returns what a final invoice would deduct now, from cancelled progress invoices too. */
 export function sumProgressPayments(
   calcDocs: readonly CalcDoc[],
   payments: readonly Payment[],
 ): string {
-  const invoiceIds = new Set(calcDocs.filter(isUnsettledProgressInvoice).map(({ id }) => id));
+  const invoices = calcDocs.filter((item) => item.invoiceType === "progress" && !item.settledById);
+  const invoiceIds = new Set(invoices.map(({ id }) => id));
   return sumPayments(payments.filter((payment) => invoiceIds.has(payment.calcdocId)));
 }
 
 function getInvoiceState(summary: CalcDocSummary, today: string): CalcDocState {
   if (!isEffectiveInvoice(summary)) {
-    return summary.settledById ? "settled" : "cancelled";
+    return summary.settledById && !summary.cancelledById ? "settled" : "cancelled";
   }
   const openAmount = Number(calculateOpenAmount(summary));
   if (openAmount <= 0) {

@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from lotwerk.calcdocs.models import CalcDoc, CalcDocKind, InvoiceType
-from lotwerk.calcdocs.queries import list_effective_invoices
+from lotwerk.calcdocs.queries import list_invoices_to_settle, list_payments_to_transfer
 from lotwerk.calcdocs.schemas import CalcDocRead
 from lotwerk.calcdocs.snapshot import (
     Buyer,
@@ -30,8 +30,6 @@ from lotwerk.records.queries import get_visible_record
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.transactions import Transaction
 
-IS_PROGRESS_INVOICE = CalcDoc.invoice_type == InvoiceType.PROGRESS
-
 
 class CalcDocContent(CalcDocRead):
     """A final document, or a draft as it would be if it were finalised now, without a number."""
@@ -46,8 +44,13 @@ class CalcDocContent(CalcDocRead):
         return self.invoice_type is InvoiceType.CANCELLATION
 
     @property
+    def balance(self) -> Decimal:
+        """What the customer owes on the issue date. A negative amount is owed to the customer."""
+        return self.amount_due - self.snapshot.transferred_amount
+
+    @property
     def is_payable(self) -> bool:
-        return self.kind is CalcDocKind.INVOICE and not self.is_cancellation and self.amount_due > 0
+        return self.kind is CalcDocKind.INVOICE and not self.is_cancellation and self.balance > 0
 
     @property
     def applied_tax_rate(self) -> Decimal:
@@ -65,11 +68,8 @@ async def find_reference(
 
 async def list_prepayments(transaction: Transaction, draft: CalcDoc) -> list[Prepayment]:
     """Return what a final invoice deducts: the payments actually received (§ 14(5) UStG)."""
-    if draft.invoice_type is not InvoiceType.FINAL:
-        return []
-    invoices = await list_effective_invoices(transaction, draft.project_id, IS_PROGRESS_INVOICE)
     prepayments = []
-    for invoice in invoices:
+    for invoice in await list_invoices_to_settle(transaction, draft):
         paid_amount = await sum_payments(transaction, invoice)
         tax = calculate_included_tax(paid_amount=paid_amount, tax=invoice.tax, gross=invoice.gross)
         reference = DocumentReference.model_validate(invoice)
@@ -93,6 +93,7 @@ async def resolve_draft_content(
     transaction: Transaction, draft: CalcDoc, project: Project
 ) -> CalcDocContent:
     contact = await get_visible_record(transaction, Contact, project.contact_id)
+    transferred_payments = await list_payments_to_transfer(transaction, draft)
     snapshot = CalcDocSnapshot(
         seller=Seller.model_validate(transaction.company),
         buyer=Buyer.model_validate(contact),
@@ -100,6 +101,7 @@ async def resolve_draft_content(
         quote=await find_reference(transaction, draft.quote_id),
         original=await find_reference(transaction, draft.original_id),
         prepayments=await list_prepayments(transaction, draft),
+        transferred_amount=sum_amounts(payment.amount for payment in transferred_payments),
     )
     amount_due = draft.gross - sum_amounts(prepayment.gross for prepayment in snapshot.prepayments)
     require_amount_in_range(amount_due, field_name="amount_due")

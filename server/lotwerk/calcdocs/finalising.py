@@ -3,17 +3,16 @@
 from uuid import UUID
 
 from lotwerk.auth.tokens import TokenClaims
-from lotwerk.calcdocs.content import IS_PROGRESS_INVOICE, CalcDocContent, resolve_draft_content
+from lotwerk.calcdocs.content import CalcDocContent, resolve_draft_content
 from lotwerk.calcdocs.drafts import require_draft
 from lotwerk.calcdocs.mandatory_data import require_mandatory_data
-from lotwerk.calcdocs.models import CalcDoc, CalcDocKind, CalcDocStatus, InvoiceType
-from lotwerk.calcdocs.queries import list_effective_invoices
+from lotwerk.calcdocs.models import CalcDoc, CalcDocKind, CalcDocStatus
+from lotwerk.calcdocs.queries import list_invoices_to_settle, list_payments_to_transfer
 from lotwerk.calcdocs.schemas import CalcDocRead
 from lotwerk.calcdocs.sources import reject_billed_sources
 from lotwerk.companies.numbering import take_next_number
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
 from lotwerk.letters.renderer import require_printable
-from lotwerk.payments.service import transfer_payments
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import get_visible_record, get_writable_project
 from lotwerk.records.serialization import serialize_record
@@ -42,12 +41,10 @@ async def validate_draft(
 async def freeze_draft(
     transaction: WriteTransaction, draft: CalcDoc, content: CalcDocContent
 ) -> None:
-    if draft.original_id:
-        await transfer_payments(transaction, source_id=draft.original_id, target_id=draft.id)
-    if draft.invoice_type is InvoiceType.FINAL:
-        invoices = await list_effective_invoices(transaction, draft.project_id, IS_PROGRESS_INVOICE)
-        for invoice in invoices:
-            await update_record(transaction, invoice, {"settled_by_id": draft.id})
+    for payment in await list_payments_to_transfer(transaction, draft):
+        await update_record(transaction, payment, {"calcdoc_id": draft.id})
+    for invoice in await list_invoices_to_settle(transaction, draft):
+        await update_record(transaction, invoice, {"settled_by_id": draft.id})
     changes = content.model_dump(include=FROZEN_FIELDS) | {
         "status": CalcDocStatus.FINAL,
         "number": await take_next_number(transaction, draft.kind),

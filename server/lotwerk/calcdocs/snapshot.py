@@ -63,3 +63,5 @@ class CalcDocSnapshot(ApiModel):
     quote: DocumentReference | None
     original: DocumentReference | None
     prepayments: list[Prepayment]
+    # What the customer has paid on the cancelled invoice that this one corrects.
+    transferred_amount: Money

@@ -7,7 +7,7 @@ from sqlalchemy import cast
 from sqlalchemy.dialects.postgresql import JSONPATH
 
 from lotwerk.calcdocs.models import CalcDoc, InvoiceType
-from lotwerk.calcdocs.queries import list_effective_invoices
+from lotwerk.calcdocs.queries import IS_UNCANCELLED, list_unsettled_invoices
 from lotwerk.calcdocs.schemas import CalcDocRead, CalcLine, LineSourceKind
 from lotwerk.catalog_items.models import CatalogItem
 from lotwerk.errors import ConflictError, ErrorCode
@@ -55,13 +55,13 @@ async def check_new_references(
 
 
 async def reject_billed_sources(transaction: Transaction, draft: CalcDocRead) -> None:
-    conditions = [HAS_SOURCES]
+    conditions = [HAS_SOURCES, IS_UNCANCELLED]
     if draft.invoice_type is InvoiceType.FINAL:
         # A final invoice repeats the work of the progress invoices and deducts their payments.
         conditions.append(CalcDoc.invoice_type != InvoiceType.PROGRESS)
     numbers_by_source_id = {
         source.id: invoice.number
-        for invoice in await list_effective_invoices(transaction, draft.project_id, *conditions)
+        for invoice in await list_unsettled_invoices(transaction, draft.project_id, *conditions)
         for line in parse_lines(invoice)
         for source in line.sources
     }

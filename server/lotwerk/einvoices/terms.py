@@ -145,8 +145,8 @@ def build_amount_terms(invoice: CalcDocContent, wording: Wording) -> Terms:
         "BT-109": format_amount(invoice.net),
         "BT-110": format_amount(invoice.tax),
         "BT-112": format_amount(invoice.gross),
-        "BT-113": format_amount(invoice.gross - invoice.amount_due),
-        "BT-115": format_amount(invoice.amount_due),
+        "BT-113": format_amount(invoice.gross - invoice.balance),
+        "BT-115": format_amount(invoice.balance),
     }
 
 

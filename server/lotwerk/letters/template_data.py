@@ -123,8 +123,11 @@ def list_total_rows(content: CalcDocContent, wording: Wording) -> list[dict[str,
     for prepayment in content.snapshot.prepayments:
         label, note = wording.describe_prepayment(prepayment)
         add_row(label, -prepayment.gross, note=note)
-    if content.snapshot.prepayments:
-        add_row(wording.get_text("amount_due"), content.amount_due, is_sum=True)
+    if transferred_amount := content.snapshot.transferred_amount:
+        reference = wording.format_reference(content.snapshot.original)
+        add_row(wording.get_text("prepayment", reference=reference), -transferred_amount)
+    if content.snapshot.prepayments or transferred_amount:
+        add_row(wording.get_text("amount_due"), content.balance, is_sum=True)
     return rows
 
 
@@ -151,7 +154,7 @@ def build_payment_data(content: CalcDocContent, wording: Wording) -> dict[str, s
             payment["code_svg"] = build_payment_code_svg(
                 name=join_lines(seller.name),
                 iban=seller.iban,
-                amount=content.amount_due,
+                amount=content.balance,
                 reference=content.number,
             )
     return payment

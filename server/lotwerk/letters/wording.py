@@ -86,11 +86,11 @@ class Wording:
             return ""
         if content.is_cancellation:
             return self.get_text("cancellation_terms")
-        amount = self.format_money(abs(content.amount_due))
+        amount = self.format_money(abs(content.balance))
         if content.is_payable:
             due_date = self.format_date(content.due_date)
             return self.get_text("payment_request", amount=amount, date=due_date)
-        return self.get_text("refund" if content.amount_due else "nothing_due", amount=amount)
+        return self.get_text("refund" if content.balance else "nothing_due", amount=amount)
 
     def list_private_customer_notices(self) -> list[str]:
         content = self.content

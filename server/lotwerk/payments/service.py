@@ -1,5 +1,4 @@
 from decimal import Decimal
-from uuid import UUID
 
 from lotwerk.calcdocs.models import CalcDoc, InvoiceType
 from lotwerk.calcdocs.queries import reject_cancelled_invoice
@@ -7,8 +6,7 @@ from lotwerk.calcdocs.totals import sum_amounts
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.payments.models import Payment
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import Transaction, WriteTransaction
-from lotwerk.records.writes import update_record
+from lotwerk.records.transactions import Transaction
 
 
 async def sum_payments(transaction: Transaction, invoice: CalcDoc) -> Decimal:
@@ -37,12 +35,3 @@ async def require_open_amount(
             f"added_amount={added_amount} exceeds open_amount={open_amount}",
             details={"openAmount": open_amount},
         )
-
-
-async def transfer_payments(
-    transaction: WriteTransaction, *, source_id: UUID, target_id: UUID
-) -> None:
-    """Credit what was paid on a cancelled invoice to the invoice that corrects it."""
-    payments = await find_visible_records(transaction, Payment, Payment.calcdoc_id == source_id)
-    for payment in payments:
-        await update_record(transaction, payment, {"calcdoc_id": target_id})

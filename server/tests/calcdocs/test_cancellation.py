@@ -50,6 +50,19 @@ def test_corrected_invoice_takes_over_payments(owner_client, invoice):
     assert payment["calcdocId"] == draft["id"]
 
 
+@pytest.mark.parametrize(
+    ("paid_amount", "expected_text"),
+    [("100.00", "Bitte überweisen Sie 277,83 €"), ("377.83", "keine Zahlung mehr offen")],
+)
+def test_corrected_invoice_requests_only_unpaid_amount(
+    owner_client, invoice, paid_amount, expected_text
+):
+    create_payment(owner_client, invoice, paid_amount)
+    _, draft = cancel_invoice(owner_client, invoice)
+
+    assert expected_text in read_pdf_text(owner_client, finalise_draft(owner_client, draft))
+
+
 def test_invoice_cannot_be_cancelled_twice(owner_client, invoice):
     cancel_invoice(owner_client, invoice)
 

@@ -13,6 +13,7 @@ from tests.calcdocs.factories import (
     create_billable_project,
     create_payment,
     download_file,
+    finalise_draft,
     issue_invoice,
     open_pdf,
     update_company,
@@ -38,6 +39,13 @@ def issue_cancellation(client, project, *, issue_original):
     return cancellation
 
 
+def issue_correction_of_partly_paid_invoice(client, project):
+    invoice = issue_invoice(client, project)
+    create_payment(client, invoice, "100.00")
+    _, draft = cancel_invoice(client, invoice)
+    return finalise_draft(client, draft)
+
+
 INVOICE_FACTORIES = {
     "standard": issue_sample_invoice,
     "discounted": partial(issue_sample_invoice, discount_pct="3"),
@@ -46,6 +54,7 @@ INVOICE_FACTORIES = {
     "small business": partial(issue_sample_invoice, tax_treatment="small_business"),
     "progress": partial(issue_sample_invoice, invoice_type="progress"),
     "final": issue_final_invoice,
+    "correction": issue_correction_of_partly_paid_invoice,
     "cancellation": partial(issue_cancellation, issue_original=issue_sample_invoice),
     "cancellation of final": partial(issue_cancellation, issue_original=issue_final_invoice),
 }
@@ -121,6 +130,12 @@ def test_credit_note_states_positive_amount(owner_client, project):
     cancellation = issue_cancellation(owner_client, project, issue_original=issue_invoice)
 
     assert find_text(read_embedded_xml(owner_client, cancellation), "GrandTotalAmount") == "119.00"
+
+
+def test_corrected_invoice_states_only_unpaid_amount_as_due(owner_client, project):
+    invoice = issue_correction_of_partly_paid_invoice(owner_client, project)
+
+    assert find_text(read_embedded_xml(owner_client, invoice), "DuePayableAmount") == "19.00"
 
 
 def test_markup_in_customer_name_stays_text(owner_client):

@@ -11,7 +11,7 @@ from tests.calcdocs.factories import (
     post_payment,
     read_pdf_text,
 )
-from tests.factories import read_error
+from tests.factories import list_records, read_error, update_record
 
 
 @pytest.fixture(name="progress_invoice")
@@ -76,3 +76,31 @@ def test_corrected_final_invoice_deducts_payments_again(owner_client, project, p
     _, draft = cancel_invoice(owner_client, issue_final_invoice(owner_client, project))
 
     assert finalise_draft(owner_client, draft)["amountDue"] == "8330.00"
+
+
+def test_final_invoice_deducts_payment_on_cancelled_progress_invoice(
+    owner_client, project, progress_invoice
+):
+    create_payment(owner_client, progress_invoice, "3570.00")
+    cancel_invoice(owner_client, progress_invoice)
+
+    assert issue_final_invoice(owner_client, project)["amountDue"] == "8330.00"
+
+
+def test_final_invoice_omits_unpaid_cancelled_progress_invoice(
+    owner_client, project, progress_invoice
+):
+    cancel_invoice(owner_client, progress_invoice)
+
+    assert issue_final_invoice(owner_client, project)["snapshot"]["prepayments"] == []
+
+
+def test_deducted_payment_does_not_move_to_corrected_invoice(owner_client, progress_invoice):
+    create_payment(owner_client, progress_invoice, "1190.00")
+    _, draft = cancel_invoice(owner_client, progress_invoice)
+    update_record(owner_client, "/calcdocs", draft, invoice_type="final")
+
+    finalise_draft(owner_client, draft)
+
+    [payment] = list_records(owner_client, "/payments")
+    assert payment["calcdocId"] == progress_invoice["id"]
