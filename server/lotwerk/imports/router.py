@@ -47,6 +47,8 @@ async def begin_import(
 ) -> AsyncIterator[WriteTransaction]:
     with suppress(DryRunError):
         async with begin_write(resources, claims) as transaction:
+            # The role may have changed while the file was parsed.
+            require_office(transaction.member)
             yield transaction
             if is_dry_run:
                 raise DryRunError

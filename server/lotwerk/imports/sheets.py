@@ -8,7 +8,7 @@ from itertools import islice
 from zipfile import BadZipFile, ZipFile
 
 import charset_normalizer
-from python_calamine import CalamineError, CalamineWorkbook
+from python_calamine import CalamineError, CalamineWorkbook, CellError
 
 from lotwerk.imports.problems import FileProblem, UnreadableFileError
 from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_UNPACKED_ARCHIVE_BYTES
@@ -34,7 +34,7 @@ def decode_text(content: bytes) -> str:
 
 def check_unpacked_size(archive: ZipFile) -> None:
     if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_ARCHIVE_BYTES:
-        raise UnreadableFileError(FileProblem.ARCHIVE_TOO_LARGE)
+        raise UnreadableFileError(FileProblem.ARCHIVE_TOO_LARGE, limit=MAX_UNPACKED_ARCHIVE_BYTES)
 
 
 def check_row_count(row_count: int, *, limit: int = MAX_IMPORT_ROWS) -> None:
@@ -65,6 +65,8 @@ def read_csv_grid(text: str) -> Grid:
 
 
 def convert_worksheet_cell(value: object) -> Cell:
+    if isinstance(value, CellError):
+        return value.value
     if isinstance(value, float):
         # Excel shows 15 significant digits; further ones are binary rounding noise.
         return Decimal(f"{value:.15g}")
@@ -81,7 +83,8 @@ def read_workbook_grids(content: bytes) -> dict[str, Grid]:
             sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
             check_row_count(sheet.total_height, limit=MAX_GRID_ROW_COUNT)
             if sheet.height > 0:
-                rows = sheet.to_python(skip_empty_area=False)
+                # By default, calamine reads an error such as #NAME? as an empty cell.
+                rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)
                 grids[sheet.name] = [
                     [convert_worksheet_cell(value) for value in row] for row in rows
                 ]

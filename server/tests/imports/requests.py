@@ -7,6 +7,8 @@ from tests.clients import read_success
 
 SPREADSHEET_NAMESPACE = "http://schemas.openxmlformats.org/spreadsheetml/2006/main"
 RELATIONSHIP_NAMESPACE = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
+# What Excel makes of a phone number that it takes for a formula.
+ERROR_CELL = "#NAME?"
 
 
 def post_import(client, target, content, *, is_dry_run=False, options=None, **form):
@@ -31,6 +33,8 @@ def build_zip(contents_by_name):
 
 
 def build_cell_xml(value):
+    if value == ERROR_CELL:
+        return f'<c t="e"><v>{value}</v></c>'
     if isinstance(value, str):
         return f'<c t="inlineStr"><is><t>{escape(value)}</t></is></c>'
     return f"<c><v>{value}</v></c>"

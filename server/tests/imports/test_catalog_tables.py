@@ -63,6 +63,7 @@ def test_number_cell_of_workbook_is_not_ambiguous(owner_client):
         ("1;Bad;St;-5", "Preis (€)", "invalid_number"),
         ("1;Bad;Fuder;5", "Einheit", "unknown_value"),
         ("1;Bad;qm;5;l*x", "Formel", "invalid_formula"),
+        ("1;Bad;qm;5;l/0", "Formel", "invalid_formula"),
         ("1;Bad;;5", "", "missing_unit"),
         ("1;Bad;St;", "", "missing_price"),
     ],

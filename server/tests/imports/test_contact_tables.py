@@ -1,8 +1,8 @@
 import pytest
 
-from lotwerk.input_limits import MAX_IMPORT_ROWS
+from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_NOTE_LENGTH
 from tests.factories import create_contact, list_records, read_error
-from tests.imports.requests import build_workbook, post_import, run_import
+from tests.imports.requests import ERROR_CELL, build_workbook, post_import, run_import
 
 CLEAN_CSV = """Name;Straße;PLZ;Ort
 Jürgen Müller;Königsbrücker Straße 5;01099;Dresden
@@ -176,3 +176,19 @@ def test_export_imports_again_unchanged(owner_client, other_company_client, lang
 
     [imported] = list_records(other_company_client, "/contacts")
     assert imported | {"id": contact["id"]} == contact
+
+
+def test_row_is_skipped_when_merged_notes_exceed_limit(owner_client):
+    create_contact(owner_client, name="Petra Weber", notes="x" * MAX_NOTE_LENGTH)
+
+    report = run_import(owner_client, "contacts", "Name;Notizen\nPetra Weber;Hund im Hof")
+
+    assert [row["problem"] for row in report["skippedRows"]] == ["too_long"]
+
+
+def test_error_cell_of_workbook_is_reported(owner_client):
+    workbook = build_workbook(Liste=[["Name", "Telefon"], ["Petra Weber", ERROR_CELL]])
+
+    [skipped] = run_import(owner_client, "contacts", workbook)["skippedRows"]
+
+    assert (skipped["column"], skipped["problem"]) == ("Telefon", "damaged_by_spreadsheet")

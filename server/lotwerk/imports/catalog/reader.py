@@ -4,7 +4,8 @@ from decimal import ROUND_HALF_UP, Decimal
 from functools import partial
 
 from lotwerk.catalog_items.schemas import CatalogItemCreate
-from lotwerk.formulas import FormulaError, parse_formula
+from lotwerk.errors import InvalidInputError
+from lotwerk.formulas import parse_formula
 from lotwerk.imports.catalog.vocabulary import HEADERS, ITEM_KINDS, TRADES
 from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.rows import Row
@@ -46,7 +47,7 @@ def read_formula(row: Row) -> str:
         return ""
     try:
         parse_formula(cell.text)
-    except FormulaError:
+    except InvalidInputError:
         raise cell.create_error(RowProblem.INVALID_FORMULA) from None
     return cell.text
 

@@ -9,6 +9,7 @@ from lotwerk.contacts.schemas import ContactCreate
 from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.schemas import ImportReport
 from lotwerk.imports.values import normalize_keyword
+from lotwerk.input_limits import MAX_LIST_LENGTH, MAX_NOTE_LENGTH
 from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import WriteTransaction
 from lotwerk.records.writes import insert_records, update_record
@@ -17,6 +18,7 @@ Fields = dict[str, Any]
 
 # "+49 171 3920045" and "0171/3920045" agree in their last digits.
 COMPARED_PHONE_DIGIT_COUNT = 8
+MAX_MERGED_LENGTHS = {"notes": MAX_NOTE_LENGTH, "phones": MAX_LIST_LENGTH}
 
 
 def get_phone_key(phone: Fields) -> str:
@@ -64,6 +66,23 @@ def find_best_match(namesakes: list[Contact], payload: ContactCreate) -> Contact
     )
 
 
+async def merge_row(
+    transaction: WriteTransaction,
+    report: ImportReport,
+    contact: Contact,
+    *,
+    row_number: int,
+    imported: Fields,
+) -> None:
+    changes = list_changes(vars(contact), imported)
+    if any(len(changes.get(name, "")) > limit for name, limit in MAX_MERGED_LENGTHS.items()):
+        report.add_skipped_row(row_number, RowError(RowProblem.TOO_LONG, value=contact.name))
+        return
+    report.count_match(has_changes=bool(changes))
+    if changes:
+        await update_record(transaction, contact, clear_outdated_coordinates(contact, changes))
+
+
 async def merge_contacts(
     transaction: WriteTransaction, report: ImportReport, *, payloads: dict[int, ContactCreate]
 ) -> None:
@@ -78,12 +97,7 @@ async def merge_contacts(
         namesakes = unmatched_by_name[normalize_keyword(payload.name)]
         if contact := find_best_match(namesakes, payload):
             namesakes.remove(contact)
-            changes = list_changes(vars(contact), imported)
-            report.count_match(has_changes=bool(changes))
-            if changes:
-                await update_record(
-                    transaction, contact, clear_outdated_coordinates(contact, changes)
-                )
+            await merge_row(transaction, report, contact, row_number=row_number, imported=imported)
         elif repr(imported) in previous_rows:
             report.add_skipped_row(row_number, RowError(RowProblem.DUPLICATE, value=payload.name))
         else:
