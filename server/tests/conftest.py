@@ -13,6 +13,7 @@ from lotwerk.main import create_app
 from lotwerk.provisioning import drop_database, provision_database
 from lotwerk.settings import Settings
 from tests.clients import join_company, sign_up_company
+from tests.factories import create_project
 
 DEFAULT_DATABASE_URL = "postgresql://localhost:5432/lotwerk"
 DEFAULT_TIME = datetime(2027, 1, 12, 10, 0, tzinfo=UTC)
@@ -109,3 +110,14 @@ def worker_client(owner_client):
 @pytest.fixture
 def other_company_client(anonymous_client):
     return sign_up_company(anonymous_client)
+
+
+@pytest.fixture
+def project(owner_client, worker_client):
+    """A project to which the worker is assigned."""
+    return create_project(owner_client, member_ids=[worker_client.member_id])
+
+
+@pytest.fixture
+def project_id(project):
+    return project["id"]

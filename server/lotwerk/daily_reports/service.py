@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import select
 
 from lotwerk.daily_reports.models import DailyReport, DailyReportStatus
-from lotwerk.daily_reports.schemas import DailyReportCreate
+from lotwerk.daily_reports.schemas import DailyReportCreate, DailyReportFields
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
 from lotwerk.files.models import FileLink
 from lotwerk.files.ownership import FileRefNotFoundError
@@ -76,10 +76,24 @@ async def reopen_daily_report(transaction: WriteTransaction, report: DailyReport
     await update_record(transaction, report, {"status": DailyReportStatus.DRAFT, **cleared_fields})
 
 
+def reject_signed_content_change(report: DailyReport, changes: dict[str, Any]) -> None:
+    if report.signature is None:
+        return
+    # Parsing gives the stored JSON the value types that `changes` has.
+    stored = DailyReportFields.model_validate(report).model_dump()
+    updated = stored | changes
+    if updated["signature"] == stored["signature"] and updated["content"] != stored["content"]:
+        raise InvalidInputError(
+            ErrorCode.VALIDATION_FAILED,
+            f"content of daily_report_id={report.id} changes only together with its signature",
+        )
+
+
 async def apply_daily_report_changes(
     transaction: WriteTransaction, report: DailyReport, *, changes: dict[str, Any]
 ) -> None:
     if report.status is DailyReportStatus.DRAFT:
+        reject_signed_content_change(report, changes)
         fields = {"signature": report.signature, "content": report.content} | changes
         derived_fields = derive_submission_fields(transaction, fields)
         await update_record(transaction, report, changes | derived_fields)

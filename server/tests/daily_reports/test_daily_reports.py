@@ -28,11 +28,6 @@ CONTENT = {
 SIGNATURE = {"signerName": "Petra Weber", "path": "M10 20L30 40", "signedAt": TAKEN_AT}
 
 
-@pytest.fixture(name="project")
-def create_assigned_project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
-
-
 @pytest.fixture(name="draft")
 def create_draft(worker_client, project):
     return read_success(post_report(worker_client, project))
@@ -107,6 +102,21 @@ def test_signed_draft_is_submitted_with_signed_content(worker_client, draft):
     response = patch_report(worker_client, draft, status="submitted")
 
     assert read_success(response)["content"] == CONTENT
+
+
+def test_signed_content_cannot_change_under_its_signature(worker_client, draft):
+    read_success(patch_report(worker_client, draft, signature=SIGNATURE, content=CONTENT))
+
+    response = patch_report(worker_client, draft, content=CONTENT | {"usages": []})
+
+    assert read_error(response) == (422, "validation_failed")
+
+
+def test_signed_content_can_be_sent_again(worker_client, draft):
+    fields = {"signature": SIGNATURE, "content": CONTENT}
+    read_success(patch_report(worker_client, draft, **fields))
+
+    assert patch_report(worker_client, draft, status="submitted", **fields).status_code == 200
 
 
 def test_removing_signature_clears_content(worker_client, draft):
