@@ -4,13 +4,8 @@ import pytest
 
 from lotwerk.input_limits import MAX_UPLOAD_BYTES
 from tests.documents.collection_case import CASE
-from tests.factories import create_project, list_records, read_error, update_record
+from tests.factories import list_records, read_error, update_record
 from tests.files.factories import create_document
-
-
-@pytest.fixture
-def project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
 @pytest.fixture

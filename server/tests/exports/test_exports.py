@@ -13,7 +13,6 @@ from tests.company_data import add_unreplicated_records, populate_company
 from tests.factories import (
     create_catalog_item,
     create_contact,
-    create_project,
     create_record,
     create_task,
     read_error,
@@ -38,11 +37,6 @@ def read_entries(archive, prefix=""):
 
 def read_files(archive):
     return read_entries(archive, "files/")
-
-
-@pytest.fixture(name="project")
-def create_assigned_project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
 def test_company_export_holds_every_kind_of_record(owner_client, execute_sql):

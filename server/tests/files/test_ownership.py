@@ -16,11 +16,6 @@ def url(request, file_ref):
     return f"/files/{file_ref}{request.param}"
 
 
-@pytest.fixture
-def project_id(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])["id"]
-
-
 def test_download_requires_a_session(anonymous_client, url):
     assert anonymous_client.get(url).status_code == 401
 

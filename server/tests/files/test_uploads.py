@@ -52,6 +52,13 @@ def test_refused_upload_leaves_no_object(owner_client, worker_client, count_obje
     assert count_objects() == 1
 
 
+@pytest.mark.parametrize("mode", ["1", "P", "LA", "I;16"])
+def test_large_png_gets_thumbnail_in_any_mode(owner_client, mode):
+    content = encode_image(Image.new(mode, (3200, 100)), "PNG")
+
+    assert download_thumbnail(owner_client, content).size == (640, 20)
+
+
 def test_empty_file_is_refused(owner_client):
     assert read_error(post_file(owner_client, b"")) == (422, "file_empty")
 

@@ -1,5 +1,3 @@
-import pytest
-
 from tests.factories import (
     create_node,
     create_project,
@@ -10,11 +8,6 @@ from tests.factories import (
     upload_file,
 )
 from tests.files.factories import build_image, create_photo
-
-
-@pytest.fixture
-def project_id(owner_client):
-    return create_project(owner_client)["id"]
 
 
 def test_photo_is_pending_until_its_file_arrives(owner_client, project_id):

@@ -28,11 +28,6 @@ def load_case(model):
     return import_module(f"tests.{model.__tablename__}.collection_case").CASE
 
 
-@pytest.fixture(name="project")
-def create_assigned_project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
-
-
 @pytest.fixture(name="payload")
 def build_case_payload(case, owner_client, project):
     return {"id": str(uuid4())} | case.build_payload(owner_client, project)

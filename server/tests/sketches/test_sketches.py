@@ -19,11 +19,6 @@ from tests.factories import (
 VECTOR_JSON = '{"version": 1, "shapes": [{"type": "text", "text": "Tür <b>"}]}'
 
 
-@pytest.fixture(name="project_id")
-def create_project_id(owner_client):
-    return create_project(owner_client)["id"]
-
-
 def post_sketch(client, **fields):
     defaults = {"vector_json": VECTOR_JSON, "png_ref": str(uuid4())}
     return client.post("/sketches", json=build_payload(**defaults | fields))

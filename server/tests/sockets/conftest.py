@@ -7,7 +7,7 @@ import pytest
 import uvicorn
 from websockets.sync.client import connect
 
-from tests.factories import create_contact, create_project
+from tests.factories import create_contact
 from tests.sockets.socket_client import SocketClient
 
 
@@ -45,11 +45,6 @@ def owner_socket(connect_member, owner_client):
 @pytest.fixture
 def worker_socket(connect_member, worker_client):
     return connect_member(worker_client)
-
-
-@pytest.fixture(name="project")
-def create_worker_project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
 @pytest.fixture

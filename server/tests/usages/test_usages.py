@@ -4,17 +4,11 @@ from tests.clients import read_success
 from tests.factories import (
     build_payload,
     create_catalog_item,
-    create_project,
     list_records,
     read_error,
     update_record,
 )
 from tests.vectors import parametrize_vectors
-
-
-@pytest.fixture(name="project")
-def create_assigned_project(owner_client, worker_client):
-    return create_project(owner_client, member_ids=[worker_client.member_id])
 
 
 @pytest.fixture(name="adhesive")
