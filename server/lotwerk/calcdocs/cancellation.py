@@ -74,10 +74,8 @@ async def build_cancellation(transaction: WriteTransaction, invoice: CalcDocCont
     cancellation.number = await take_next_number(transaction, invoice.kind)
     cancellation.issue_date = get_company_date(transaction)
     cancellation.finalised_by = transaction.member.id
-    cancellation.snapshot = negated.snapshot.model_dump() | {
-        "original": reference,
-        "transferred_amount": Decimal(0),
-    }
+    snapshot = negated.snapshot.model_dump(exclude={"transferred_amount"})
+    cancellation.snapshot = snapshot | {"original": reference}
     cancellation.amount_due = negated.amount_due
     cancellation.logo_ref = transaction.company.logo_ref
     return cancellation

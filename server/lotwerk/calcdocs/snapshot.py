@@ -1,6 +1,9 @@
 """What a final document copies from other records, so that their later changes leave it as is."""
 
 from datetime import date
+from decimal import Decimal
+
+from pydantic import Field
 
 from lotwerk.fields import Money
 from lotwerk.schemas import ApiModel
@@ -64,4 +67,4 @@ class CalcDocSnapshot(ApiModel):
     original: DocumentReference | None
     prepayments: list[Prepayment]
     # What the customer has paid on the cancelled invoice that this one corrects.
-    transferred_amount: Money
+    transferred_amount: Money = Field(default_factory=Decimal)
