@@ -36,6 +36,8 @@ OUTAGE_ERRORS = (
     sqlalchemy_errors.TimeoutError,
     asyncpg.OperatorInterventionError,
     asyncpg.PostgresConnectionError,
+    # SQLAlchemy does not wrap this when a connection closes during its set-up.
+    asyncpg.InterfaceError,
 )
 
 

@@ -43,6 +43,7 @@ def unreachable_bucket():
         OSError(errno.EHOSTUNREACH, "No route to host"),
         asyncpg.CannotConnectNowError("the database system is starting up"),
         asyncpg.TooManyConnectionsError("too many clients already"),
+        asyncpg.InterfaceError("connection is closed"),
     ],
     ids=lambda error: type(error).__name__,
 )
