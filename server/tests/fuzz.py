@@ -3,9 +3,10 @@
 Further arguments go to `schemathesis run`, for example `--seed 1 --include-tag calcdocs`.
 """
 
+import socket
 import sys
 from collections import Counter
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
@@ -113,9 +114,21 @@ def register_hooks(http_client, success_counts):
             get_company.cache_clear()
 
 
+@contextmanager
+def run_server_with_mail():
+    """Without SMTP_URL, a request for a reset code gets 503 by design. This port refuses mail."""
+    with socket.socket() as smtp_socket:
+        smtp_socket.bind(("127.0.0.1", 0))
+        with run_servers(SMTP_URL=f"smtp://127.0.0.1:{smtp_socket.getsockname()[1]}") as [server]:
+            yield server
+
+
 def main():
     success_counts = Counter()
-    with run_servers() as [server], httpx2.Client(base_url=server.url, timeout=60) as http_client:
+    with (
+        run_server_with_mail() as server,
+        httpx2.Client(base_url=server.url, timeout=60) as http_client,
+    ):
         register_hooks(http_client, success_counts)
         arguments = [*BASE_ARGUMENTS, f"--url={server.url}", *sys.argv[1:]]
         try:
