@@ -4,8 +4,10 @@ import { dragOnCanvas, selectTool, tapCanvas } from "../support/sketching";
 test("sketch on a photo", async ({ phone, demo, t, captureScreen }) => {
   await phone.openAs(demo.staff.anna);
   await phone.openProject(demo.projects.bathroom.name, t("projects.tabs.sketches"));
+  const preview = phone.getControl("button", t("sketches.open", { name: "Fensterwand" }));
+  await preview.locator("img").first().waitFor();
   await captureScreen("sketches-list");
-  await phone.tapButton(t("sketches.open", { name: "Fensterwand" }));
+  await preview.click();
   await selectTool(phone, "dimension");
   await captureScreen("sketches-photo");
   await phone.tapButton(t("sketches.zoomIn"));
