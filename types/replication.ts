@@ -1,4 +1,4 @@
-import type { CollectionName, ErrorResponse, RecordTable } from "./records";
+import type { AnyRecord, CollectionName, ErrorResponse, RecordTable } from "./records";
 
 /** The confirmed records of the company or of one project, and the position in their feed. */
 export interface ScopeReplica {
@@ -29,6 +29,8 @@ export interface WriteDraft {
   request: WriteRequest;
   /** The first change names the record that the Sync screen shows for this write. */
   changes: [RecordChange, ...RecordChange[]];
+  /** The record before an update, so that the input can be recovered if someone deletes it. */
+  baseRecord?: AnyRecord;
   /** Queued once if the server rejects this write: the part that must happen anyway. */
   fallback?: WriteDraft;
 }

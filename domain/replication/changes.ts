@@ -77,6 +77,7 @@ export function buildUpdateWrite<C extends CollectionName>(
   return {
     request: { method: "PATCH", path: getRecordPath(collection, record), body: fields },
     changes: [buildUpdateChange(collection, record, { ...fields, ...derivedFields })],
+    baseRecord: record,
   };
 }
 

@@ -60,10 +60,11 @@ export function selectNotAcceptedCount(state: RootState): number {
  */
 export function selectWriteRecord(state: RootState, writeId: string): AnyRecord | undefined {
   const writes = selectWrites(state);
-  const target = writes.find((write) => write.id === writeId)?.changes[0];
-  if (!target) {
+  const selectedWrite = writes.find((write) => write.id === writeId);
+  if (!selectedWrite) {
     return undefined;
   }
+  const [target] = selectedWrite.changes;
   const blockedWrites = listBlockedWrites(writes, writeId);
   const confirmedTable = state.records.scopes[target.scopeId]?.tables[target.collection];
   return writes
@@ -72,5 +73,5 @@ export function selectWriteRecord(state: RootState, writeId: string): AnyRecord 
     )
     .flatMap((write) => write.changes)
     .filter((change) => change.recordId === target.recordId && change.operation !== "delete")
-    .reduce(applyChange, confirmedTable?.[target.recordId]);
+    .reduce(applyChange, confirmedTable?.[target.recordId] ?? selectedWrite.baseRecord);
 }

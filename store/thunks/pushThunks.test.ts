@@ -106,6 +106,16 @@ it("refreshes an expired token and sends the writes in order", async () => {
   ]);
 });
 
+it("offers an edit for correction although its record was deleted", async () => {
+  const contact = buildContact();
+  const phone = await startPhoneWithWrites(updateRecord("contacts", contact, { city: "Hanau" }));
+
+  await pushWithResponses(phone, buildErrorResponse(404, "not_found"));
+
+  const [{ id }] = phone.state.writeQueue.writes;
+  expect(selectWriteRecord(phone.state, id)).toEqual({ ...contact, city: "Hanau" });
+});
+
 describe("after a creation was rejected", () => {
   const contact = buildContact();
   let phone;
