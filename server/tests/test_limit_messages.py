@@ -11,7 +11,7 @@ from lotwerk.chat.schemas import ChatMessageCreate
 from tests.calcdocs.factories import build_line
 from tests.company_data import DATANORM_FILE
 from tests.factories import create_node, create_project, read_error
-from tests.imports.requests import post_import
+from tests.imports.requests import build_zip, post_import
 from tests.measurements.factories import create_room, post_measurement
 
 
@@ -110,3 +110,10 @@ def test_too_many_supplier_articles_are_refused(owner_client, monkeypatch):
     response = post_import(owner_client, "supplier-articles", "\r\n".join([DATANORM_FILE, *lines]))
 
     assert_limit_is_named(response, 12)
+
+
+def test_large_unpacked_archive_is_refused(owner_client, monkeypatch):
+    monkeypatch.setattr("lotwerk.imports.sheets.MAX_UNPACKED_ARCHIVE_BYTES", 64)
+    archive = build_zip({"DATANORM.001": DATANORM_FILE})
+
+    assert_limit_is_named(post_import(owner_client, "supplier-articles", archive), 64)
