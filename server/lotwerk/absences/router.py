@@ -4,7 +4,6 @@ from fastapi import APIRouter
 
 from lotwerk.absences.models import Absence
 from lotwerk.absences.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
-from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.members.models import Member
 from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
@@ -13,15 +12,9 @@ from lotwerk.records.queries import check_reference, get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.validation import require_ordered_dates
 
 router = APIRouter(prefix="/absences", tags=["absences"], route_class=IdempotentRoute)
-
-
-def validate_period(absence: Absence) -> None:
-    if absence.end < absence.start:
-        raise InvalidInputError(
-            ErrorCode.END_BEFORE_START, f"end={absence.end} is before start={absence.start}"
-        )
 
 
 @router.get("")
@@ -39,7 +32,7 @@ async def get_absence(absence_id: UUID, transaction: MemberSnapshot) -> AbsenceR
 async def create_absence(payload: AbsenceCreate, transaction: OfficeTransaction) -> AbsenceRead:
     await check_reference(transaction, Member, payload.member_id)
     absence = Absence(**payload.model_dump())
-    validate_period(absence)
+    require_ordered_dates(start=absence.start, end=absence.end)
     await insert_record(transaction, absence)
     return serialize_record(transaction, AbsenceRead, absence)
 
@@ -50,7 +43,7 @@ async def update_absence(
 ) -> AbsenceRead:
     absence = await get_visible_record(transaction, Absence, absence_id)
     await update_record(transaction, absence, payload.get_changes())
-    validate_period(absence)
+    require_ordered_dates(start=absence.start, end=absence.end)
     return serialize_record(transaction, AbsenceRead, absence)
 
 

@@ -14,6 +14,7 @@ from lotwerk.money import calculate_line_total
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.transactions import WriteTransaction
 from lotwerk.records.writes import insert_record, update_record
+from lotwerk.validation import require_ordered_dates
 
 
 def require_draft(calcdoc: CalcDoc, *, expected_version_id: UUID | None = None) -> None:
@@ -57,11 +58,7 @@ async def replace_lines(
 
 def apply_draft_rules(draft: CalcDoc) -> None:
     """Validate the service period, and derive the invoice type and the totals."""
-    if draft.service_start and draft.service_end and draft.service_end < draft.service_start:
-        raise InvalidInputError(
-            ErrorCode.END_BEFORE_START,
-            f"service_end={draft.service_end} is before service_start={draft.service_start}",
-        )
+    require_ordered_dates(start=draft.service_start, end=draft.service_end)
     is_invoice = draft.kind is CalcDocKind.INVOICE
     draft.invoice_type = (draft.invoice_type or InvoiceType.STANDARD) if is_invoice else None
     totals = calculate_totals(

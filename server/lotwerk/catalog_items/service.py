@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from lotwerk.catalog_items.models import CatalogItem
 from lotwerk.catalog_items.schemas import CatalogItemCreate
-from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
+from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.formulas import get_default_formula, resolve_formula
 from lotwerk.input_limits import MAX_CATALOG_ITEMS
 from lotwerk.measurements.models import Measurement
@@ -16,6 +16,7 @@ from lotwerk.records.schemas import DeletedRecord
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import delete_record, insert_records, update_record
 from lotwerk.usages.models import Usage
+from lotwerk.validation import require_count_within_limit
 
 
 async def find_items_by_code(
@@ -43,12 +44,7 @@ async def require_unique_codes(transaction: Transaction, *, codes: Sequence[str]
 
 async def require_catalog_capacity(transaction: Transaction, *, added_count: int) -> None:
     item_count = await count_visible_records(transaction, CatalogItem) + added_count
-    if item_count > MAX_CATALOG_ITEMS:
-        raise InvalidInputError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"item_count={item_count} exceeds limit={MAX_CATALOG_ITEMS}",
-            details={"limit": MAX_CATALOG_ITEMS},
-        )
+    require_count_within_limit("item_count", item_count, limit=MAX_CATALOG_ITEMS)
 
 
 async def insert_catalog_items(

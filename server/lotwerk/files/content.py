@@ -59,6 +59,12 @@ def decode_reduced_image(content: BinaryIO) -> Image.Image:
     return ImageOps.exif_transpose(image).convert("RGBA")
 
 
+def flatten_on_white(rgba_image: Image.Image) -> Image.Image:
+    rgb_image = Image.new("RGB", rgba_image.size, "white")
+    rgb_image.paste(rgba_image, mask=rgba_image)
+    return rgb_image
+
+
 def create_thumbnail(content: BinaryIO) -> bytes:
     """Return a JPEG without metadata, in which transparent areas are white."""
     try:
@@ -72,10 +78,8 @@ def create_thumbnail(content: BinaryIO) -> bytes:
         raise InvalidInputError(
             ErrorCode.FILE_CORRUPT, f"decoding the image raised {type(error).__name__}"
         ) from error
-    thumbnail = Image.new("RGB", image.size, "white")
-    thumbnail.paste(image, mask=image)
     output = BytesIO()
-    thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+    flatten_on_white(image).save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return output.getvalue()
 
 

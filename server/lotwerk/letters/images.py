@@ -8,6 +8,8 @@ from decimal import Decimal
 from PIL import Image, ImageOps
 from segno.helpers import make_epc_qr
 
+from lotwerk.files.content import flatten_on_white
+
 logger = logging.getLogger(__name__)
 
 # The letterhead's 60 × 22 mm at about 380 dpi.
@@ -36,10 +38,8 @@ def build_logo_svg(logo: bytes) -> str:
         logger.warning("logo with size_bytes=%d cannot be decoded and is omitted", len(logo))
         return ""
     image.thumbnail(MAX_LOGO_SIZE_PX)
-    flattened = Image.new("RGB", image.size, "white")
-    flattened.paste(image, mask=image)
     output = io.BytesIO()
-    flattened.save(output, "JPEG", quality=95, subsampling=0)
+    flatten_on_white(image).save(output, "JPEG", quality=95, subsampling=0)
     data_uri = f"data:image/jpeg;base64,{base64.b64encode(output.getvalue()).decode()}"
     size = f'width="{image.width}" height="{image.height}"'
     return f'<svg xmlns="http://www.w3.org/2000/svg" {size}><image {size} href="{data_uri}"/></svg>'

@@ -142,12 +142,12 @@ async def apply_group_update(
         dims=dims,
         payloads=payload.added_measurements,
     )
-    kept_measurements = [member for member in group if member.id not in payload.removed_ids]
+    kept_measurements = [record for record in group if record.id not in payload.removed_ids]
     for measurement in kept_measurements:
         update = payload.changes_by_id.get(measurement.id)
         changes = update.get_changes() if update else {}
         await change_measurement(transaction, measurement, changes=changes | {"dims": dims})
     await delete_records(
-        transaction, [member for member in group if member.id in payload.removed_ids]
+        transaction, [record for record in group if record.id in payload.removed_ids]
     )
     return [*kept_measurements, *added_measurements]

@@ -4,7 +4,7 @@ from uuid import UUID
 from lotwerk.addresses import clear_outdated_coordinates
 from lotwerk.calcdocs.models import CalcDoc, CalcDocKind, CalcDocStatus
 from lotwerk.contacts.models import Contact
-from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
+from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.files.models import FileLink
 from lotwerk.files.ownership import unlink_files
 from lotwerk.members.models import Member
@@ -28,14 +28,12 @@ from lotwerk.records.writes import (
 from lotwerk.step_templates.service import list_template_titles
 from lotwerk.steps.models import Step
 from lotwerk.time_entries.timers import stop_project_timers
+from lotwerk.validation import require_ordered_dates
 
 
 def apply_schedule_rules(project: Project) -> None:
     """Validate the dates, and keep a project that has not begun planned while it has a start."""
-    if project.start and project.end and project.end < project.start:
-        raise InvalidInputError(
-            ErrorCode.END_BEFORE_START, f"end={project.end} is before start={project.start}"
-        )
+    require_ordered_dates(start=project.start, end=project.end)
     if project.status in (ProjectStatus.DRAFT, ProjectStatus.PLANNED):
         project.status = ProjectStatus.PLANNED if project.start else ProjectStatus.DRAFT
 

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.input_limits import MAX_LIST_LENGTH
 from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import insert_record, update_record
 from lotwerk.steps.models import Step
 from lotwerk.steps.schemas import StepCreate
+from lotwerk.validation import require_count_within_limit
 
 
 def align_step_completion(transaction: Transaction, step: Step) -> None:
@@ -16,12 +16,7 @@ def align_step_completion(transaction: Transaction, step: Step) -> None:
 
 async def insert_step(transaction: WriteTransaction, *, payload: StepCreate) -> Step:
     steps = await find_visible_records(transaction, Step, Step.project_id == payload.project_id)
-    if len(steps) >= MAX_LIST_LENGTH:
-        raise InvalidInputError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"project_id={payload.project_id} already has {len(steps)} steps",
-            details={"limit": MAX_LIST_LENGTH},
-        )
+    require_count_within_limit("step_count", len(steps) + 1, limit=MAX_LIST_LENGTH)
     step = Step(**payload.model_dump())
     if payload.order is None:
         step.order = max((other.order + 1 for other in steps), default=0)

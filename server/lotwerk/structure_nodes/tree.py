@@ -8,6 +8,7 @@ from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.input_limits import MAX_STRUCTURE_DEPTH, MAX_STRUCTURE_NODES
 from lotwerk.records.queries import RecordNotFoundError
 from lotwerk.structure_nodes.models import StructureNode
+from lotwerk.validation import require_count_within_limit
 
 ParentIds = Mapping[UUID, UUID | None]
 
@@ -30,12 +31,7 @@ def validate_tree(parent_ids: ParentIds) -> None:
     for parent_id in parent_ids.values():
         if parent_id is not None and parent_id not in parent_ids:
             raise RecordNotFoundError(StructureNode, parent_id)
-    if len(parent_ids) > MAX_STRUCTURE_NODES:
-        raise InvalidInputError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"node_count={len(parent_ids)} exceeds limit={MAX_STRUCTURE_NODES}",
-            details={"limit": MAX_STRUCTURE_NODES},
-        )
+    require_count_within_limit("node_count", len(parent_ids), limit=MAX_STRUCTURE_NODES)
 
     levels = list_descendant_levels(parent_ids, root_id=None)
     # The nodes of a cycle cannot be reached from the top level.

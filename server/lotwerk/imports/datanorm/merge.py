@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.imports.datanorm import statements
 from lotwerk.imports.datanorm.reader import read_entries
 from lotwerk.imports.datanorm.staging import stage_entries
@@ -15,6 +14,7 @@ from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.schemas import MAX_LISTED_ROW_COUNT, ImportReport
 from lotwerk.input_limits import MAX_NOTE_LENGTH, MAX_SUPPLIER_ARTICLES
 from lotwerk.supplier_articles.models import Supplier, SupplierArticle
+from lotwerk.validation import require_count_within_limit
 
 DEFAULT_SUPPLIER_NAME = "DATANORM"
 # A description joins a shared text and an own text, and must fit a catalogue item.
@@ -59,12 +59,7 @@ async def require_article_capacity(
         .filter_by(company_id=company_id)
     )
     article_count = (await session.execute(statement)).scalar_one() + added_count
-    if article_count > MAX_SUPPLIER_ARTICLES:
-        raise InvalidInputError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"article_count={article_count} exceeds limit={MAX_SUPPLIER_ARTICLES}",
-            details={"limit": MAX_SUPPLIER_ARTICLES},
-        )
+    require_count_within_limit("article_count", article_count, limit=MAX_SUPPLIER_ARTICLES)
 
 
 async def import_datanorm(
