@@ -1,6 +1,6 @@
 /** A report day is one member's work on one project and date. It has at most one report. */
 import type { DailyReport, TimeEntry } from "../../types/records";
-import { addDays, toInstant } from "../calendar";
+import { addDays, toLocalDate } from "../calendar";
 import { groupEntriesByDate } from "../time/days";
 
 /** A worked day that is older no longer asks for its report. */
@@ -30,9 +30,11 @@ export function listReportDays(
   { reports, entries }: { reports: readonly DailyReport[]; entries: readonly TimeEntry[] },
   { today, timeZone }: { today: string; timeZone: string },
 ): ReportDayWithStatus[] {
-  const firstDate = addDays(today, -MAX_MISSING_REPORT_AGE_DAYS);
-  const firstStartMs = Date.parse(toInstant(firstDate, "00:00", timeZone));
-  const recentEntries = entries.filter((entry) => Date.parse(entry.start) >= firstStartMs);
+  const cutoffDate = addDays(today, -MAX_MISSING_REPORT_AGE_DAYS - 1);
+  // Comparing ISO strings spares the older entries a time zone conversion.
+  const recentEntries = entries.filter(
+    ({ start }) => start > cutoffDate && toLocalDate(start, timeZone) > cutoffDate,
+  );
   const daysById = new Map<string, ReportDayWithStatus>();
 
   function setStatus(day: ReportDay, status: ReportDayWithStatus["status"]): void {

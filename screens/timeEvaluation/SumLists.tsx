@@ -107,7 +107,6 @@ export function ProjectSums({ filter, totals, header }: EvaluationListProps): Re
     id,
     minutes,
     filter: { ...filter, projectId: id },
-    icon: "briefcase-outline",
     title: projectsById[id]?.name ?? "",
     subtitle: contactsById[projectsById[id]?.contactId ?? ""]?.name,
   }));
@@ -125,7 +124,6 @@ export function WeekSums({ filter, chart, header }: EvaluationListProps): ReactE
         id: week.start,
         minutes,
         filter: { ...filter, period: week },
-        icon: "calendar-week-outline",
         title,
         subtitle: dates,
       };

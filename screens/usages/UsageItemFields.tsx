@@ -12,7 +12,7 @@ import { useAppSelector } from "../../hooks/useStore";
 import { createCrossProjectSelector } from "../../store/selectors/recordSelectors";
 import { selectMemberId } from "../../store/selectors/sessionSelectors";
 import type { ProjectProps } from "../../types/navigation";
-import type { CatalogItem, Usage } from "../../types/records";
+import type { CatalogItem } from "../../types/records";
 import { CatalogItemSheet } from "../catalog/CatalogItemSheet";
 
 const AS_USER_INPUT = { shouldDirty: true };
