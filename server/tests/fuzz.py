@@ -9,7 +9,7 @@ from collections import Counter
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import cache
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import httpx2
 import schemathesis
@@ -84,6 +84,9 @@ def replace_references(value, company, *, field_name=""):
     if isinstance(value, list):
         return [replace_references(item, company, field_name=field_name) for item in value]
     record_ids = company.ids_by_collection.get(get_referenced_collection(field_name))
+    if field_name == "id":
+        # Generated ids repeat, which would end most creations in a 409.
+        record_ids = [str(uuid4())]
     if record_ids and isinstance(value, str):
         with suppress(ValueError):
             index, remainder = divmod(UUID(value).int, UNKNOWN_ID_INTERVAL)
