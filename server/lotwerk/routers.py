@@ -35,6 +35,8 @@ from lotwerk.time_evaluation.router import router as time_evaluation_router
 from lotwerk.usages.router import router as usages_router
 
 ROUTERS = [
+    # Routes are matched in this order, and most requests are for a feed.
+    sync_router,
     absences_router,
     accounts_router,
     assignments_router,
@@ -63,7 +65,6 @@ ROUTERS = [
     structure_nodes_router,
     supplier_articles_router,
     survey_entries_router,
-    sync_router,
     tasks_router,
     time_entries_router,
     time_evaluation_router,
