@@ -49,7 +49,11 @@ def create_socket_server(
     # WebSocket only, so that no sticky sessions are needed. Any origin may connect because a
     # socket authenticates with a token and not with a cookie.
     server = socketio.AsyncServer(
-        async_mode="asgi", transports=["websocket"], cors_allowed_origins="*"
+        async_mode="asgi",
+        transports=["websocket"],
+        cors_allowed_origins="*",
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
 
     async def authenticate_socket(socket_id: str, environ: object, auth: object = None) -> None:
@@ -61,6 +65,11 @@ def create_socket_server(
                 await server.enter_room(socket_id, str(claims.session_id))
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
+        except Exception as error:
+            # Without an answer, the phone would keep waiting and receive no events.
+            logger.exception("socket authentication failed")
+            code = ErrorCode.SERVICE_UNAVAILABLE
+            raise socketio.exceptions.ConnectionRefusedError(code) from error
 
     async def answer_event(handler: EventHandler, socket_id: str, *arguments: object) -> JsonObject:
         # The claims outlive their access token. Each transaction checks that the session is open.

@@ -58,3 +58,13 @@ def test_open_socket_receives_no_message_after_sign_out(
     owner_socket.emit_event("message", {"channelId": project["id"], "text": "Moin"})
 
     assert collect_events(worker_socket, "message") == []
+
+
+def test_socket_is_refused_while_database_is_down(owner_client, connect_member, monkeypatch):
+    def refuse_connection(resources, claims):
+        raise ConnectionRefusedError
+
+    monkeypatch.setattr("lotwerk.events.sockets.begin_read", refuse_connection)
+
+    with pytest.raises(ConnectionRefusedError, match="service_unavailable"):
+        connect_member(owner_client)
