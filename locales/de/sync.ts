@@ -8,7 +8,7 @@ export const sync = {
   correct: "Korrigieren",
   review: "Ansehen",
   deleted: "Gelöscht",
-  file: "Datei",
+  progress: "{{position}} von {{totalCount}} wird gesendet",
   rejectionToast: "Nicht angenommen: {{reason}}",
   loadingProjects: "Projekte werden geladen · {{loadedCount}} von {{totalCount}}",
   savedOnPhone_one: "1 Änderung auf dem Gerät",
@@ -20,7 +20,7 @@ export const sync = {
     "{{count}} Änderungen sind im Gerätespeicher beschädigt und können nicht gesendet werden.",
   discard: {
     title: "Änderung verwerfen?",
-    message: "„{{name}}“ gibt es nur auf diesem Gerät und geht verloren.",
+    message: "„{{name}}“ ist nur auf diesem Gerät gespeichert und geht verloren.",
   },
   button: {
     notAccepted: "Abgleich: Änderungen nicht angenommen",

@@ -8,7 +8,7 @@ export const sync = {
   correct: "Correct entry",
   review: "Review",
   deleted: "Deleted",
-  file: "File",
+  progress: "Sending {{position}} of {{totalCount}}",
   rejectionToast: "Not accepted: {{reason}}",
   loadingProjects: "Loading projects for offline use · {{loadedCount}} of {{totalCount}}",
   savedOnPhone_one: "1 change saved on this phone",

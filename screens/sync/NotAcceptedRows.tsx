@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { UploadThumbnail } from "./UploadThumbnail";
+import { useUploadTitle } from "./useUploadTitle";
 import { useWriteDescription } from "./useWriteDescription";
 import { AppText, Button, IconButton, ListRow, useConfirm } from "../../components";
 import { layout } from "../../constants/styles";
@@ -21,6 +23,8 @@ import type { QueuedUpload, QueuedWrite } from "../../types/replication";
 interface NotAcceptedRowProps {
   title: string;
   summary: string;
+  /** Replaces the error icon. */
+  thumbnail?: ReactElement;
   error: ErrorResponse;
   dependentCount?: number;
   onCorrect?(): void;
@@ -31,6 +35,7 @@ interface NotAcceptedRowProps {
 function NotAcceptedRow({
   title,
   summary,
+  thumbnail,
   error,
   dependentCount = 0,
   onCorrect,
@@ -45,7 +50,9 @@ function NotAcceptedRow({
   const [discardInput] = useAction(async () => {
     const isConfirmed = await confirm({
       title: t("sync.discard.title"),
-      message: t("sync.discard.message", { name: summary || title }) + dependentsNote,
+      message:
+        t("sync.discard.message", { name: [title, summary].filter(Boolean).join(", ") }) +
+        dependentsNote,
       confirmLabel: t("common.discard"),
       isDestructive: true,
     });
@@ -59,6 +66,7 @@ function NotAcceptedRow({
       <ListRow
         icon="alert-circle-outline"
         tone="error"
+        leading={thumbnail}
         title={title}
         subtitle={summary}
         accessory={
@@ -122,13 +130,14 @@ export function FailedUploadRow({
   upload: QueuedUpload;
   error: ErrorResponse;
 }): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatFileSize } = useFormatter();
+  const title = useUploadTitle(upload);
   return (
     <NotAcceptedRow
-      title={t("sync.file")}
-      summary={`${upload.name}, ${formatFileSize(upload.sizeBytes)}`}
+      title={title}
+      summary={formatFileSize(upload.sizeBytes)}
+      thumbnail={<UploadThumbnail upload={upload} />}
       error={error}
       onRetry={() => dispatch(retryUpload(upload.fileRef))}
       onDiscard={() => dispatch(discardFailedUpload(upload))}

@@ -3,30 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { FailedUploadRow, RejectedWriteRow } from "./NotAcceptedRows";
 import { PullProgressStrip } from "./PullProgressStrip";
-import { useSyncSummary } from "./useSyncSummary";
-import { WaitingUploadRow, WaitingWriteRow } from "./WaitingRows";
 import {
-  BottomBar,
-  Button,
-  ListRow,
-  Notice,
-  RecordList,
-  RowGroup,
-  ScreenLayout,
-  TopBar,
-} from "../../components";
+  type QueueEntry,
+  selectNotAcceptedEntries,
+  selectWaitingEntries,
+} from "./queueEntrySelectors";
+import { SyncSummaryCard } from "./SyncSummaryCard";
+import { WaitingUploadRow, WaitingWriteRow } from "./WaitingRows";
+import { BottomBar, Button, Notice, RecordList, ScreenLayout, TopBar } from "../../components";
 import { useAction } from "../../hooks/useAction";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import {
-  selectRejectedWrites,
-  selectUnsentWrites,
-  selectUploads,
-} from "../../store/selectors/queueSelectors";
 import { synchronizeAll } from "../../store/thunks/syncThunks";
-import type { QueuedUpload, QueuedWrite } from "../../types/replication";
-
-type QueueEntry = QueuedWrite | (QueuedUpload & { id: string });
 
 function renderEntry(entry: QueueEntry): ReactElement {
   if ("fileRef" in entry) {
@@ -47,18 +35,10 @@ export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatTime } = useFormatter();
-  const summary = useSyncSummary();
   const lastSyncedAt = useAppSelector((state) => state.connection.lastSyncedAt);
   const unreadableCount = useAppSelector((state) => state.writeQueue.unreadableCount);
-  const uploads = useAppSelector(selectUploads).map((upload) => ({
-    ...upload,
-    id: upload.fileRef,
-  }));
-  const notAccepted = [
-    ...useAppSelector(selectRejectedWrites),
-    ...uploads.filter(({ error }) => error),
-  ];
-  const waiting = [...uploads.filter(({ error }) => !error), ...useAppSelector(selectUnsentWrites)];
+  const notAccepted = useAppSelector(selectNotAcceptedEntries);
+  const waiting = useAppSelector(selectWaitingEntries);
   const [synchronizeNow, isSynchronizing] = useAction(() => dispatch(synchronizeAll()));
 
   const subtitle = lastSyncedAt
@@ -70,9 +50,7 @@ export function SyncScreen(): ReactElement {
       <RecordList<QueueEntry>
         header={
           <>
-            <RowGroup>
-              <ListRow {...summary} />
-            </RowGroup>
+            <SyncSummaryCard />
             {unreadableCount > 0 && (
               <Notice tone="error" message={t("sync.unreadable", { count: unreadableCount })} />
             )}

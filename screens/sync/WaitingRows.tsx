@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UploadThumbnail } from "./UploadThumbnail";
+import { useUploadTitle } from "./useUploadTitle";
 import { useWriteDescription } from "./useWriteDescription";
 import { ListRow, StatusChip } from "../../components";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useAppSelector } from "../../hooks/useStore";
+import { selectUploadPercentage } from "../../store/selectors/fileSelectors";
 import type { QueuedUpload, QueuedWrite } from "../../types/replication";
 
 function PendingChip(): ReactElement {
@@ -20,23 +23,24 @@ export function WaitingWriteRow({ write }: { write: QueuedWrite }): ReactElement
 export function WaitingUploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatter();
-  const sentBytes = useAppSelector(({ fileQueue: { progress } }) =>
-    // The request is slightly larger than the file.
-    progress?.fileRef === upload.fileRef ? Math.min(progress.sentBytes, upload.sizeBytes) : null,
-  );
-  const icon = upload.mime.startsWith("image/") ? "image-outline" : "file-upload-outline";
+  const title = useUploadTitle(upload);
+  const percentage = useAppSelector((state) => selectUploadPercentage(state, upload.fileRef));
+  const thumbnail = <UploadThumbnail upload={upload} />;
   const total = formatFileSize(upload.sizeBytes);
 
-  if (sentBytes === null) {
-    return <ListRow icon={icon} title={upload.name} subtitle={total} trailing={<PendingChip />} />;
+  if (percentage === 0) {
+    return (
+      <ListRow leading={thumbnail} title={title} subtitle={total} trailing={<PendingChip />} />
+    );
   }
+  const part = formatFileSize((upload.sizeBytes * percentage) / 100);
   return (
     <ListRow
-      icon={icon}
-      title={upload.name}
-      subtitle={t("common.partOfTotal", { part: formatFileSize(sentBytes), total })}
+      leading={thumbnail}
+      title={title}
+      subtitle={t("common.partOfTotal", { part, total })}
       trailing={
-        <StatusChip tone="primary" label={`${Math.floor((sentBytes / upload.sizeBytes) * 100)}%`} />
+        <StatusChip tone="primary" label={t("documents.uploadStatus.uploading", { percentage })} />
       }
     />
   );

@@ -11,6 +11,7 @@ interface SyncSummary {
   tone: Tone;
   title: string;
   subtitle: string;
+  isSending?: boolean;
 }
 
 export function useSyncSummary(): SyncSummary {
@@ -26,6 +27,7 @@ export function useSyncSummary(): SyncSummary {
       tone: "primary",
       title,
       subtitle: t("sync.summary.sendingHint"),
+      isSending: true,
     };
   }
   if (notAcceptedCount > 0) {
