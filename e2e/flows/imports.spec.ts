@@ -18,6 +18,20 @@ test("contacts are imported after a column is assigned by hand", async ({ phone,
   await expect(phone.getRow("Jürgen Müller")).toContainText("Hanau");
 });
 
+test("the preview survives an import that does not reach the server", async ({ phone, owner }) => {
+  await phone.openAs(owner);
+  await phone.openTab("Contacts");
+  await phone.tapButton("Import contacts");
+  await chooseImportFile(phone, "Kunden.csv", "Name;Ort\nEva Roth;Mainz");
+  await phone.getControl("button", "Import 1 entry").waitFor();
+  await phone.page.route("**/imports/**", (route) => route.abort(), { times: 1 });
+
+  await phone.tapButton("Import 1 entry");
+
+  await expect(phone.getText(/Can't reach server/).first()).toBeVisible();
+  await expect(phone.getControl("button", "Import 1 entry")).toBeVisible();
+});
+
 test("a wholesaler's article reaches the catalogue with the markup", async ({ phone, owner }) => {
   await owner.patch("/company", { materialMarkupPct: "20" });
   await phone.openAs(owner);

@@ -44,6 +44,7 @@ export function SupplierArticleResults({
         }
         renderItem={(article) => (
           <ListRow
+            trailing={null}
             title={article.name}
             subtitle={article.id}
             value={article.purchasePrice === null ? undefined : formatMoney(article.purchasePrice)}

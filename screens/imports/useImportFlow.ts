@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 
+import { showErrorToast } from "../../components";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";
 import { runExternalActivity } from "../../services/externalActivity";
@@ -18,6 +19,12 @@ type ImportStep =
   | { name: "sending"; file: ImportFile; sentBytes: number; isDryRun: boolean }
   | { name: "preview" | "result"; file: ImportFile; report: ImportReport };
 
+interface SendOptions {
+  isDryRun: boolean;
+  /** The file has replaced the one in the preview. */
+  isNewFile?: boolean;
+}
+
 interface ImportFlow {
   step: ImportStep;
   pickFile(): void;
@@ -29,7 +36,10 @@ export function useImportFlow(target: ImportTarget): ImportFlow {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<ImportStep>({ name: "start" });
 
-  async function sendFile(file: ImportFile, isDryRun: boolean): Promise<void> {
+  async function sendFile(
+    file: ImportFile,
+    { isDryRun, isNewFile = false }: SendOptions,
+  ): Promise<void> {
     const onProgress = (sentBytes: number): void =>
       setStep((current) => (current.name === "sending" ? { ...current, sentBytes } : current));
     setStep({ name: "sending", file, sentBytes: 0, isDryRun });
@@ -39,17 +49,24 @@ export function useImportFlow(target: ImportTarget): ImportFlow {
       );
       setStep({ name: isDryRun ? "preview" : "result", file, report });
     } catch (error) {
-      setStep({ name: "start", error });
+      if (step.name === "preview" && !isNewFile) {
+        // The file is still on the phone, so the chosen columns are kept for another attempt.
+        setStep(step);
+        showErrorToast(error);
+      } else {
+        setStep({ name: "start", error });
+      }
     }
   }
 
-  const [previewFile] = useAction((file: ImportFile) => sendFile(file, true));
-  const [importFile] = useAction((file: ImportFile) => sendFile(file, false));
+  const [previewFile] = useAction((file: ImportFile) => sendFile(file, { isDryRun: true }));
+  const [importFile] = useAction((file: ImportFile) => sendFile(file, { isDryRun: false }));
   const [pickFile] = useAction(async () => {
     const { assets } = await runExternalActivity(() => getDocumentAsync());
     if (assets?.[0]) {
       const sizeBytes = await dispatch(storeImportFile(assets[0]));
-      await sendFile({ name: assets[0].name, sizeBytes, options: {} }, true);
+      const file = { name: assets[0].name, sizeBytes, options: {} };
+      await sendFile(file, { isDryRun: true, isNewFile: true });
     }
   });
   return { step, pickFile, previewFile, importFile };
