@@ -11,7 +11,6 @@ import {
 } from "../../domain/billing/drafts";
 import { buildLinesFromSources, createLine } from "../../domain/billing/lines";
 import { type CalcLine, indexSources } from "../../domain/billing/sources";
-import { addDays } from "../../domain/calendar";
 import { calcdocs as texts } from "../../locales/de/calcdocs";
 import type { CalcDoc, CatalogItem, Company, Project } from "../../types/records";
 
@@ -99,8 +98,8 @@ export async function seedBilling({ staff, projects, today }: DemoCompany): Prom
   const wrongInvoice = await issueDraft(office, buildInvoiceFromQuote(shopQuote, "measured", shop));
   const draftId = randomUUID();
   await office.post(`/calcdocs/${wrongInvoice.id}/cancel`, { draftId });
-  // The server issues every document today, so only an earlier due date makes one overdue.
-  await office.patch(`/calcdocs/${draftId}`, { discountPct: "3", dueDate: addDays(today, -1) });
+  // The server issues every document today, so this one is overdue from tomorrow.
+  await office.patch(`/calcdocs/${draftId}`, { discountPct: "3", dueDate: today });
   await recordPayment(await office.post(`/calcdocs/${draftId}/finalise`), "1500.00");
 
   const bathroom = await loadContext(office, projects.bathroom);

@@ -1,4 +1,10 @@
-import { buildDraft, buildInvoiceFromQuote, buildProgressInvoice, copyToDraft } from "./drafts";
+import {
+  buildDraft,
+  buildInvoiceFromQuote,
+  buildProgressInvoice,
+  copyToDraft,
+  findEquivalentEmptyDraft,
+} from "./drafts";
 import { listAvailableSources } from "./sources";
 import {
   buildContext,
@@ -7,6 +13,7 @@ import {
   buildIssuedInvoice,
   buildMeasurement,
   buildSourcedLines,
+  buildTimeEntry,
   PROJECT,
   TILING,
 } from "../../test/billingFactories";
@@ -29,6 +36,35 @@ it.each([
     expect(buildDraft("invoice", context)).toMatchObject({ serviceStart, serviceEnd });
   },
 );
+
+it("takes the service period from the logged work", () => {
+  const timeEntries = [
+    buildTimeEntry({ start: "2027-01-06T23:30:00Z", end: "2027-01-07T05:00:00Z" }),
+    buildTimeEntry({ start: "2027-01-08T07:00:00Z", end: "2027-01-08T15:00:00Z" }),
+  ];
+  const context = buildContext({ project: { ...PROJECT, start: null, end: null }, timeEntries });
+
+  expect(buildDraft("invoice", context)).toMatchObject({
+    serviceStart: "2027-01-07",
+    serviceEnd: "2027-01-08",
+  });
+});
+
+describe("an abandoned empty draft", () => {
+  const draft = buildDraft("invoice", buildContext());
+
+  it("is reused for a new one", () => {
+    const abandoned = buildDraft("invoice", buildContext());
+
+    expect(findEquivalentEmptyDraft(draft, [abandoned])).toBe(abandoned);
+  });
+
+  it("is not reused if its service period differs", () => {
+    const abandoned = buildDraft("invoice", buildContext(), { serviceStart: "2026-12-01" });
+
+    expect(findEquivalentEmptyDraft(draft, [abandoned])).toBeUndefined();
+  });
+});
 
 it("proposes a final invoice after a progress invoice", () => {
   const context = buildContext({ calcDocs: [buildIssuedInvoice({ invoiceType: "progress" })] });

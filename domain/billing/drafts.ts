@@ -19,7 +19,7 @@ import {
 import { isUnsettledProgressInvoice } from "./summaries";
 import { calculateTotals, sumAmounts } from "./totals";
 import type { CalcDoc, CatalogItem, Company, Project, RecordTable } from "../../types/records";
-import { groupBy } from "../../utils/collections";
+import { groupBy, pickChangedFields } from "../../utils/collections";
 import { toLocalDate } from "../calendar";
 import { calculatePercentage } from "../money";
 
@@ -59,17 +59,33 @@ function proposeInvoiceType({ calcDocs }: DraftContext): CalcDoc["invoiceType"] 
   return calcDocs.some(isUnsettledProgressInvoice) ? "final" : "standard";
 }
 
-/** The service period is the project's, as far as it has passed. */
-function getInvoiceDefaults(context: DraftContext): Partial<DraftFields> {
+function listWorkDates({ sources, company }: DraftContext): string[] {
+  return [...sources.values()].flatMap(({ kind, record }) => {
+    if (kind === "time_entry") {
+      return [toLocalDate(record.start, company.timeZone)];
+    }
+    return kind === "usage" ? [record.date] : [];
+  });
+}
+
+/** Spans the logged work and the project's dates, as far as they have passed. */
+function proposeServicePeriod(context: DraftContext): Partial<DraftFields> {
   const { company, project, now } = context;
   const today = toLocalDate(now, company.timeZone);
-  const serviceEnd = project.end && project.end < today ? project.end : today;
+  const sortPastDates = (dates: (string | null)[]): string[] =>
+    dates.flatMap((date) => (date !== null && date <= today ? [date] : [])).sort();
+  const workDates = listWorkDates(context);
+  const serviceEnd = sortPastDates([project.end, ...workDates]).at(-1) ?? today;
+  const [serviceStart] = sortPastDates([project.start, ...workDates, serviceEnd]);
+  return { serviceStart, serviceEnd };
+}
+
+function getInvoiceDefaults(context: DraftContext): Partial<DraftFields> {
   return {
     invoiceType: proposeInvoiceType(context),
-    openingText: company.invoiceOpeningText,
-    closingText: company.invoiceClosingText,
-    serviceStart: project.start && project.start < serviceEnd ? project.start : serviceEnd,
-    serviceEnd,
+    openingText: context.company.invoiceOpeningText,
+    closingText: context.company.invoiceClosingText,
+    ...proposeServicePeriod(context),
   };
 }
 
@@ -209,4 +225,17 @@ export function buildProgressInvoice(
   });
   const fields = { ...pickTerms(quote), quoteId: quote.id, lines };
   return buildDraft("invoice", context, { ...fields, invoiceType: "progress" });
+}
+
+/** Returns an abandoned draft to open instead of `draft`, so that empty ones don't accumulate. */
+export function findEquivalentEmptyDraft(
+  draft: CalcDoc,
+  calcDocs: readonly CalcDoc[],
+): CalcDoc | undefined {
+  const isEquivalent = (other: CalcDoc): boolean => {
+    const { id, versionId, createdAt, revision } = other;
+    const differences = pickChangedFields(other, { ...draft, id, versionId, createdAt, revision });
+    return Object.keys(differences).length === 0;
+  };
+  return draft.lines.length === 0 ? calcDocs.find(isEquivalent) : undefined;
 }

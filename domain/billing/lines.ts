@@ -2,6 +2,7 @@
 import { v4 as createUuid } from "uuid";
 
 import type { CalcLine, LineTemplate, Source, SourceIndex } from "./sources";
+import type { CalcDoc } from "../../types/records";
 import { groupBy } from "../../utils/collections";
 import { calculateLineTotal, roundMoney, roundQuantity, sumDecimals, toDecimal } from "../money";
 
@@ -110,4 +111,18 @@ export function refreshLines(lines: readonly CalcLine[], index: SourceIndex): Ca
       return sources.length > 0 ? [applySources(line, sources)] : [];
     })
     .filter(hasQuantity);
+}
+
+function isMeasured(line: CalcLine): boolean {
+  return line.sources[0]?.kind === "measurement";
+}
+
+/** A quoted price or a price per measured unit usually includes the hours and the material. */
+export function proposeLines(
+  offeredLines: readonly CalcLine[],
+  draft: Pick<CalcDoc, "quoteId" | "lines">,
+): CalcLine[] {
+  const isEffortIncluded =
+    draft.quoteId !== null || [...draft.lines, ...offeredLines].some(isMeasured);
+  return offeredLines.filter((line) => isMeasured(line) || !isEffortIncluded);
 }

@@ -11,11 +11,20 @@ export function isRelated(first: CalcDoc, second: CalcDoc): boolean {
 }
 
 /** True once an invoice, or the draft of one, covers the whole quote. */
-export function isQuoteInvoiced(quote: CalcDoc, calcDocs: readonly CalcDoc[]): boolean {
+function isQuoteInvoiced(quote: CalcDoc, calcDocs: readonly CalcDoc[]): boolean {
   return calcDocs.some(
     (invoice) =>
       invoice.quoteId === quote.id &&
       invoice.invoiceType !== "progress" &&
       (invoice.status === "draft" || isEffectiveInvoice(invoice)),
+  );
+}
+
+export function isInvoiceableQuote(calcDoc: CalcDoc, calcDocs: readonly CalcDoc[]): boolean {
+  return (
+    calcDoc.kind === "quote" &&
+    calcDoc.status === "final" &&
+    calcDoc.quoteDecision !== "declined" &&
+    !isQuoteInvoiced(calcDoc, calcDocs)
   );
 }

@@ -1,7 +1,8 @@
 /** Where a document stands, given its payments and today's date. */
 import { subtractAmount, sumAmounts } from "./totals";
-import type { CalcDoc, Contact, Payment, Schemas } from "../../types/records";
+import type { CalcDoc, Payment, Schemas } from "../../types/records";
 import { groupBy, sortBy } from "../../utils/collections";
+import { getLegalName } from "../contacts";
 
 export type CalcDocSummary = Schemas["CalcDocSummary"];
 export type CalcDocState =
@@ -32,10 +33,6 @@ export function isEffectiveInvoice(calcDoc: Standing): boolean {
 
 export function isUnsettledProgressInvoice(calcDoc: Standing): boolean {
   return isEffectiveInvoice(calcDoc) && calcDoc.invoiceType === "progress";
-}
-
-export function getLegalName({ company, name }: Pick<Contact, "company" | "name">): string {
-  return company || name;
 }
 
 function sumPayments(payments: readonly Payment[]): string {

@@ -1,3 +1,4 @@
+import { addDays } from "../../domain/calendar";
 import { createDraft, finaliseOpenDraft, openCalcDocs, YEAR } from "../support/billing";
 import { createContact, createProject } from "../support/factories";
 import { expect, test } from "../support/screenshotFixtures";
@@ -37,6 +38,8 @@ test("from quote to final invoice", async ({ phone, demo, t, captureScreen }) =>
 });
 
 test("company list and payments", async ({ phone, demo, t, captureScreen }) => {
+  // The demo's invoices are issued today, so none is overdue before tomorrow.
+  await phone.page.clock.setSystemTime(`${addDays(demo.today, 2)}T09:00:00Z`);
   await phone.openAs(demo.staff.anna);
   await phone.openTab(t("common.tabs.More"));
   await phone.tapRow(t("more.calcdocs"));

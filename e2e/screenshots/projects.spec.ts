@@ -1,4 +1,4 @@
-import { createContact, createProject } from "../support/factories";
+import { addColleague, createContact, createProject } from "../support/factories";
 import { expect, test } from "../support/screenshotFixtures";
 
 test("project list", async ({ phone, demo, t, captureScreen }) => {
@@ -18,6 +18,23 @@ test("new project", async ({ phone, owner, t, captureScreen }) => {
   await captureScreen("projects-form-errors");
   await phone.openPicker(t("projects.trades"));
   await captureScreen("projects-form-trades");
+});
+
+test("overview of a new project", async ({ phone, owner, t, captureScreen }) => {
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openProject(project.name);
+  await phone.getText(t("projects.nextStep.rooms.title")).waitFor();
+  await captureScreen("projects-overview-new");
+});
+
+test("a new worker", async ({ phone, owner, t, captureScreen }) => {
+  await phone.openAs(await addColleague(owner));
+  await captureScreen("projects-empty-worker");
+  await phone.openTab(t("common.tabs.Contacts"));
+  await captureScreen("contacts-empty-worker");
+  await phone.openTab(t("common.tabs.More"));
+  await captureScreen("more-worker");
 });
 
 test("project detail", async ({ phone, demo, t, captureScreen }) => {

@@ -2,7 +2,7 @@ export const more = {
   calcdocs: "Angebote und Rechnungen",
   calcdocsHint: "Entwürfe, offen und bezahlt",
   catalog: "Leistungskatalog",
-  catalogHint: "Leistungen, Material, Maschinen",
+  catalogHint: "Preise und Formeln",
   timeEvaluation: "Zeitauswertung",
   timeEvaluationHint: "Stunden je Person und Projekt",
   dailyReports: "Tagesberichte",

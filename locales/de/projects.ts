@@ -11,6 +11,7 @@ export const projects = {
   tradesHint: "Das Projekt beginnt mit den Schritten dieser Gewerke",
   site: "Baustelle",
   noAddress: "Keine Straße angegeben",
+  addAddress: "Adresse eintragen",
   schedule: "Termine und Team",
   team: "Team",
   teamHint: "Mitarbeiter sehen nur ihre eigenen Projekte",
@@ -18,14 +19,14 @@ export const projects = {
   until: "bis {{date}}",
   navigate: "Navigieren",
   call: "Anrufen",
-  readOnly: "Projekt geschlossen, nur lesbar",
+  readOnly: "Projekt beendet, nur lesbar",
   stepProgress_one: "{{doneCount}} von {{count}} Schritt",
   stepProgress_other: "{{doneCount}} von {{count}} Schritten",
   statuses: {
     draft: "Entwurf",
     planned: "Geplant",
     active: "Aktiv",
-    done: "Fertig",
+    done: "Abgeschlossen",
     cancelled: "Abgesagt",
   },
   statusActions: {
@@ -35,6 +36,12 @@ export const projects = {
     reopen: "Projekt wieder öffnen",
   },
   quickActions: { photo: "Foto", measure: "Aufmaß", material: "Material" },
+  nextStep: {
+    rooms: { title: "Zuerst Räume anlegen", hint: "Aufmaß und Fotos gehören zu einem Raum" },
+    measurements: { title: "Jetzt Aufmaß nehmen", hint: "Aus den Maßen entstehen die Mengen" },
+    quote: { title: "Jetzt Angebot schreiben", hint: "Ihr Aufmaß wird zu Positionen" },
+    schedule: { title: "Termin und Team festlegen", hint: "Das Angebot ist beauftragt" },
+  },
   tabs: {
     overview: "Übersicht",
     structure: "Struktur",
@@ -56,7 +63,7 @@ export const projects = {
   closing: {
     titles: { done: "Projekt abschließen?", cancelled: "Projekt absagen?" },
     message:
-      "Danach sind nur noch Dokumente, Chat und Zahlungen änderbar. Sie können es wieder öffnen.",
+      "Danach sind nur noch Dokumente, Chat und Zahlungen änderbar. Sie können das Projekt wieder öffnen.",
     unbilled_one: "Ein Aufmaß-, Material- oder Zeiteintrag ist noch nicht abgerechnet.",
     unbilled_other: "{{count}} Aufmaß-, Material- und Zeiteinträge sind noch nicht abgerechnet.",
     runningTimers: "Laufende Zeiterfassungen werden gestoppt.",

@@ -33,7 +33,7 @@ export const settings = {
     summary: "{{rate}} % Umsatzsteuer",
     tax: "Steuer",
     taxNumber: "Steuernummer",
-    vatIdHint: "Eine Rechnung braucht sie oder die Steuernummer",
+    vatIdHint: "Für Rechnungen genügt Steuernummer oder USt-IdNr.",
     taxRate: "Umsatzsteuersatz",
     smallBusiness: "Kleinunternehmer",
     smallBusinessHint: "Keine Umsatzsteuer nach § 19 UStG",

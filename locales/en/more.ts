@@ -2,7 +2,7 @@ export const more = {
   calcdocs: "Quotes and invoices",
   calcdocsHint: "Drafts, open and paid",
   catalog: "Catalogue",
-  catalogHint: "Services, material and machines",
+  catalogHint: "Prices and formulas",
   timeEvaluation: "Time evaluation",
   timeEvaluationHint: "Hours by person and project",
   dailyReports: "Daily reports",

@@ -11,6 +11,7 @@ export const projects = {
   tradesHint: "The project starts with the steps of these trades",
   site: "Site",
   noAddress: "No street given",
+  addAddress: "Add address",
   schedule: "Dates and team",
   team: "Team",
   teamHint: "Workers see only the projects they are on",
@@ -35,6 +36,12 @@ export const projects = {
     reopen: "Reopen project",
   },
   quickActions: { photo: "Photo", measure: "Measure", material: "Material" },
+  nextStep: {
+    rooms: { title: "Start with the rooms", hint: "Measurements and photos are filed by room" },
+    measurements: { title: "Next, measure up", hint: "Enter dimensions and get the quantities" },
+    quote: { title: "Next, write the quote", hint: "Your measurements become its lines" },
+    schedule: { title: "Next, set dates and team", hint: "The customer has accepted the quote" },
+  },
   tabs: {
     overview: "Overview",
     structure: "Structure",

@@ -81,6 +81,7 @@ export function AddLineControls({ draft, sources, onAdd }: AddLineControlsProps)
       {openSheet === "sources" && (
         <SourcePickerSheet
           title={availableTitle}
+          draft={draft}
           sources={availableSources}
           onAdd={onAdd}
           onClose={closeSheet}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getTypeLabel } from "./labels";
+import { useShareActions } from "./useShareActions";
 import { useOpenCalcDoc, useStartDraft } from "./useStartDraft";
 import { ActionMenu, type MenuAction, showToast, useConfirm } from "../../components";
 import { copyToDraft } from "../../domain/billing/drafts";
@@ -12,26 +13,8 @@ import { useIsProjectWritable } from "../../hooks/useRecords";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectIsOnline } from "../../store/connectionSlice";
 import { cancelInvoice } from "../../store/thunks/calcDocThunks";
-import { shareStoredFile } from "../../store/thunks/shareThunks";
 import { deleteRecord } from "../../store/thunks/writeThunks";
 import type { CalcDoc } from "../../types/records";
-
-function useShareActions(calcDoc: CalcDoc): MenuAction[] {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [shareFile] = useAction((fileRef: string, extension: string) => {
-    const file = { name: `${calcDoc.number}.${extension}`, mime: `application/${extension}` };
-    return dispatch(shareStoredFile({ ...file, scopeId: calcDoc.projectId, fileRef }));
-  });
-  const fileRefs = { pdf: calcDoc.pdfRef, xml: calcDoc.xrechnungRef };
-  return (["pdf", "xml"] as const).flatMap((extension): MenuAction[] => {
-    const fileRef = fileRefs[extension];
-    const label = t(`calcdocs.share.${extension}`);
-    return fileRef
-      ? [{ label, icon: "export-variant", onPress: () => shareFile(fileRef, extension) }]
-      : [];
-  });
-}
 
 function useCancelAction(invoice: CalcDoc): MenuAction {
   const { t } = useTranslation();

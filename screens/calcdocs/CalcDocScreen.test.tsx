@@ -12,6 +12,7 @@ import {
   buildTimeEntry,
   PROJECT,
 } from "../../test/billingFactories";
+import { buildContact } from "../../test/factories";
 import { listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
@@ -33,6 +34,15 @@ describe("a draft", () => {
     expect(screen.getByLabelText("Net €477.75")).toBeOnTheScreen();
   });
 
+  it("from a quote proposes no hours on top of the quoted prices", async () => {
+    const draft = buildDraftOf("invoice", { quoteId: buildFinalQuote().id });
+    await renderCalcDoc(draft, { timeEntries: [buildTimeEntry()] });
+
+    await pressButton(/1.time entry/);
+
+    expect(screen.getByRole("checkbox")).not.toBeChecked();
+  });
+
   it("offers to update a line whose measurement has changed", async () => {
     const measurement = buildMeasurement();
     const draft = buildDraftOf("quote", {
@@ -43,6 +53,12 @@ describe("a draft", () => {
     await pressButton("Update");
 
     expect(screen.getByText("16.000 m² × €32.50")).toBeOnTheScreen();
+  });
+
+  it("warns of a due date in the past", async () => {
+    await renderCalcDoc(buildDraftOf("invoice", { dueDate: "2020-01-01" }));
+
+    expect(screen.getByText("This invoice would be overdue at once.")).toBeOnTheScreen();
   });
 
   it("cannot be finalised without a connection", async () => {
@@ -70,6 +86,15 @@ describe("a final document", () => {
     await pressControl("radio", "Accepted");
 
     expect(listQueuedRequests(phone)[0].body).toEqual({ quoteDecision: "accepted" });
+  });
+
+  it("makes a customer of the prospect who accepts", async () => {
+    const contacts = [buildContact({ id: PROJECT.contactId, type: "prospect" })];
+    const phone = await renderCalcDoc(buildFinalQuote(), { contacts });
+
+    await pressControl("radio", "Accepted");
+
+    expect(listQueuedRequests(phone)[1].body).toEqual({ type: "customer" });
   });
 
   it("offers no second invoice for a quote", async () => {

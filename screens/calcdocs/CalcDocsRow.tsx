@@ -13,12 +13,15 @@ export function CalcDocsRow({ projectId }: ProjectProps): ReactElement {
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
   const summaries = useProjectSummaries(projectId);
-  const quoteCount = summaries.filter((summary) => summary.kind === "quote").length;
-  const invoiceCount = summaries.length - quoteCount;
+  const issued = summaries.filter((summary) => summary.status === "final");
+  const draftCount = summaries.length - issued.length;
+  const quoteCount = issued.filter((summary) => summary.kind === "quote").length;
+  const invoiceCount = issued.length - quoteCount;
   const outstanding = sumOutstanding(summaries);
   const facts = [
     quoteCount > 0 && t("calcdocs.quoteCount", { count: quoteCount }),
     invoiceCount > 0 && t("calcdocs.invoiceCount", { count: invoiceCount }),
+    draftCount > 0 && t("calcdocs.draftCount", { count: draftCount }),
     Number(outstanding) > 0 && t("payments.stillOpen", { amount: formatMoney(outstanding) }),
   ];
   return (

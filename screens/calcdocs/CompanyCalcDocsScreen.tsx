@@ -21,8 +21,8 @@ import {
   type CalcDocState,
   type CalcDocSummary,
   getCalcDocState,
-  getLegalName,
 } from "../../domain/billing/summaries";
+import { getLegalName } from "../../domain/contacts";
 import { useCompanyTable } from "../../hooks/useRecords";
 import { useSearch } from "../../hooks/useSearch";
 import { useToday } from "../../hooks/useToday";

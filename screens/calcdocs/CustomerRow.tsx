@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../components";
-import { getLegalName } from "../../domain/billing/summaries";
 import { addDays } from "../../domain/calendar";
+import { getLegalName } from "../../domain/contacts";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import { useCompany } from "../../hooks/useSession";
@@ -18,21 +18,19 @@ interface CustomerRowProps {
 /** The recipient and the dates. A draft shows those that finalising today would give it. */
 export function CustomerRow({ calcDoc, onPress }: CustomerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDateRange } = useFormatter();
+  const { formatDate } = useFormatter();
   const { quoteValidityDays, paymentTermDays } = useCompany();
   const today = useToday();
   const project = useCompanyRecord("projects", calcDoc.projectId);
   const contact = useCompanyRecord("contacts", project?.contactId);
   const buyer = calcDoc.snapshot?.buyer ?? contact;
   const { serviceStart, serviceEnd } = calcDoc;
+  const serviceDates = [serviceStart, serviceEnd].flatMap((date) => (date ? formatDate(date) : []));
   const validUntil = formatDate(calcDoc.validUntil ?? addDays(today, quoteValidityDays));
   const dueDate = formatDate(calcDoc.dueDate ?? addDays(today, paymentTermDays));
   const isPayable = calcDoc.kind === "invoice" && calcDoc.invoiceType !== "cancellation";
   const facts = [
-    serviceStart &&
-      t("calcdocs.servicePeriod", {
-        period: formatDateRange(serviceStart, serviceEnd ?? serviceStart),
-      }),
+    serviceStart && t("calcdocs.servicePeriod", { period: [...new Set(serviceDates)].join("–") }),
     calcDoc.kind === "quote" && t("calcdocs.validUntil", { date: validUntil }),
     isPayable && t("calcdocs.dueOn", { date: dueDate }),
   ];

@@ -1,9 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useDraftWarnings } from "./DraftWarnings";
 import { getTypeLabel } from "./labels";
 import { MissingDataSheet } from "./MissingDataSheet";
 import { useAmountDue } from "./Totals";
@@ -49,7 +50,9 @@ export function DraftActions({ draft, isWritable }: DraftActionsProps): ReactEle
   const { formatMoney } = useFormatter();
   const amountDue = useAmountDue(draft);
   const isOnline = useAppSelector(selectIsOnline);
-  const [missingKeys, setMissingKeys] = useState<string[] | null>(null);
+  const isFocused = useIsFocused();
+  const warnings = useDraftWarnings(draft);
+  const [missingKeys, setMissingKeys] = useState<string[]>([]);
 
   async function explainRefusal(error: unknown): Promise<void> {
     if (!(error instanceof ApiError)) {
@@ -73,14 +76,21 @@ export function DraftActions({ draft, isWritable }: DraftActionsProps): ReactEle
   const [openPreview, isPreviewLoading] = useAction(() =>
     dispatch(downloadPreview(draft)).then(showPdf, explainRefusal),
   );
-  const [confirmFinalising, isFinalising] = useAction(async () => {
+  const [sendFinalisation, isFinalising] = useAction(() =>
+    dispatch(finaliseDraft(draft)).catch(explainRefusal),
+  );
+  const [confirmFinalising] = useAction(async () => {
+    const paragraphs = [
+      t(`calcdocs.finalising.message.${draft.kind}`, { amount: formatMoney(amountDue) }),
+      ...warnings.map((warning) => `• ${t(`calcdocs.warnings.${warning}`)}`),
+    ];
     const isConfirmed = await confirm({
       title: t(`calcdocs.finalising.title.${draft.kind}`),
-      message: t(`calcdocs.finalising.message.${draft.kind}`, { amount: formatMoney(amountDue) }),
+      message: paragraphs.join("\n\n"),
       confirmLabel: t("calcdocs.finalise"),
     });
     if (isConfirmed) {
-      await dispatch(finaliseDraft(draft)).catch(explainRefusal);
+      sendFinalisation();
     }
   });
 
@@ -110,11 +120,12 @@ export function DraftActions({ draft, isWritable }: DraftActionsProps): ReactEle
           style={layout.fill}
         />
       </View>
-      {missingKeys && (
+      {isFocused && missingKeys.length > 0 && (
         <MissingDataSheet
           draft={draft}
           missingKeys={missingKeys}
-          onClose={() => setMissingKeys(null)}
+          onOpenForm={setMissingKeys}
+          onClose={() => setMissingKeys([])}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { AddLineControls } from "./AddLineControls";
 import { selectSources } from "./billingSelectors";
 import { CustomerRow } from "./CustomerRow";
 import { DraftActions } from "./DraftActions";
+import { DraftWarnings } from "./DraftWarnings";
 import { LineRow } from "./LineRow";
 import { Totals } from "./Totals";
 import {
@@ -21,6 +22,7 @@ import {
 import { layout } from "../../constants/styles";
 import { hasChangedSource, mergeLines, refreshLines } from "../../domain/billing/lines";
 import type { CalcLine } from "../../domain/billing/sources";
+import { isUnpriced } from "../../domain/billing/warnings";
 import { useAction } from "../../hooks/useAction";
 import { useIsProjectWritable } from "../../hooks/useRecords";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
@@ -50,7 +52,7 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
     if (outdatedLines.has(line)) {
       return t("calcdocs.line.outdated");
     }
-    return Number(line.unitPrice) === 0 ? t("calcdocs.line.noPrice") : undefined;
+    return isUnpriced(line) ? t("calcdocs.line.noPrice") : undefined;
   }
 
   function renderLine(line: CalcLine): ReactElement {
@@ -88,11 +90,14 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
     </View>
   );
   const footer = isWritable && !isReordering && (
-    <AddLineControls
-      draft={draft}
-      sources={sources}
-      onAdd={(addedLines) => saveLines(mergeLines(lines, addedLines, sources))}
-    />
+    <View style={layout.stack}>
+      <AddLineControls
+        draft={draft}
+        sources={sources}
+        onAdd={(addedLines) => saveLines(mergeLines(lines, addedLines, sources))}
+      />
+      <DraftWarnings draft={draft} />
+    </View>
   );
   return (
     <>

@@ -9,22 +9,30 @@ import { LineRow } from "./LineRow";
 import { LineSources } from "./LineSources";
 import { InvoiceOptions, QuoteDecisionControl } from "./QuoteControls";
 import { Totals } from "./Totals";
+import { useShareActions } from "./useShareActions";
 import { useProjectSummaries } from "./useSummaries";
 import {
   AppText,
   BottomBar,
   BottomSheet,
   Card,
+  ListRow,
+  Notice,
   RecordList,
   RowGroup,
   SectionHeader,
   SheetBody,
 } from "../../components";
 import { layout } from "../../constants/styles";
-import { isQuoteInvoiced, isRelated } from "../../domain/billing/relations";
+import { isInvoiceableQuote, isRelated } from "../../domain/billing/relations";
 import type { CalcLine } from "../../domain/billing/sources";
-import { type CalcDocSummary, calculateOpenAmount } from "../../domain/billing/summaries";
+import {
+  type CalcDocSummary,
+  calculateOpenAmount,
+  getCalcDocState,
+} from "../../domain/billing/summaries";
 import { useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
+import { useToday } from "../../hooks/useToday";
 import type { CalcDoc } from "../../types/records";
 import { PaymentsSection } from "../payments/PaymentsSection";
 
@@ -62,9 +70,11 @@ export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
   const { projectId } = calcDoc;
   const calcDocs = useProjectRecords("calcdocs", projectId);
   const [openedLine, setOpenedLine] = useState<CalcLine | null>(null);
-  const canDecide = useIsProjectWritable(projectId) && calcDoc.kind === "quote";
-  const canInvoice =
-    canDecide && calcDoc.quoteDecision !== "declined" && !isQuoteInvoiced(calcDoc, calcDocs);
+  const isWritable = useIsProjectWritable(projectId);
+  const canDecide = isWritable && calcDoc.kind === "quote";
+  const canInvoice = canDecide && isInvoiceableQuote(calcDoc, calcDocs);
+  const shareActions = useShareActions(calcDoc);
+  const isAwaitingCustomer = ["pending", "open"].includes(getCalcDocState(summary, useToday()));
 
   function renderLine(line: CalcLine): ReactElement {
     const hasDetails = line.sources.length > 0 || line.description !== "";
@@ -77,6 +87,17 @@ export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
       {canDecide && <QuoteDecisionControl quote={calcDoc} />}
       <RowGroup>
         <CustomerRow calcDoc={calcDoc} />
+        {isAwaitingCustomer &&
+          shareActions.map(({ label, icon, onPress }) => (
+            <ListRow
+              key={label}
+              icon={icon}
+              title={label}
+              titleColor="primary"
+              trailing={null}
+              onPress={onPress}
+            />
+          ))}
       </RowGroup>
       <Card>
         <Totals calcDoc={calcDoc} />
@@ -89,7 +110,12 @@ export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
   );
   return (
     <>
-      <RecordList items={calcDoc.lines} header={header} renderItem={renderLine} />
+      <RecordList
+        items={calcDoc.lines}
+        header={header}
+        footer={!isWritable && <Notice icon="lock-outline" message={t("calcdocs.projectClosed")} />}
+        renderItem={renderLine}
+      />
       <BottomBar>
         <FinalActions
           calcDoc={calcDoc}

@@ -23,12 +23,15 @@ const REQUIREMENTS = [
 interface MissingDataSheetProps {
   draft: CalcDoc;
   missingKeys: readonly string[];
+  /** `remainingKeys` belong to the other forms. */
+  onOpenForm(remainingKeys: string[]): void;
   onClose(): void;
 }
 
 export function MissingDataSheet({
   draft,
   missingKeys,
+  onOpenForm,
   onClose,
 }: MissingDataSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +39,7 @@ export function MissingDataSheet({
   const { canAdminister } = usePermissions();
   const { projectId, id: recordId } = draft;
   const project = useCompanyRecord("projects", projectId);
+  const requirements = REQUIREMENTS.filter(({ key }) => missingKeys.includes(key));
   const formOpeners = {
     company: (): void => navigation.navigate("CompanyForm"),
     billing: (): void => navigation.navigate("BillingSettingsForm"),
@@ -46,7 +50,7 @@ export function MissingDataSheet({
   function renderRequirement({ key, form, icon }: (typeof REQUIREMENTS)[number]): ReactElement {
     const isEditable = canAdminister || form === "customer" || form === "draft";
     const openForm = (): void => {
-      onClose();
+      onOpenForm(requirements.filter((other) => other.form !== form).map((other) => other.key));
       formOpeners[form]();
     };
     return (
@@ -65,9 +69,7 @@ export function MissingDataSheet({
     <BottomSheet title={t("calcdocs.missing.title")} onClose={onClose}>
       <SheetBody>
         <AppText color="textSecondary">{t("calcdocs.missing.message")}</AppText>
-        <RowGroup>
-          {REQUIREMENTS.filter(({ key }) => missingKeys.includes(key)).map(renderRequirement)}
-        </RowGroup>
+        <RowGroup>{requirements.map(renderRequirement)}</RowGroup>
       </SheetBody>
     </BottomSheet>
   );

@@ -1,11 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { selectUnbilledSources } from "./billingSelectors";
 import { CalcDocListRow } from "./CalcDocListRow";
 import { formatSourceCounts } from "./labels";
+import { NewInvoiceSheet } from "./NewInvoiceSheet";
 import { OutstandingCard } from "./OutstandingCard";
 import { useStartDraft, useStartQuote } from "./useStartDraft";
 import { useProjectSummaries } from "./useSummaries";
@@ -24,8 +25,9 @@ import {
 } from "../../components";
 import { layout } from "../../constants/styles";
 import { buildDraft } from "../../domain/billing/drafts";
+import { isInvoiceableQuote } from "../../domain/billing/relations";
 import { sumOutstanding } from "../../domain/billing/summaries";
-import { useCompanyRecord, useIsProjectWritable } from "../../hooks/useRecords";
+import { useCompanyRecord, useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
 import { useAppSelector } from "../../hooks/useStore";
 import type { ProjectProps } from "../../types/navigation";
 
@@ -36,11 +38,20 @@ function ProjectCalcDocList({ projectId }: ProjectProps): ReactElement {
   const unbilledSources = useAppSelector((state) => selectUnbilledSources(state, projectId));
   const startQuote = useStartQuote(projectId);
   const startDraft = useStartDraft(projectId);
+  const calcDocs = useProjectRecords("calcdocs", projectId);
+  const invoiceableQuotes = calcDocs.filter((calcDoc) => isInvoiceableQuote(calcDoc, calcDocs));
+  const [isInvoiceSheetOpen, setIsInvoiceSheetOpen] = useState(false);
+
+  function startInvoice(): void {
+    if (invoiceableQuotes.length > 0) {
+      setIsInvoiceSheetOpen(true);
+    } else {
+      startDraft((context) => buildDraft("invoice", context));
+    }
+  }
+
   const quoteAction: Action = { label: t("calcdocs.newQuote"), onPress: () => startQuote() };
-  const invoiceAction: Action = {
-    label: t("calcdocs.newInvoice"),
-    onPress: () => startDraft((context) => buildDraft("invoice", context)),
-  };
+  const invoiceAction: Action = { label: t("calcdocs.newInvoice"), onPress: startInvoice };
 
   if (summaries.length === 0) {
     return (
@@ -69,6 +80,7 @@ function ProjectCalcDocList({ projectId }: ProjectProps): ReactElement {
             tone="warning"
             title={t("calcdocs.available.invoice")}
             subtitle={formatSourceCounts(unbilledSources, t)}
+            onPress={isWritable ? startInvoice : undefined}
           />
         )}
       </RowGroup>
@@ -88,6 +100,13 @@ function ProjectCalcDocList({ projectId }: ProjectProps): ReactElement {
             <Button {...invoiceAction} style={layout.fill} />
           </View>
         </BottomBar>
+      )}
+      {isInvoiceSheetOpen && (
+        <NewInvoiceSheet
+          quotes={invoiceableQuotes}
+          onSelect={startDraft}
+          onClose={() => setIsInvoiceSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { selectDraftContext } from "./billingSelectors";
 import { ProgressInvoiceSheet } from "./ProgressInvoiceSheet";
 import { useStartDraft } from "./useStartDraft";
-import { ListRow, RowGroup, SegmentedControl } from "../../components";
+import { ListRow, RowGroup, SectionHeader, SegmentedControl } from "../../components";
 import { buildInvoiceFromQuote } from "../../domain/billing/drafts";
 import { useAction } from "../../hooks/useAction";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { updateRecord } from "../../store/thunks/writeThunks";
+import { saveQuoteDecision } from "../../store/thunks/calcDocThunks";
 import type { CalcDoc } from "../../types/records";
 
 const DECISIONS = ["pending", "accepted", "declined"] as const;
@@ -21,17 +21,19 @@ interface QuoteProps {
 export function QuoteDecisionControl({ quote }: QuoteProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [saveDecision] = useAction((decision: (typeof DECISIONS)[number]) => {
-    const quoteDecision = decision === "pending" ? null : decision;
-    return dispatch(updateRecord("calcdocs", quote, { quoteDecision }));
-  });
+  const [saveDecision] = useAction((decision: (typeof DECISIONS)[number]) =>
+    dispatch(saveQuoteDecision(quote, decision === "pending" ? null : decision)),
+  );
   return (
-    <SegmentedControl
-      label={t("calcdocs.decision")}
-      options={DECISIONS.map((value) => ({ value, label: t(`calcdocs.states.${value}`) }))}
-      value={quote.quoteDecision ?? "pending"}
-      onChange={saveDecision}
-    />
+    <>
+      <SectionHeader title={t("calcdocs.decision")} />
+      <SegmentedControl
+        label={t("calcdocs.decision")}
+        options={DECISIONS.map((value) => ({ value, label: t(`calcdocs.states.${value}`) }))}
+        value={quote.quoteDecision ?? "pending"}
+        onChange={saveDecision}
+      />
+    </>
   );
 }
 

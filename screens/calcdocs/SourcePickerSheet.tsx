@@ -5,26 +5,23 @@ import { FlatList, StyleSheet } from "react-native";
 import { formatLineFactors, formatSourceCounts } from "./labels";
 import { BottomSheet, Button, Icon, ListRow } from "../../components";
 import { spacing } from "../../constants/theme";
-import { buildLinesFromSources } from "../../domain/billing/lines";
+import { buildLinesFromSources, proposeLines } from "../../domain/billing/lines";
 import type { CalcLine, Source } from "../../domain/billing/sources";
 import { useFormatter } from "../../hooks/useFormatter";
+import type { CalcDoc } from "../../types/records";
 import { toggleItem } from "../../utils/collections";
 
 interface SourcePickerSheetProps {
   title: string;
+  draft: CalcDoc;
   sources: readonly Source[];
   onAdd(lines: CalcLine[]): void;
   onClose(): void;
 }
 
-/** A price per measured unit usually includes hours and material, so these start unselected. */
-function proposeSelection(lines: CalcLine[]): CalcLine[] {
-  const measuredLines = lines.filter((line) => line.sources[0]?.kind === "measurement");
-  return measuredLines.length > 0 ? measuredLines : lines;
-}
-
 export function SourcePickerSheet({
   title,
+  draft,
   sources,
   onAdd,
   onClose,
@@ -32,7 +29,7 @@ export function SourcePickerSheet({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [lines] = useState(() => buildLinesFromSources(sources));
-  const [selectedLines, setSelectedLines] = useState(() => proposeSelection(lines));
+  const [selectedLines, setSelectedLines] = useState(() => proposeLines(lines, draft));
 
   function renderLine({ item: line }: { item: CalcLine }): ReactElement {
     const isChecked = selectedLines.includes(line);

@@ -6,6 +6,8 @@ import type { CalcDoc } from "../../types/records";
 import { groupBy } from "../../utils/collections";
 import type { Formatter } from "../../utils/formatter";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 export const SOURCE_ICONS: Record<SourceKind, IconName> = {
   measurement: "ruler",
   usage: "package-variant-closed",
@@ -22,7 +24,9 @@ export function formatSourceCounts(sources: readonly { kind: SourceKind }[], t: 
   const sourcesByKind = groupBy(sources, (source) => source.kind);
   return SOURCE_KINDS.flatMap((kind) => {
     const count = sourcesByKind.get(kind)?.length;
-    return count ? [t(`calcdocs.sourceCounts.${kind}`, { count })] : [];
+    return count
+      ? [t(`calcdocs.sourceCounts.${kind}`, { count }).replace(" ", NO_BREAK_SPACE)]
+      : [];
   }).join(", ");
 }
 

@@ -1,7 +1,11 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 
 import { selectDraftContext } from "./billingSelectors";
-import { buildDraft, type DraftContext } from "../../domain/billing/drafts";
+import {
+  buildDraft,
+  type DraftContext,
+  findEquivalentEmptyDraft,
+} from "../../domain/billing/drafts";
 import { buildLinesFromSources } from "../../domain/billing/lines";
 import type { SourceKind } from "../../domain/billing/sources";
 import { useAction } from "../../hooks/useAction";
@@ -9,7 +13,7 @@ import { useAppStore } from "../../hooks/useStore";
 import { createRecord } from "../../store/thunks/writeThunks";
 import type { CalcDoc } from "../../types/records";
 
-type DraftFactory = (context: DraftContext) => CalcDoc;
+export type DraftFactory = (context: DraftContext) => CalcDoc;
 
 /** Pushes a new screen, so that Back returns to a document that links to another. */
 export function useOpenCalcDoc(): (calcDoc: Pick<CalcDoc, "id" | "projectId">) => void {
@@ -28,8 +32,11 @@ export function useStartDraft(projectId: string): (createDraft: DraftFactory) =>
     // A second tap can arrive while the first draft's screen slides in.
     if (context && navigation.isFocused()) {
       const draft = createDraft({ ...context, now: new Date().toISOString() });
-      await store.dispatch(createRecord("calcdocs", draft));
-      openCalcDoc(draft);
+      const emptyDraft = findEquivalentEmptyDraft(draft, context.calcDocs);
+      if (!emptyDraft) {
+        await store.dispatch(createRecord("calcdocs", draft));
+      }
+      openCalcDoc(emptyDraft ?? draft);
     }
   });
   return startDraft;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow, RowGroup } from "../../components";
-import { formatAddress } from "../../domain/address";
+import { formatLocality } from "../../domain/address";
 import { buildMailUrl, buildPhoneUrl } from "../../domain/contacts";
 import { useOpenLink } from "../../hooks/useOpenLink";
 import type { Contact } from "../../types/records";
@@ -12,7 +12,7 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactEleme
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [navigateToAddress] = useNavigateToAddress();
-  const address = formatAddress(contact);
+  const address = [contact.address, formatLocality(contact)].filter(Boolean).join("\n");
 
   return (
     <RowGroup>

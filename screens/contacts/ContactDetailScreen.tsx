@@ -22,6 +22,7 @@ import {
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { formatShortAddress } from "../../domain/address";
+import { getEmployerName } from "../../domain/contacts";
 import { sortProjects } from "../../domain/projects";
 import { useAction } from "../../hooks/useAction";
 import { useCompanyRecord, useCompanyRecords } from "../../hooks/useRecords";
@@ -35,6 +36,7 @@ function ContactSummary({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { canManage } = usePermissions();
+  const employerName = getEmployerName(contact);
   const setType = (type: Contact["type"]): Promise<void> =>
     dispatch(updateRecord("contacts", contact, { type }));
   const [convertProspect] = useAction(async () => {
@@ -48,7 +50,7 @@ function ContactSummary({ contact }: { contact: Contact }): ReactElement {
         <Avatar person={contact} size={56} />
         <View style={layout.fill}>
           <AppText variant="heading">{contact.name}</AppText>
-          {contact.company !== "" && <AppText color="textSecondary">{contact.company}</AppText>}
+          {employerName !== "" && <AppText color="textSecondary">{employerName}</AppText>}
           <View style={styles.type}>
             <ContactTypeChip type={contact.type} />
           </View>

@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
+import { CompanyField } from "./CompanyField";
 import { contactSchema, EMPTY_CONTACT } from "./contactSchema";
 import { PhoneFields } from "./PhoneFields";
 import {
@@ -83,7 +84,7 @@ export function ContactFormScreen({ route }: StaticScreenProps<ContactFormParams
         options={CONTACT_TYPES.map((value) => ({ value, label: t(`contacts.types.${value}`) }))}
       />
       <FormTextField control={control} name="name" label={t("common.name")} kind="name" />
-      <FormTextField control={control} name="company" label={t("contacts.company")} kind="name" />
+      <CompanyField />
       <PhoneFields />
       <FormTextField control={control} name="email" label={t("common.email")} kind="email" />
       <SectionHeader title={t("common.address.title")} />

@@ -17,7 +17,7 @@ import {
   TitleBar,
 } from "../../components";
 import { formatAddress } from "../../domain/address";
-import { CONTACT_TYPES } from "../../domain/contacts";
+import { CONTACT_TYPES, getEmployerName } from "../../domain/contacts";
 import { useCompanyRecords } from "../../hooks/useRecords";
 import { useSearch } from "../../hooks/useSearch";
 import { usePermissions } from "../../hooks/useSession";
@@ -32,11 +32,10 @@ function getContactTexts(contact: Contact): string[] {
 
 function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const navigation = useNavigation();
-  const company = contact.company === contact.name ? "" : contact.company;
   return (
     <ListRow
       title={contact.name}
-      subtitle={[company, contact.city].filter(Boolean).join(" · ")}
+      subtitle={[getEmployerName(contact), contact.city].filter(Boolean).join(" · ")}
       leading={<Avatar person={contact} />}
       trailing={contact.type === "customer" ? undefined : <ContactTypeChip type={contact.type} />}
       onPress={() => navigation.navigate("ContactDetail", { contactId: contact.id })}
@@ -109,7 +108,9 @@ export function ContactListScreen(): ReactElement {
           }}
         />
       )}
-      {canManage && <FloatingButton label={t("contacts.new")} onPress={openForm} />}
+      {canManage && shownContacts.length > 0 && (
+        <FloatingButton label={t("contacts.new")} onPress={openForm} />
+      )}
     </ScreenLayout>
   );
 }

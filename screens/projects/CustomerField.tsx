@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { ProjectInput } from "./projectSchema";
 import { SelectField } from "../../components";
 import { ADDRESS_FIELD_NAMES, formatAddress, formatShortAddress } from "../../domain/address";
+import { getEmployerName } from "../../domain/contacts";
 import { useCompanyTable } from "../../hooks/useRecords";
 import { sortByName } from "../../utils/collections";
 
@@ -26,7 +27,9 @@ export function CustomerField({ presetContactId }: CustomerFieldProps): ReactEle
       sortByName(Object.values(contacts), (contact) => contact.name).map((contact) => ({
         value: contact.id,
         label: contact.name,
-        description: [contact.company, formatShortAddress(contact)].filter(Boolean).join(" · "),
+        description: [getEmployerName(contact), formatShortAddress(contact)]
+          .filter(Boolean)
+          .join(" · "),
       })),
     [contacts],
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NextStepCard } from "./NextStepCard";
 import { SiteCard } from "./SiteCard";
 import { QuickActions, RowGroup, ScrollBody } from "../../components";
 import { isProjectClosed } from "../../domain/projects";
@@ -44,15 +45,19 @@ function SiteActions({ projectId }: ProjectProps): ReactElement {
 }
 
 export function OverviewTab({ projectId }: ProjectProps): ReactElement | null {
+  const navigation = useNavigation();
   const { canManage } = usePermissions();
   const project = useCompanyRecord("projects", projectId);
   if (!project) {
     return null;
   }
+  const isOpen = !isProjectClosed(project);
+  const openForm = (): void => navigation.navigate("ProjectForm", { recordId: projectId });
   return (
     <ScrollBody>
-      <SiteCard project={project} />
-      {!isProjectClosed(project) && <SiteActions projectId={projectId} />}
+      <SiteCard project={project} onEdit={canManage && isOpen ? openForm : undefined} />
+      {isOpen && <SiteActions projectId={projectId} />}
+      {canManage && <NextStepCard project={project} />}
       <StepProgressCard projectId={projectId} />
       {canManage && <CostCard projectId={projectId} />}
       <RowGroup>

@@ -8,6 +8,7 @@ import { AppText, AvatarStack, Card, Icon, ProgressTrack } from "../../component
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { formatShortAddress } from "../../domain/address";
+import { getLegalName } from "../../domain/contacts";
 import { useCompanyRecord, useProjectRecords } from "../../hooks/useRecords";
 import type { ProjectProps } from "../../types/navigation";
 import type { Project } from "../../types/records";
@@ -51,7 +52,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         <ProjectStatusChip status={project.status} />
       </View>
       <AppText variant="small" numberOfLines={1}>
-        {contact?.name}
+        {contact && getLegalName(contact)}
       </AppText>
       {address !== "" && (
         <View style={styles.address}>

@@ -13,6 +13,7 @@ import {
   ScreenLayout,
   TopBar,
 } from "../../components";
+import { getLegalName } from "../../domain/contacts";
 import { isProjectClosed } from "../../domain/projects";
 import { useCompanyRecord } from "../../hooks/useRecords";
 import type { ProjectProps, ProjectTabName } from "../../types/navigation";
@@ -65,7 +66,7 @@ export function ProjectDetailScreen({
     </>
   );
   const topBar = (
-    <TopBar title={project.name} subtitle={contact?.name} actions={actions}>
+    <TopBar title={project.name} subtitle={contact && getLegalName(contact)} actions={actions}>
       <ProjectTabRow
         projectId={projectId}
         tabNames={TAB_NAMES}

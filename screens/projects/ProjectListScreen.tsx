@@ -94,7 +94,9 @@ export function ProjectListScreen(): ReactElement {
           }}
         />
       )}
-      {canManage && <FloatingButton label={t("projects.new")} onPress={openForm} />}
+      {canManage && shownProjects.length > 0 && (
+        <FloatingButton label={t("projects.new")} onPress={openForm} />
+      )}
     </ScreenLayout>
   );
 }

@@ -8,7 +8,7 @@ import {
   View,
 } from "react-native";
 
-import { AppText, Touchable } from "../../components";
+import { AppText, Icon, Touchable } from "../../components";
 import { spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import type { ProjectProps, ProjectTabName } from "../../types/navigation";
@@ -32,6 +32,8 @@ export function ProjectTabRow({
   const { width: windowWidth } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [tabCenters, setTabCenters] = useState<Partial<Record<ProjectTabName, number>>>({});
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtStart, setIsAtStart] = useState(true);
   const selectedCenter = tabCenters[selectedTab] ?? 0;
 
   useEffect(() => {
@@ -43,37 +45,50 @@ export function ProjectTabRow({
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
-      {tabNames.map((tab) => {
-        const isSelected = tab === selectedTab;
-        return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(tab)}
-            onLayout={(event) => storeTabCenter(tab, event.nativeEvent.layout)}
-            style={styles.tab}
-          >
-            <AppText
-              weight={isSelected ? "semibold" : "medium"}
-              color={isSelected ? "primary" : "textSecondary"}
-              style={styles.label}
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+        scrollEventThrottle={100}
+        onScroll={(event) => setIsAtStart(event.nativeEvent.contentOffset.x <= 0)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+      >
+        {tabNames.map((tab) => {
+          const isSelected = tab === selectedTab;
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(tab)}
+              onLayout={(event) => storeTabCenter(tab, event.nativeEvent.layout)}
+              style={styles.tab}
             >
-              {t(`projects.tabs.${tab}`)}
-            </AppText>
-            {tab === "chat" && <UnreadBadge projectId={projectId} />}
-            {isSelected && <View style={[styles.indicator, { backgroundColor: colors.primary }]} />}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+              <AppText
+                weight={isSelected ? "semibold" : "medium"}
+                color={isSelected ? "primary" : "textSecondary"}
+                style={styles.label}
+              >
+                {t(`projects.tabs.${tab}`)}
+              </AppText>
+              {tab === "chat" && <UnreadBadge projectId={projectId} />}
+              {isSelected && (
+                <View style={[styles.indicator, { backgroundColor: colors.primary }]} />
+              )}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      {/* Unscrolled, the row can end exactly between two tabs and look complete. */}
+      {isAtStart && Math.floor(contentWidth) > windowWidth && (
+        <View style={[styles.overflowHint, { backgroundColor: colors.surface }]}>
+          <Icon name="chevron-right" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -87,6 +102,14 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: TAB_PADDING,
+  },
+  overflowHint: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: 0,
+    justifyContent: "center",
+    pointerEvents: "none",
   },
   label: { fontSize: 15 },
   indicator: { position: "absolute", bottom: 0, left: TAB_PADDING, right: TAB_PADDING, height: 3 },

@@ -25,7 +25,13 @@ function useScheduleText({ start, end }: Project): string {
   return end ? t("projects.until", { date: formatDate(end, "dayMonth") }) : "";
 }
 
-export function SiteCard({ project }: { project: Project }): ReactElement {
+interface SiteCardProps {
+  project: Project;
+  /** Omitted if the member cannot edit the project. */
+  onEdit?(): void;
+}
+
+export function SiteCard({ project, onEdit }: SiteCardProps): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [navigateToAddress, isLocating] = useNavigateToAddress();
@@ -47,6 +53,14 @@ export function SiteCard({ project }: { project: Project }): ReactElement {
         </View>
         <AvatarStack memberIds={project.memberIds} />
       </View>
+      {!hasDestination && onEdit && (
+        <Button
+          variant="tonal"
+          icon="map-marker-plus-outline"
+          label={t("projects.addAddress")}
+          onPress={onEdit}
+        />
+      )}
       {(hasDestination || phoneNumber !== undefined) && (
         <View style={layout.row}>
           {hasDestination && (

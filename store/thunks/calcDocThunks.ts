@@ -7,6 +7,7 @@ import { ConnectionError, createRefusal } from "../../services/apiErrors";
 import { downloadToLocalFile } from "../../services/fileTransferService";
 import { getScopeDirectory } from "../../services/storage/keys";
 import type { CalcDoc } from "../../types/records";
+import { selectCompanyTable } from "../selectors/recordSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
 import { requestPush } from "./pushThunks";
@@ -28,6 +29,21 @@ export function updateDraft(draft: CalcDoc, fields: Partial<DraftFields>): AppTh
 export function finaliseDraft(draft: CalcDoc): AppThunk<Promise<CalcDoc>> {
   const body = { expectedVersionId: draft.versionId };
   return sendOnlineWrite({ method: "POST", path: `/calcdocs/${draft.id}/finalise`, body });
+}
+
+/** A prospect who accepts a quote becomes a customer. */
+export function saveQuoteDecision(
+  quote: CalcDoc,
+  quoteDecision: CalcDoc["quoteDecision"],
+): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(updateRecord("calcdocs", quote, { quoteDecision }));
+    const project = selectCompanyTable(getState(), "projects")[quote.projectId];
+    const contact = project && selectCompanyTable(getState(), "contacts")[project.contactId];
+    if (quoteDecision === "accepted" && contact?.type === "prospect") {
+      await dispatch(updateRecord("contacts", contact, { type: "customer" }));
+    }
+  };
 }
 
 /** Resolves to the id of the corrected draft. */
