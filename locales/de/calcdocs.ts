@@ -16,7 +16,7 @@ export const calcdocs = {
   overdueAmount: "{{amount}} überfällig",
   possiblyOutdated: "Ältere abgeschlossene Projekte können fehlen oder veraltet sein.",
   projectClosed:
-    "Das Projekt ist beendet. Öffnen Sie es wieder, um Angebote und Rechnungen zu schreiben.",
+    "Das Projekt ist geschlossen. Öffnen Sie es wieder, um Angebote und Rechnungen zu schreiben.",
   validUntil: "Gültig bis {{date}}",
   dueOn: "Fällig am {{date}}",
   servicePeriod: "Leistung {{period}}",

@@ -19,7 +19,7 @@ export const projects = {
   until: "bis {{date}}",
   navigate: "Navigieren",
   call: "Anrufen",
-  readOnly: "Projekt beendet, nur lesbar",
+  readOnly: "Projekt geschlossen, nur lesbar",
   stepProgress_one: "{{doneCount}} von {{count}} Schritt",
   stepProgress_other: "{{doneCount}} von {{count}} Schritten",
   statuses: {

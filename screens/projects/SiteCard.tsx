@@ -38,18 +38,20 @@ export function SiteCard({ project, onEdit }: SiteCardProps): ReactElement {
   const contact = useCompanyRecord("contacts", project.contactId);
   const phoneNumber = contact && findCallableNumber(contact);
   const hasDestination = formatAddress(project) !== "" || project.lat !== null;
-  const details = [formatLocality(project), useScheduleText(project)].filter(Boolean).join(" · ");
+  const details = [formatLocality(project), useScheduleText(project)].filter(Boolean);
 
   return (
     <Card>
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText weight="semibold">{project.address || t("projects.noAddress")}</AppText>
-          {details !== "" && (
-            <AppText variant="small" color="textSecondary">
-              {details}
-            </AppText>
-          )}
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <AppText key={detail} variant="small" color="textSecondary">
+                {detail}
+              </AppText>
+            ))}
+          </View>
         </View>
         <AvatarStack memberIds={project.memberIds} />
       </View>
@@ -88,5 +90,6 @@ export function SiteCard({ project, onEdit }: SiteCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
   callButton: { paddingHorizontal: spacing.lg },
 });

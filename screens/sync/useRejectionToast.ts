@@ -7,7 +7,7 @@ import { useAppSelector } from "../../hooks/useStore";
 import { describeErrorResponse } from "../../services/errorMessages";
 import { selectRejectedWrites } from "../../store/selectors/queueSelectors";
 
-/** Tells the user, on whichever screen they are, that the server has just rejected a write. */
+/** Tells the user, on any screen but Sync, that the server has just rejected a write. */
 export function useRejectionToast(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,7 +17,8 @@ export function useRejectionToast(): void {
   useEffect(() => {
     const status = rejectedWrites.find((write) => !announcedWrites.current.includes(write))?.status;
     announcedWrites.current = rejectedWrites;
-    if (status?.name === "rejected") {
+    const isSyncScreenOpen = navigation.getState()?.routes.at(-1)?.name === "Sync";
+    if (status?.name === "rejected" && !isSyncScreenOpen) {
       showToast(t("sync.rejectionToast", { reason: describeErrorResponse(status.error) }), {
         isError: true,
         action: { label: t("sync.review"), onPress: () => navigation.navigate("Sync") },
