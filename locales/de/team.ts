@@ -25,6 +25,7 @@ export const team = {
   invite: {
     action: "Einladen",
     title: "Ins Team einladen",
+    workerTitle: "Mitarbeiter einladen",
     explanation: "Kollegen treten auf ihrem eigenen Gerät mit einem Einladungscode von Ihnen bei.",
     label: "Für wen? (optional)",
     labelHint: "So unterscheiden Sie offene Einladungen",

@@ -24,6 +24,7 @@ export const team = {
   invite: {
     action: "Invite",
     title: "Invite a colleague",
+    workerTitle: "Invite a worker",
     explanation: "Colleagues join on their own phone with an invite code from you.",
     label: "For whom? (optional)",
     labelHint: "Helps you tell open invites apart",

@@ -1,35 +1,25 @@
-import type { ReactElement } from "react";
-import { useController, useFormContext } from "react-hook-form";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ContactInput } from "./contactSchema";
-import { TextField } from "../../components";
+import { FormTextField } from "../../components";
 
 /** Entering or clearing a company proposes `isBusiness`, which decides an invoice's notices. */
 export function CompanyField(): ReactElement {
   const { t } = useTranslation();
-  const { setValue } = useFormContext<ContactInput>();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController<ContactInput, "company">({ name: "company" });
+  const { control, setValue } = useFormContext<ContactInput>();
+  const hasCompany = useWatch({ control, name: "company" }) !== "";
+  const hadCompany = useRef(hasCompany);
 
-  function changeCompany(company: string): void {
-    if (value === "" || company === "") {
-      setValue("isBusiness", company !== "");
+  useEffect(() => {
+    if (hasCompany !== hadCompany.current) {
+      hadCompany.current = hasCompany;
+      setValue("isBusiness", hasCompany);
     }
-    onChange(company);
-  }
+  }, [hasCompany, setValue]);
 
   return (
-    <TextField
-      ref={ref}
-      kind="name"
-      label={t("contacts.company")}
-      value={value}
-      error={error?.message}
-      onChangeText={changeCompany}
-      onBlur={onBlur}
-    />
+    <FormTextField control={control} name="company" label={t("contacts.company")} kind="name" />
   );
 }

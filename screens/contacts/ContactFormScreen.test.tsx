@@ -52,3 +52,12 @@ it("keeps a private customer private when the company is renamed", async () => {
 
   expect(listQueuedRequests(phone)[0].body).toEqual({ company: "WEG Ufer 12" });
 });
+
+it("names a contact after its company if no name is entered", async () => {
+  const phone = await renderScreen(ContactFormScreen);
+
+  await fillFields({ Company: "Mainblick GmbH" });
+  await pressButton("Save");
+
+  expect(listQueuedRequests(phone)[0].body.name).toBe("Mainblick GmbH");
+});

@@ -1,17 +1,12 @@
+import { t } from "i18next";
 import { z } from "zod";
 
 import { CONTACT_TYPES, PHONE_LABELS } from "../../domain/contacts";
-import {
-  addressFields,
-  noteText,
-  optionalEmail,
-  requiredText,
-  shortText,
-} from "../../utils/validators";
+import { addressFields, noteText, optionalEmail, shortText } from "../../utils/validators";
 
-export const contactSchema = z.object({
+const contactFields = z.object({
   type: z.enum(CONTACT_TYPES),
-  name: requiredText,
+  name: shortText,
   company: shortText,
   phones: z
     .array(z.object({ label: z.enum(PHONE_LABELS), number: shortText }))
@@ -23,6 +18,14 @@ export const contactSchema = z.object({
   buyerReference: shortText,
   notes: noteText,
 });
+
+/** A business without a contact person goes by its company name. */
+export const contactSchema = contactFields
+  .refine(({ name, company }) => name !== "" || company !== "", {
+    path: ["name"],
+    error: () => t("validation.required"),
+  })
+  .transform((fields) => ({ ...fields, name: fields.name || fields.company }));
 
 export type ContactInput = z.input<typeof contactSchema>;
 

@@ -33,7 +33,7 @@ export function InviteFormSheet({ onCreated, onClose }: InviteFormSheetProps): R
   return (
     <FormSheet
       form={form}
-      title={t("team.invite.title")}
+      title={t(canAdminister ? "team.invite.title" : "team.invite.workerTitle")}
       submitLabel={t("team.invite.create")}
       onSubmit={createInvite}
       onClose={onClose}
