@@ -24,7 +24,7 @@ export const planning = {
   conflicts: {
     label: "Konflikt",
     title: "Konflikte in dieser Woche",
-    doubleBooked: "{{name}} ist am {{day}} {{projectCount}}-fach verplant",
+    doubleBooked: "{{name}} ist am {{day}} {{projectCount}}× verplant",
     absent: "{{name}} ist am {{day}} eingeplant, aber abwesend",
     more_one: "+1 weiterer",
     more_other: "+{{count}} weitere",
