@@ -1,10 +1,10 @@
-import { buildProject } from "../test/factories";
 import {
   deriveProjectStatus,
   findNextPreparationStep,
   listTemplateTitles,
   sortProjects,
 } from "./projects";
+import { buildProject } from "../test/factories";
 
 it.each([
   ["draft", "2027-03-01", "planned"],

@@ -3,9 +3,9 @@ import { AppState } from "react-native";
 
 import { createRuntime, type Runtime } from ".";
 import { networkChanged } from "./connectionSlice";
+import { prefetchAfterPulls } from "./prefetchAfterPulls";
 import { subscribeToNetwork } from "../services/networkService";
 import type { DeviceServices } from "../types/device";
-import { prefetchAfterPulls } from "./prefetchAfterPulls";
 import { restorePreferences } from "./thunks/preferenceThunks";
 import { restoreSession } from "./thunks/sessionThunks";
 import { synchronizeAll } from "./thunks/syncThunks";

@@ -1,13 +1,13 @@
-/** One random history of three devices and an office that changes things behind their backs. */
+/** One random history of three devices, with concurrent changes by the owner through the API. */
+import { SeededRandom } from "./random";
+import { SimulatedDevice } from "./simulatedDevice";
+import { drawUserWrite } from "./userWrites";
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { selectRejectedWrites } from "../../store/selectors/queueSelectors";
 import { retryRejectedWrite } from "../../store/thunks/rejectionThunks";
 import { synchronizeRecords } from "../../store/thunks/syncThunks";
 import type { Project } from "../../types/records";
 import { addColleague, createProject, signUpOwner } from "../support/factories";
-import { SeededRandom } from "./random";
-import { SimulatedDevice } from "./simulatedDevice";
-import { drawUserWrite } from "./userWrites";
 
 const STEP_COUNT = 40;
 const FAULT_PROBABILITY = 0.2;

@@ -1,3 +1,5 @@
+import { FaultyNetwork } from "./faultyNetwork";
+import type { SeededRandom } from "./random";
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { createRuntime, type Runtime } from "../../store";
 import { restoreSession, stopSynchronization } from "../../store/thunks/sessionThunks";
@@ -6,8 +8,6 @@ import type { AppThunk, RootState } from "../../store/types";
 import { FakeKeyValueStore } from "../../test/fakes/keyValueStore";
 import type { DeviceServices } from "../../types/device";
 import type { WriteDraft } from "../../types/replication";
-import { FaultyNetwork } from "./faultyNetwork";
-import type { SeededRandom } from "./random";
 
 /** One run of the app's process. After its crash, none of its I/O starts or completes. */
 class AppProcess {

@@ -1,13 +1,13 @@
 import { expect, test } from "@playwright/test";
 
+import { runHistory } from "./history";
+import type { SimulatedDevice } from "./simulatedDevice";
 import { COLLECTION_PATHS } from "../../constants/collections";
 import { isNotAccepted } from "../../domain/replication/writeQueue";
 import { selectCompanyRecords } from "../../store/selectors/recordSelectors";
 import { requestProject } from "../../store/thunks/pullThunks";
 import { synchronizeRecords } from "../../store/thunks/syncThunks";
 import type { AnyRecord } from "../../types/records";
-import { runHistory } from "./history";
-import type { SimulatedDevice } from "./simulatedDevice";
 
 const HISTORY_COUNT = Number(process.env.HISTORY_COUNT ?? 8);
 const COMPARED_COLLECTIONS = [

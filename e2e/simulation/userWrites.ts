@@ -1,6 +1,7 @@
 /** The writes that a simulated user makes, based on what their phone currently shows. */
 import { randomUUID } from "node:crypto";
 
+import type { SeededRandom } from "./random";
 import { buildProjectCreation, buildProjectUpdate } from "../../domain/projectWrites";
 import {
   buildCreateWrite,
@@ -10,7 +11,6 @@ import {
 import { selectCompanyRecords, selectProjectRecords } from "../../store/selectors/recordSelectors";
 import type { RootState } from "../../store/types";
 import type { WriteDraft } from "../../types/replication";
-import type { SeededRandom } from "./random";
 
 const HOUR_MS = 3_600_000;
 /** Few enough that a member's time entries sometimes overlap and are rejected. */

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SiteCoordinatesSheet } from "../maps/SiteCoordinatesSheet";
 import { useDeleteProject } from "./useDeleteProject";
 import { useProjectStatusActions } from "./useProjectStatusActions";
 import { ActionMenu } from "../../components";
@@ -11,6 +10,7 @@ import { usePermissions } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectIsProjectLoaded } from "../../store/selectors/recordSelectors";
 import type { Project } from "../../types/records";
+import { SiteCoordinatesSheet } from "../maps/SiteCoordinatesSheet";
 
 export function ProjectMenu({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();

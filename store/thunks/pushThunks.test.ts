@@ -1,10 +1,10 @@
+import { requestPush } from "./pushThunks";
+import { correctRejectedWrite, discardRejectedWrite, retryRejectedWrite } from "./rejectionThunks";
+import { createRecord, deleteRecord, updateRecord } from "./writeThunks";
 import { buildCreateWrite } from "../../domain/replication/changes";
 import { buildContact, buildErrorResponse, buildProject } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectWriteRecord } from "../selectors/queueSelectors";
-import { requestPush } from "./pushThunks";
-import { correctRejectedWrite, discardRejectedWrite, retryRejectedWrite } from "./rejectionThunks";
-import { createRecord, deleteRecord, updateRecord } from "./writeThunks";
 
 const ACCEPTED = { status: 201, body: { revision: 2 } };
 

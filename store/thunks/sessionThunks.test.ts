@@ -1,10 +1,10 @@
 import { waitFor } from "@testing-library/react-native";
 
+import { authenticateMember, signOut } from "./sessionThunks";
+import { createRecord } from "./writeThunks";
 import { loadStoredSession } from "../../services/storage/credentialStorage";
 import { buildContact, buildErrorResponse, COMPANY_ID, MEMBER_ID } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
-import { authenticateMember, signOut } from "./sessionThunks";
-import { createRecord } from "./writeThunks";
 
 it("removes all data and the tokens on sign-out", async () => {
   const phone = await startTestPhone();

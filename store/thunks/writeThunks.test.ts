@@ -1,9 +1,9 @@
+import { createRecord, deleteRecord, updateRecord } from "./writeThunks";
 import { StorageError } from "../../services/apiErrors";
 import { getWritesPrefix } from "../../services/storage/keys";
 import { buildContact, MEMBER_ID } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectCompanyRecords } from "../selectors/recordSelectors";
-import { createRecord, deleteRecord, updateRecord } from "./writeThunks";
 
 function listContacts(phone) {
   return selectCompanyRecords(phone.state, "contacts");
