@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { createContact, createProject } from "./factories";
 import type { Phone } from "./phone";
 import type { ApiUser } from "../../dev/seed/apiUser";
@@ -34,4 +36,20 @@ export async function finaliseOpenDraft(phone: Phone): Promise<void> {
   const name = phone.t("calcdocs.finalise");
   await phone.tapButton(name);
   await phone.page.getByTestId("dialog").getByRole("button", { name }).click();
+}
+
+/** Returns a function that reads the number of taps since this call. */
+export async function startTapCounter({ page }: Phone) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}
+
+export async function expectAmounts({ page }: Phone, ...labels: string[]) {
+  for (const label of labels) {
+    await expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible();
+  }
 }

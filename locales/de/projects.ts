@@ -26,7 +26,7 @@ export const projects = {
     draft: "Entwurf",
     planned: "Geplant",
     active: "Aktiv",
-    done: "Abgeschlossen",
+    done: "Beendet",
     cancelled: "Abgesagt",
   },
   statusActions: {
