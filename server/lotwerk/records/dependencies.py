@@ -11,7 +11,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.errors import ErrorCode, UnauthorizedError
-from lotwerk.records.idempotency import IdempotencyKey, reject_repeated_write, store_response
+from lotwerk.records.idempotency import IdempotencyKey, RepeatedWriteError, store_response
 from lotwerk.records.permissions import require_office, require_owner
 from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read, begin_write
 from lotwerk.resources import AppResources
@@ -43,9 +43,9 @@ async def open_transaction(
     claims: AccessClaims,
     idempotency_key: IdempotencyKey = None,
 ) -> AsyncIterator[WriteTransaction]:
-    async with begin_write(resources, claims) as transaction:
-        if idempotency_key:
-            await reject_repeated_write(transaction, idempotency_key=idempotency_key)
+    async with begin_write(resources, claims, idempotency_key=idempotency_key) as transaction:
+        if transaction.previous_response:
+            raise RepeatedWriteError(transaction.previous_response)
         yield transaction
         if idempotency_key:
             response = request.state.response

@@ -6,16 +6,13 @@ from typing import Annotated, Any
 
 from fastapi import Header, Request, Response
 from fastapi.routing import APIRoute
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import insert
 
 from lotwerk.records.models import StoredResponse
 from lotwerk.records.transactions import WriteTransaction
 
 STORED_RESPONSE_LIFETIME = timedelta(days=90)
 
-SELECT_STORED_RESPONSE = select(StoredResponse).filter_by(
-    member_id=bindparam("member_id"), idempotency_key=bindparam("idempotency_key")
-)
 INSERT_STORED_RESPONSE = insert(StoredResponse.get_table())
 
 IdempotencyKey = Annotated[str | None, Header(pattern=r"^[!-~]{1,200}$")]
@@ -44,13 +41,6 @@ class IdempotentRoute(APIRoute):
             return response
 
         return handle_request
-
-
-async def reject_repeated_write(transaction: WriteTransaction, *, idempotency_key: str) -> None:
-    parameters = {"member_id": transaction.member.id, "idempotency_key": idempotency_key}
-    stored = await transaction.session.scalar(SELECT_STORED_RESPONSE, parameters)
-    if stored is not None:
-        raise RepeatedWriteError(stored)
 
 
 async def store_response(

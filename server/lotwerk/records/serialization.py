@@ -1,14 +1,16 @@
 """Converts records to their API schemas, without the fields that the member may not see."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, select
 
 from lotwerk.members.models import Member
 from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_visibility
 from lotwerk.records.schemas import RecordRead
-from lotwerk.records.transactions import Transaction
+from lotwerk.records.transactions import Transaction, execute_plain_query
 
 SchemaT = TypeVar("SchemaT", bound=RecordRead)
 
@@ -27,6 +29,11 @@ def serialize_record(transaction: Transaction, schema: type[SchemaT], record: Re
     )
 
 
+@cache
+def build_list_adapter(schema: type[RecordRead]) -> TypeAdapter[Any]:
+    return TypeAdapter(list[schema])  # type: ignore[valid-type]  # the type is built at runtime
+
+
 async def load_serialized_records(
     transaction: Transaction,
     model: type[Record],
@@ -41,12 +48,10 @@ async def load_serialized_records(
         .order_by(model.id)
         .limit(limit)
     )
-    result = await transaction.session.execute(statement)
+    result = await execute_plain_query(transaction, statement)
     column_names = [str(name) for name in result.keys()]  # noqa: SIM118 (Result is not a mapping)
-    rows = (dict(zip(column_names, row, strict=True)) for row in result.all())
-    return [
-        redact_office_fields(
-            transaction.member, schema.model_validate(row, by_alias=False, by_name=True)
-        )
-        for row in rows
-    ]
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    items: list[SchemaT] = build_list_adapter(schema).validate_python(
+        rows, by_alias=False, by_name=True
+    )
+    return [clear_office_fields(item) for item in items] if transaction.member.is_worker else items

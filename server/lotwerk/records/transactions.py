@@ -4,9 +4,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
+from sqlalchemy import ARRAY, CursorResult, Executable, Uuid, any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.models import AuthSession
@@ -17,6 +18,7 @@ from lotwerk.events.bus import Event, EventName, publish_event
 from lotwerk.files.store import purge_discarded_objects
 from lotwerk.members.models import Member
 from lotwerk.projects.models import Project
+from lotwerk.records.models import StoredResponse
 from lotwerk.resources import Resources
 
 # Every request runs these statements, so they are built once.
@@ -25,6 +27,11 @@ SELECT_MEMBER = (
 )
 SELECT_MEMBER_AND_COMPANY = SELECT_MEMBER.add_columns(Company).join(
     Company, Company.id == Member.company_id
+)
+SELECT_MEMBER_AND_RESPONSE = SELECT_MEMBER.add_columns(StoredResponse).outerjoin(
+    StoredResponse,
+    (StoredResponse.member_id == Member.id)
+    & (StoredResponse.idempotency_key == bindparam("idempotency_key")),
 )
 COMPANIES = Company.get_table()
 INCREMENT_REVISION = select(Company).from_statement(
@@ -53,6 +60,8 @@ class Transaction:
 class WriteTransaction(Transaction):
     """Holds the company's row lock, so validation sees every earlier write of the company."""
 
+    # Set when an earlier write had the same idempotency key.
+    previous_response: StoredResponse | None = None
     changed_project_ids: set[UUID] = field(default_factory=set)
     has_company_changes: bool = False
     # A message concerns only its project's members, but its sequence is in the company feed.
@@ -83,21 +92,33 @@ async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator
 
 
 @asynccontextmanager
-async def begin_write(resources: Resources, claims: TokenClaims) -> AsyncIterator[WriteTransaction]:
+async def begin_write(
+    resources: Resources, claims: TokenClaims, *, idempotency_key: str | None = None
+) -> AsyncIterator[WriteTransaction]:
     """Lock the company and take its next revision, so that commit order is revision order.
 
     Keep slow work such as password hashing, uploads and rendering outside this block.
     """
     async with resources.session_factory.begin() as session:
         company = await lock_company(session, company_id=claims.company_id)
-        member = await session.scalar(SELECT_MEMBER, {"session_id": claims.session_id})
-        if company is None or member is None:
+        parameters = {"session_id": claims.session_id, "idempotency_key": idempotency_key}
+        row = (await session.execute(SELECT_MEMBER_AND_RESPONSE, parameters)).first()
+        if company is None or row is None:
             raise SessionEndedError(claims)
-        transaction = WriteTransaction(session, member, company, resources.get_current_time())
+        transaction = WriteTransaction(
+            session, row.Member, company, resources.get_current_time(), row.StoredResponse
+        )
         yield transaction
         await publish_changes(transaction)
     if transaction.has_discarded_files:
         await purge_discarded_objects(resources)
+
+
+async def execute_plain_query(
+    transaction: Transaction, statement: Executable
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run a query for columns without the ORM, whose result processing is slow for many rows."""
+    return await (await transaction.session.connection()).execute(statement)
 
 
 async def lock_company(session: AsyncSession, *, company_id: UUID) -> Company | None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Text, cast, func, select
 
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import Transaction
+from lotwerk.records.transactions import Transaction, execute_plain_query
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_entries.schemas import TimeEntryRead
 from lotwerk.time_evaluation.expressions import (
@@ -39,7 +39,7 @@ SELECT_TOTALS = select(
 
 async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeTotals:
     statement = SELECT_TOTALS.where(*build_conditions(transaction, entry_filter))
-    rows = (await transaction.session.execute(statement)).all()
+    rows = (await execute_plain_query(transaction, statement)).all()
     by_member_id = {member_id: seconds for member_id, _, seconds in rows if member_id}
     by_project_id = {project_id: seconds for _, project_id, seconds in rows if project_id}
     return TimeTotals(
