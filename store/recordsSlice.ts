@@ -11,15 +11,15 @@ interface RecordsState {
   areStoredScopesLoaded: boolean;
   /** Closed projects that the user has opened, and that are therefore replicated. */
   requestedProjectIds: string[];
-  /** The scopes for which a pull was requested and has not started yet. */
-  dueScopeIds: string[];
+  /** By scope id, the revision that the next pull must reach. */
+  dueRevisions: Record<string, number>;
 }
 
 const initialState: RecordsState = {
   scopes: {},
   areStoredScopesLoaded: false,
   requestedProjectIds: [],
-  dueScopeIds: [],
+  dueRevisions: {},
 };
 
 // Replicas are frozen shallowly, which stops Immer from visiting each of their records.
@@ -38,13 +38,12 @@ export const recordsSlice = createSlice({
     storedScopesLoaded(state) {
       state.areStoredScopesLoaded = true;
     },
-    pullRequested(state, { payload: scopeId }: PayloadAction<string>) {
-      if (!state.dueScopeIds.includes(scopeId)) {
-        state.dueScopeIds.push(scopeId);
-      }
+    pullRequested(state, { payload }: PayloadAction<{ scopeId: string; revision: number }>) {
+      const { scopeId, revision } = payload;
+      state.dueRevisions[scopeId] = Math.max(revision, state.dueRevisions[scopeId] ?? 0);
     },
     pullStarted(state) {
-      state.dueScopeIds = [];
+      state.dueRevisions = {};
     },
     projectRequested(state, { payload: projectId }: PayloadAction<string>) {
       state.requestedProjectIds.push(projectId);

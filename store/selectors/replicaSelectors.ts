@@ -15,23 +15,27 @@ export function selectConfirmedProjects(state: RootState): RecordTable<Project> 
 /** Returns the projects whose feeds have news, the most recently changed first. */
 export function selectOutdatedProjectIds(
   state: RootState,
-  dueScopeIds: readonly string[],
+  dueRevisions: Readonly<Record<string, number>>,
   nowMs: number,
 ): string[] {
   const { scopes, requestedProjectIds } = state.records;
-  const acknowledgedScopeIds = new Set(
-    selectWrites(state)
-      .filter((write) => write.status.name === "acknowledged")
-      .flatMap((write) => write.changes.map((change) => change.scopeId)),
+  const unconfirmedScopeIds = new Set(
+    selectWrites(state).flatMap(({ status, changes }) =>
+      changes
+        .map((change) => change.scopeId)
+        .filter(
+          (id) => status.name === "acknowledged" && (scopes[id]?.revision ?? 0) < status.revision,
+        ),
+    ),
   );
 
   function isOutdated(project: Project): boolean {
     const replica = scopes[project.id];
-    if (acknowledgedScopeIds.has(project.id)) {
+    if (unconfirmedScopeIds.has(project.id)) {
       return true;
     }
     return replica
-      ? replica.revision < project.revision || dueScopeIds.includes(project.id)
+      ? replica.revision < Math.max(project.revision, dueRevisions[project.id] ?? 0)
       : isReplicatedByDefault(project, nowMs) || requestedProjectIds.includes(project.id);
   }
 

@@ -53,9 +53,9 @@ function pullScope(scopeId: string): AppThunk {
   };
 }
 
-function pullOutdatedProjects(dueScopeIds: readonly string[]): AppThunk {
+function pullOutdatedProjects(dueRevisions: Readonly<Record<string, number>>): AppThunk {
   return async (dispatch, getState) => {
-    const projectIds = selectOutdatedProjectIds(getState(), dueScopeIds, Date.now());
+    const projectIds = selectOutdatedProjectIds(getState(), dueRevisions, Date.now());
     let loadedCount = 0;
     await processConcurrently(projectIds, MAX_CONCURRENT_FEEDS, async (projectId) => {
       try {
@@ -86,21 +86,21 @@ function pullCompany(): AppThunk {
 
 function pullDueScopes(): AppThunk {
   return async (dispatch, getState) => {
-    const { dueScopeIds, areStoredScopesLoaded } = getState().records;
+    const { dueRevisions, areStoredScopesLoaded } = getState().records;
     dispatch(pullStarted());
     try {
       if (!areStoredScopesLoaded) {
         await dispatch(loadStoredProjectScopes());
       }
       const projects = selectConfirmedProjects(getState());
-      if (dueScopeIds.some((scopeId) => !(scopeId in projects))) {
+      if (Object.keys(dueRevisions).some((scopeId) => !(scopeId in projects))) {
         await dispatch(pullCompany());
       }
-      await dispatch(pullOutdatedProjects(dueScopeIds));
+      await dispatch(pullOutdatedProjects(dueRevisions));
       await dispatch(removeWrites(selectConfirmedWrites(getState())));
       dispatch(pullSucceeded(new Date().toISOString()));
     } catch (error) {
-      dispatch(pullRequested(COMPANY_SCOPE_ID));
+      dispatch(pullRequested({ scopeId: COMPANY_SCOPE_ID, revision: Infinity }));
       dispatch(pullFailed({ isStorageFailure: error instanceof StorageError }));
       throw error;
     }
@@ -109,11 +109,15 @@ function pullDueScopes(): AppThunk {
 
 /**
  * Resolves to whether the replica has caught up with the server. Passing the id of the one project
- * that has changed saves the request for the company feed.
+ * that has changed saves the request for the company feed; with the change's `revision`, a
+ * project that has reached it needs no request at all.
  */
-export function requestPull(scopeId: string = COMPANY_SCOPE_ID): AppThunk<Promise<boolean>> {
+export function requestPull(
+  scopeId: string = COMPANY_SCOPE_ID,
+  revision = Infinity,
+): AppThunk<Promise<boolean>> {
   return (dispatch) => {
-    dispatch(pullRequested(scopeId));
+    dispatch(pullRequested({ scopeId, revision }));
     return dispatch(requestTask("pull", pullDueScopes()));
   };
 }
@@ -125,7 +129,7 @@ export function pullAnnouncedChange({
   return (dispatch, getState) => {
     const scopeId = projectId ?? COMPANY_SCOPE_ID;
     if (revision === null || revision > (getState().records.scopes[scopeId]?.revision ?? 0)) {
-      void dispatch(requestPull(scopeId));
+      void dispatch(requestPull(scopeId, revision ?? undefined));
     }
   };
 }

@@ -43,9 +43,10 @@ function pushWrite(write: QueuedWrite): AppThunk {
     if (status.name === "waiting") {
       throw new ConnectionError(`server deferred the write with sequence=${write.sequence}`);
     }
-    // The reason for a rejection, such as a closed project, is in the company feed.
+    // The reason for a rejection or a missing record, such as a closed project, needs a full pull.
+    const isApplied = status.name === "acknowledged" && status.revision > 0;
     void dispatch(
-      requestPull(status.name === "acknowledged" ? getSharedScopeId(write) : undefined),
+      isApplied ? requestPull(getSharedScopeId(write), status.revision) : requestPull(),
     );
   };
 }
