@@ -61,9 +61,14 @@ export const writeQueueSlice = createSlice({
   name: "writeQueue",
   initialState,
   reducers: {
-    writeAppended: (state, { payload: write }: PayloadAction<QueuedWrite>) => ({
-      ...transformWrites(state, (writes) => [...writes, write]),
-      nextSequence: write.sequence + 1,
+    /** As on disk, a sequence holds one write. */
+    writeInserted: (state, { payload: write }: PayloadAction<QueuedWrite>) => ({
+      ...transformWrites(state, (writes) => [
+        ...writes.filter(({ sequence }) => sequence < write.sequence),
+        write,
+        ...writes.filter(({ sequence }) => sequence > write.sequence),
+      ]),
+      nextSequence: Math.max(state.nextSequence, write.sequence + 1),
     }),
     /** Replaces the write that has the same sequence. */
     writeReplaced: (state, { payload: write }: PayloadAction<QueuedWrite>) =>
@@ -84,4 +89,4 @@ export const writeQueueSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { writeAppended, writeReplaced, writesRemoved } = writeQueueSlice.actions;
+export const { writeInserted, writeReplaced, writesRemoved } = writeQueueSlice.actions;

@@ -7,7 +7,6 @@ import type { FeedPage, Schemas } from "../../types/records";
 import { processConcurrently } from "../../utils/concurrency";
 import { pullFailed, pullProgressed, pullSucceeded } from "../connectionSlice";
 import { projectRequested, pullRequested, pullStarted } from "../recordsSlice";
-import { selectWrites } from "../selectors/queueSelectors";
 import {
   selectConfirmedProjects,
   selectConfirmedWrites,
@@ -16,7 +15,7 @@ import {
 import { selectIsCompanyLoaded, selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
 import { markAllChannelsRead } from "./chatStorageThunks";
-import { removeWrites } from "./queueEntryThunks";
+import { removeAcknowledgedWrites, removeWrites } from "./queueEntryThunks";
 import { loadStoredProjectScopes, removeProjectScopes, storeFeedPage } from "./scopeThunks";
 import { requestTask } from "./taskThunks";
 
@@ -27,8 +26,7 @@ function discardReceivedData(): AppThunk {
   return async (dispatch, getState, { jsonStorage }) => {
     await dispatch(removeProjectScopes(() => true));
     await jsonStorage.removePrefix(getResponseCachePrefix(selectMemberId(getState())));
-    const writes = selectWrites(getState());
-    await dispatch(removeWrites(writes.filter((write) => write.status.name === "acknowledged")));
+    await dispatch(removeAcknowledgedWrites());
   };
 }
 

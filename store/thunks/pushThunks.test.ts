@@ -1,7 +1,7 @@
 import { requestPush } from "./pushThunks";
 import { correctRejectedWrite, discardRejectedWrite, retryRejectedWrite } from "./rejectionThunks";
-import { createRecord, deleteRecord, updateRecord } from "./writeThunks";
-import { buildCreateWrite } from "../../domain/replication/changes";
+import { createRecord, deleteRecord, enqueueWrite, updateRecord } from "./writeThunks";
+import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import { buildContact, buildErrorResponse, buildProject } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectWriteRecord } from "../selectors/queueSelectors";
@@ -114,6 +114,35 @@ it("offers an edit for correction although its record was deleted", async () => 
 
   const [{ id }] = phone.state.writeQueue.writes;
   expect(selectWriteRecord(phone.state, id)).toEqual({ ...contact, city: "Hanau" });
+});
+
+describe("the fallback of a rejected write", () => {
+  const contact = buildContact();
+  let phone;
+
+  beforeEach(async () => {
+    const fallback = buildUpdateWrite("contacts", contact, { city: "Fallback" });
+    phone = await startPhoneWithWrites(
+      enqueueWrite({ ...buildCreateWrite("projects", buildProject()), fallback }),
+      updateRecord("contacts", contact, { city: "Later edit" }),
+    );
+    await pushWithResponses(phone, buildErrorResponse(403, "forbidden"));
+  });
+
+  it("is sent before later writes", async () => {
+    const requests = await pushWithResponses(phone, ACCEPTED, ACCEPTED);
+
+    expect(requests.map(({ body }) => body.city)).toEqual(["Fallback", "Later edit"]);
+  });
+
+  it("keeps its queue position after a restart", async () => {
+    await phone.store.dispatch(updateRecord("contacts", contact, { city: "Last edit" }));
+    await phone.restartApp();
+
+    const requests = await pushWithResponses(phone, ACCEPTED, ACCEPTED, ACCEPTED);
+
+    expect(requests.map(({ body }) => body.city)).toEqual(["Fallback", "Later edit", "Last edit"]);
+  });
 });
 
 describe("after a creation was rejected", () => {

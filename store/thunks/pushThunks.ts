@@ -10,8 +10,11 @@ import type { QueuedWrite, WriteStatus } from "../../types/replication";
 import { selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
 import { requestPull } from "./pullThunks";
-import { appendWrite, saveWrite } from "./queueEntryThunks";
+import { insertWrite, saveWrite } from "./queueEntryThunks";
 import { requestTask } from "./taskThunks";
+
+/** Puts a fallback directly behind its write, so that it cannot overwrite a later edit. */
+const FALLBACK_SEQUENCE_OFFSET = 0.5;
 
 /** A blocked write is due again once the write that blocked it was retried or corrected. */
 function isDue(write: QueuedWrite, writes: readonly QueuedWrite[]): boolean {
@@ -35,7 +38,7 @@ function pushWrite(write: QueuedWrite): AppThunk {
       ? { name: "blocked", rejectedWriteId }
       : await sendWrite(api, write);
     if (status.name === "rejected" && write.fallback) {
-      await dispatch(appendWrite(write.fallback));
+      await dispatch(insertWrite(write.fallback, write.sequence + FALLBACK_SEQUENCE_OFFSET));
       await dispatch(saveWrite({ ...write, status, fallback: undefined }));
     } else {
       await dispatch(saveWrite({ ...write, status }));

@@ -6,26 +6,26 @@ import type { QueuedWrite, WriteDraft } from "../../types/replication";
 import { filterReferencedUploads, selectUploads, selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
 import { requestPush } from "./pushThunks";
-import { removeWrites, requeueWrite } from "./queueEntryThunks";
+import { removeWrites, requeueWrite, saveWrite } from "./queueEntryThunks";
 import { discardUpload, retryUpload } from "./uploadThunks";
 
-function resendWrites(writes: readonly QueuedWrite[]): AppThunk {
-  return async (dispatch, getState, { tasks }) => {
-    // A push in progress could otherwise send a blocked write while it is being requeued.
-    await tasks.push.stopRuns();
+function resendWrites(rejectedWrite: QueuedWrite, blockedWrites: readonly QueuedWrite[]): AppThunk {
+  return async (dispatch, getState) => {
+    // `rejectedWrite` goes last: until then, a push in progress cannot send the others.
+    const writes = [...blockedWrites, rejectedWrite];
     for (const write of writes) {
       await dispatch(requeueWrite(write));
     }
+    void dispatch(requestPush());
     for (const upload of filterReferencedUploads(selectUploads(getState()), writes)) {
       await dispatch(retryUpload(upload.fileRef));
     }
-    void dispatch(requestPush());
   };
 }
 
 export function retryRejectedWrite(write: QueuedWrite): AppThunk {
   return (dispatch, getState) =>
-    dispatch(resendWrites([write, ...listBlockedWrites(selectWrites(getState()), write.id)]));
+    dispatch(resendWrites(write, listBlockedWrites(selectWrites(getState()), write.id)));
 }
 
 /**
@@ -38,12 +38,13 @@ export function correctRejectedWrite(write: QueuedWrite, correction: WriteDraft)
     const blockedWrites = listBlockedWrites(selectWrites(getState()), write.id);
     const isSuperseded = ({ changes }: QueuedWrite): boolean =>
       changes.every((change) => change.recordId === recordId);
-    const correctedWrite = { ...write, ...correction, id: createUuid() };
+    const correctedWrite = { ...write, ...correction };
 
+    // The correction is on disk before the updates go, and stays rejected until they have gone.
+    await dispatch(saveWrite(correctedWrite));
     await dispatch(removeWrites(blockedWrites.filter(isSuperseded)));
-    await dispatch(
-      resendWrites([correctedWrite, ...blockedWrites.filter((blocked) => !isSuperseded(blocked))]),
-    );
+    const remainingWrites = blockedWrites.filter((blocked) => !isSuperseded(blocked));
+    await dispatch(resendWrites({ ...correctedWrite, id: createUuid() }, remainingWrites));
   };
 }
 

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { authenticateMember, signOut } from "./sessionThunks";
+import { authenticateMember, expireSession, signOut } from "./sessionThunks";
 import { createRecord } from "./writeThunks";
 import { loadStoredSession } from "../../services/storage/credentialStorage";
 import { buildContact, buildErrorResponse, COMPANY_ID, MEMBER_ID } from "../../test/factories";
@@ -22,6 +22,38 @@ it("deletes temporary files on sign-out", async () => {
   await phone.store.dispatch(signOut());
 
   expect(phone.device.fileStorage.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+it("closes the session on sign-out although a file cannot be deleted", async () => {
+  const phone = await startTestPhone();
+  phone.device.fileStorage.deleteTemporaryFiles.mockRejectedValue(new Error("file is in use"));
+
+  await expect(phone.store.dispatch(signOut())).rejects.toThrow("file is in use");
+
+  expect(phone.state.session.account).toBeNull();
+  expect(await loadStoredSession(phone.device.secretStorage)).toBeNull();
+});
+
+it("asks for sign-in after the session ends although a file cannot be deleted", async () => {
+  const phone = await startTestPhone();
+  phone.device.fileStorage.deleteTemporaryFiles.mockRejectedValue(new Error("file is in use"));
+
+  await expect(phone.store.dispatch(expireSession())).rejects.toThrow("file is in use");
+
+  expect(phone.state.session).toMatchObject({ account: null, expiredEmail: "anna@becker.example" });
+});
+
+it("removes acknowledged writes with the replica when the session ends", async () => {
+  const phone = await startTestPhone();
+  phone.handleRequest.mockImplementation(
+    ({ method }) => method === "POST" && { status: 201, body: { revision: 500 } },
+  );
+  await phone.store.dispatch(createRecord("contacts", buildContact()));
+  await phone.synchronizeAll();
+
+  await phone.store.dispatch(expireSession());
+
+  expect(await phone.keyValueStore.getAllKeys()).toEqual([]);
 });
 
 it("keeps the write queue for the next sign-in when the server ends the session", async () => {

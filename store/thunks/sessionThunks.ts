@@ -1,3 +1,4 @@
+import { removeAcknowledgedWrites } from "./queueEntryThunks";
 import { deleteSentFiles } from "./scopeThunks";
 import { synchronizeAll } from "./syncThunks";
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
@@ -66,16 +67,30 @@ export function authenticateMember(request: AuthenticationRequest): AppThunk {
   };
 }
 
+/** Must follow even a failed cleanup: the app would stay signed in without synchronizing. */
+function closeSession(expiredEmail: string | null): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    try {
+      await removeStoredSession(device.secretStorage);
+    } finally {
+      dispatch(sessionClosed({ expiredEmail }));
+    }
+  };
+}
+
 /** The server ended the session. Received data goes; unsent work waits for the next sign-in. */
 export function expireSession(): AppThunk {
   return async (dispatch, getState, { device, recordStorage }) => {
     const { memberId, email } = selectAccount(getState());
     await dispatch(stopSynchronization());
-    await recordStorage.removeAllScopes(memberId);
-    await dispatch(deleteSentFiles(getMemberDirectory(memberId)));
-    await device.fileStorage.deleteTemporaryFiles();
-    await removeStoredSession(device.secretStorage);
-    dispatch(sessionClosed({ expiredEmail: email }));
+    try {
+      await recordStorage.removeAllScopes(memberId);
+      await dispatch(removeAcknowledgedWrites());
+      await dispatch(deleteSentFiles(getMemberDirectory(memberId)));
+      await device.fileStorage.deleteTemporaryFiles();
+    } finally {
+      await dispatch(closeSession(email));
+    }
   };
 }
 
@@ -85,13 +100,15 @@ export function signOut(): AppThunk {
     const { memberId } = selectAccount(getState());
     const body = { refreshToken: api.getTokens()?.refreshToken };
     await dispatch(stopSynchronization());
-    await recordStorage.removeAllScopes(memberId);
-    await jsonStorage.removePrefix(getMemberPrefix(memberId));
-    await device.fileStorage.deletePath(getMemberDirectory(memberId));
-    await device.fileStorage.deleteTemporaryFiles();
-    await removeStoredSession(device.secretStorage);
-    dispatch(sessionClosed({ expiredEmail: null }));
-    // Offline, the server's session stays until it expires; the phone no longer has its token.
-    api.sendPublicRequest({ method: "POST", path: "/auth/signout", body }).catch(() => undefined);
+    try {
+      await recordStorage.removeAllScopes(memberId);
+      await jsonStorage.removePrefix(getMemberPrefix(memberId));
+      await device.fileStorage.deletePath(getMemberDirectory(memberId));
+      await device.fileStorage.deleteTemporaryFiles();
+    } finally {
+      await dispatch(closeSession(null));
+      // Offline, the server's session stays until it expires; the phone no longer has its token.
+      api.sendPublicRequest({ method: "POST", path: "/auth/signout", body }).catch(() => undefined);
+    }
   };
 }

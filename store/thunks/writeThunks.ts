@@ -10,7 +10,7 @@ import type { CollectionName, RecordOf } from "../../types/records";
 import type { WriteDraft } from "../../types/replication";
 import type { AppThunk } from "../types";
 import { requestPush } from "./pushThunks";
-import { appendWrite } from "./queueEntryThunks";
+import { insertWrite } from "./queueEntryThunks";
 
 /**
  * Shows the write's changes at once, and resolves when the write is on disk. If it cannot be
@@ -19,7 +19,7 @@ import { appendWrite } from "./queueEntryThunks";
 export function enqueueWrite(draft: WriteDraft): AppThunk {
   return async (dispatch) => {
     try {
-      await dispatch(appendWrite(draft));
+      await dispatch(insertWrite(draft));
     } finally {
       void dispatch(requestPush());
     }
