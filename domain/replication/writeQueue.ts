@@ -33,17 +33,24 @@ function listIntroducedIds({ operation, recordId, fields }: RecordChange): strin
   return "versionId" in fields && typeof fields.versionId === "string" ? [fields.versionId] : [];
 }
 
-/** Returns the id of the rejected write without which `write` would refer to a missing record. */
+/**
+ * Returns the id of the rejected write without which `write` would refer to a missing record. A
+ * record with a derived id, such as a survey entry, can exist although one creation was rejected.
+ */
 export function findRejectedDependencyId(
   writes: readonly QueuedWrite[],
   write: QueuedWrite,
+  hasRecord: (change: RecordChange) => boolean,
 ): string | undefined {
   const requestJson = JSON.stringify(write.request);
   const dependency = writes.find(
     (earlier) =>
       earlier.sequence < write.sequence &&
       isNotAccepted(earlier) &&
-      earlier.changes.flatMap(listIntroducedIds).some((id) => requestJson.includes(id)),
+      earlier.changes
+        .filter((change) => change.operation !== "create" || !hasRecord(change))
+        .flatMap(listIntroducedIds)
+        .some((id) => requestJson.includes(id)),
   );
   return dependency?.status.name === "blocked" ? dependency.status.rejectedWriteId : dependency?.id;
 }

@@ -1,10 +1,16 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { applyChange } from "../../domain/replication/overlay";
-import { isNotAccepted, isUnsent, listBlockedWrites } from "../../domain/replication/writeQueue";
+import {
+  findRejectedDependencyId,
+  isNotAccepted,
+  isUnsent,
+  listBlockedWrites,
+} from "../../domain/replication/writeQueue";
 import type { AnyRecord } from "../../types/records";
 import type { QueuedUpload, QueuedWrite } from "../../types/replication";
 import type { RootState } from "../types";
+import { selectTable } from "./recordSelectors";
 
 export function selectWrites(state: RootState): readonly QueuedWrite[] {
   return state.writeQueue.writes;
@@ -22,6 +28,17 @@ export const selectUnsentWrites = createSelector([selectWrites], (writes) =>
 export const selectRejectedWrites = createSelector([selectWrites], (writes) =>
   writes.filter((write) => write.status.name === "rejected"),
 );
+
+export function selectRejectedDependencyId(
+  state: RootState,
+  write: QueuedWrite,
+): string | undefined {
+  return findRejectedDependencyId(
+    selectWrites(state),
+    write,
+    ({ collection, scopeId, recordId }) => recordId in selectTable(state, collection, scopeId),
+  );
+}
 
 export const selectFailedUploads = createSelector([selectUploads], (uploads) =>
   uploads.filter((upload) => upload.error !== null),

@@ -79,6 +79,19 @@ it.each([
   },
 );
 
+it("removes a confirmed write although the feed of another scope fails", async () => {
+  const phone = await startTestPhone();
+  serveFeeds(phone, {
+    "/contacts": { revision: 2 },
+    "/sync": { revision: 2, records: { projects: [buildProject()] } },
+  });
+
+  await phone.store.dispatch(createRecord("contacts", buildContact()));
+  await phone.synchronizeAll();
+
+  expect(phone.state.writeQueue.writes).toEqual([]);
+});
+
 it("removes the records and files of a project that is no longer visible", async () => {
   const project = buildProject();
   const phone = await startTestPhone({

@@ -94,8 +94,10 @@ function pullDueScopes(): AppThunk {
       if (Object.keys(dueRevisions).some((scopeId) => !(scopeId in projects))) {
         await dispatch(pullCompany());
       }
-      await dispatch(pullOutdatedProjects(dueRevisions));
-      await dispatch(removeWrites(selectConfirmedWrites(getState())));
+      // One failing feed must not leave confirmed writes overlaid on newer changes in the others.
+      await dispatch(pullOutdatedProjects(dueRevisions)).finally(() =>
+        dispatch(removeWrites(selectConfirmedWrites(getState()))),
+      );
       dispatch(pullSucceeded(new Date().toISOString()));
     } catch (error) {
       dispatch(pullRequested({ scopeId: COMPANY_SCOPE_ID, revision: Infinity }));

@@ -1,13 +1,9 @@
 /** Replays the write queue in order. */
-import {
-  findRejectedDependencyId,
-  getSharedScopeId,
-  isUnsent,
-} from "../../domain/replication/writeQueue";
+import { getSharedScopeId, isUnsent } from "../../domain/replication/writeQueue";
 import { ConnectionError } from "../../services/apiErrors";
 import { sendWrite } from "../../services/replicationService";
 import type { QueuedWrite, WriteStatus } from "../../types/replication";
-import { selectWrites } from "../selectors/queueSelectors";
+import { selectRejectedDependencyId, selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
 import { requestPull } from "./pullThunks";
 import { insertWrite, saveWrite } from "./queueEntryThunks";
@@ -31,9 +27,23 @@ function findNextWrite(writes: readonly QueuedWrite[]): QueuedWrite | undefined 
   return write?.status.name === "saving" ? undefined : write;
 }
 
+/** The push may lose its connection before it reaches them, and a correction must cover them. */
+function blockDependentWrites(): AppThunk {
+  return async (dispatch, getState) => {
+    for (const write of selectWrites(getState()).filter(
+      ({ status }) => status.name === "waiting",
+    )) {
+      const rejectedWriteId = selectRejectedDependencyId(getState(), write);
+      if (rejectedWriteId) {
+        await dispatch(saveWrite({ ...write, status: { name: "blocked", rejectedWriteId } }));
+      }
+    }
+  };
+}
+
 function pushWrite(write: QueuedWrite): AppThunk {
   return async (dispatch, getState, { api }) => {
-    const rejectedWriteId = findRejectedDependencyId(selectWrites(getState()), write);
+    const rejectedWriteId = selectRejectedDependencyId(getState(), write);
     const status: WriteStatus = rejectedWriteId
       ? { name: "blocked", rejectedWriteId }
       : await sendWrite(api, write);
@@ -42,6 +52,9 @@ function pushWrite(write: QueuedWrite): AppThunk {
       await dispatch(saveWrite({ ...write, status, fallback: undefined }));
     } else {
       await dispatch(saveWrite({ ...write, status }));
+    }
+    if (status.name === "rejected") {
+      await dispatch(blockDependentWrites());
     }
     if (status.name === "waiting") {
       throw new ConnectionError(`server deferred the write with sequence=${write.sequence}`);

@@ -7,6 +7,7 @@ import { StorageError } from "../../services/apiErrors";
 import { buildContact, buildErrorResponse } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectWriteRecord } from "../selectors/queueSelectors";
+import { selectCompanyTable } from "../selectors/recordSelectors";
 
 const contact = buildContact();
 const correction = buildCreateWrite("contacts", { ...contact, name: "Corrected", city: "Hanau" });
@@ -45,4 +46,31 @@ it("keeps the blocked updates when their correction cannot be stored", async () 
 
   await expect(result).rejects.toThrow(StorageError);
   expect(selectWriteRecord(phone.state, rejectedWrite.id)).toMatchObject({ city: "Hanau" });
+});
+
+it("sends a record that is entered again under the id of a rejected one", async () => {
+  const { phone } = await startPhoneWithRejectedCreation();
+
+  await phone.store.dispatch(createRecord("contacts", { ...contact, name: "Entered again" }));
+  await phone.synchronizeAll();
+
+  expect(phone.handleRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ method: "POST", body: { ...contact, name: "Entered again" } }),
+  );
+});
+
+it("supersedes an update that the push had not reached when the connection dropped", async () => {
+  const phone = await startTestPhone();
+  await phone.store.dispatch(createRecord("contacts", contact));
+  await phone.store.dispatch(createRecord("contacts", buildContact()));
+  await phone.store.dispatch(updateRecord("contacts", contact, { name: "Mistyped" }));
+  phone.handleRequest.mockImplementation(
+    ({ body }) => body?.id === contact.id && buildErrorResponse(422, "validation_failed"),
+  );
+  await phone.synchronizeAll();
+  phone.handleRequest.mockReset();
+
+  await phone.store.dispatch(correctRejectedWrite(phone.state.writeQueue.writes[0], correction));
+
+  expect(selectCompanyTable(phone.state, "contacts")[contact.id].name).toBe("Corrected");
 });
