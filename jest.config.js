@@ -15,6 +15,7 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: "jest-expo",
   resolver: "react-native-worklets/jest/resolver",
+  maxWorkers: "100%",
   testMatch: ["**/*.test.ts?(x)"],
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/"],
   // The compiled component has no worklets, so it logs errors under Jest.

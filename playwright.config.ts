@@ -23,7 +23,7 @@ const SCREENSHOT_VARIANTS = {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "75%",
+  workers: "100%",
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

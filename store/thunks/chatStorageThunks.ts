@@ -1,6 +1,6 @@
-/** Keeps each channel below its project's scope prefix, so that it is removed with the project. */
+/** Stores a channel's received data with its project's scope, and unsent input with the member. */
 import type { OutgoingMessage } from "../../domain/chat";
-import { getScopePrefix } from "../../services/storage/keys";
+import { getMemberPrefix, getScopePrefix } from "../../services/storage/keys";
 import { type Channel, channelChanged, channelLoaded, readSequencesAdvanced } from "../chatSlice";
 import { selectCompanyRecords } from "../selectors/recordSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
@@ -11,7 +11,10 @@ const MAX_STORED_MESSAGE_COUNT = 200;
 type StoredValues = Channel & { readSequence: number };
 
 function selectStorageKey(state: RootState, channelId: string, name: keyof StoredValues): string {
-  return `${getScopePrefix(selectMemberId(state), channelId)}chat/${name}`;
+  const memberId = selectMemberId(state);
+  return name === "outbox" || name === "draft"
+    ? `${getMemberPrefix(memberId)}chat/${channelId}/${name}`
+    : `${getScopePrefix(memberId, channelId)}chat/${name}`;
 }
 
 /** A corrupt value counts as missing, so that it cannot keep the chat from opening. */

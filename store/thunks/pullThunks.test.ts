@@ -1,3 +1,4 @@
+import { loadChannel, saveDraft } from "./chatStorageThunks";
 import { requestProject, requestPull } from "./pullThunks";
 import { createRecord } from "./writeThunks";
 import { getFilePath } from "../../services/storage/keys";
@@ -117,6 +118,28 @@ it("replaces the replica but keeps the queue when the epoch changes", async () =
   await phone.synchronizeAll();
 
   expect(selectCompanyRecords(phone.state, "contacts")).toMatchObject([{ name: "Queued" }]);
+});
+
+it("keeps the typed text of a chat when the epoch changes", async () => {
+  const project = buildProject();
+  const phone = await startTestPhone({ records: { projects: [project] } });
+  await phone.store.dispatch(loadChannel(project.id));
+  await phone.store.dispatch(saveDraft(project.id, "Tile anyway?"));
+  serveFeeds(phone, { "/sync": { revision: 2, isReset: true } });
+
+  await phone.synchronizeAll();
+  await phone.store.dispatch(loadChannel(project.id));
+
+  expect(phone.state.chat.channels[project.id].draft).toBe("Tile anyway?");
+});
+
+it("drops the projects' replicas together with the company's", async () => {
+  const phone = await startTestPhone({ records: { projects: [buildProject()] } });
+  await phone.runtime.services.recordStorage.removeScope(MEMBER_ID, "company");
+
+  await phone.restartApp();
+
+  expect(phone.state.records.scopes).toEqual({});
 });
 
 it("reloads a corrupt replica from the start of its feed", async () => {

@@ -15,6 +15,10 @@ const LOAD_BATCH_SIZE = 25;
 export function loadStoredProjectScopes(): AppThunk {
   return async (dispatch, getState, { recordStorage }) => {
     const memberId = selectMemberId(getState());
+    if (!(COMPANY_SCOPE_ID in getState().records.scopes)) {
+      // Without the company's cursor, a change of role since the last pull would go unnoticed.
+      await recordStorage.removeAllScopes(memberId);
+    }
     const scopeIds = await recordStorage.listScopeIds(memberId);
     const projectIds = scopeIds.filter((scopeId) => scopeId !== COMPANY_SCOPE_ID);
 
