@@ -49,7 +49,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `"${SERVER_PYTHON}" dev/api_server.py --host 127.0.0.1 --port ${PORTS.api} --reset-database --file-directory "${path.join(tmpdir(), DATABASE_NAME)}"`,
+      command: `"${SERVER_PYTHON}" dev/prepare_database.py --reset && "${SERVER_PYTHON}" dev/api_server.py --host 127.0.0.1 --port ${PORTS.api} --file-directory "${path.join(tmpdir(), DATABASE_NAME)}"`,
       env: { DATABASE_URL: getSiblingDatabaseUrl(DATABASE_NAME) },
       url: `${API_URL}/health`,
       timeout: STARTUP_TIMEOUT_MS,

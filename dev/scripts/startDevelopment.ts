@@ -1,4 +1,5 @@
 /** `npm run dev`: the API, Metro for phones and the browser preview, until Ctrl-C. */
+import { spawnSync } from "node:child_process";
 import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -13,6 +14,16 @@ import { DEMO_PASSWORD, DEMO_STAFF, getDemoEmail } from "../seed/staff";
 
 const DEFAULT_API_PORT = 8000;
 const POLL_INTERVAL_MS = 250;
+
+function prepareDatabase(): void {
+  const { status } = spawnSync(SERVER_PYTHON, ["prepare_database.py"], {
+    cwd: DEV_DIRECTORY,
+    stdio: "inherit",
+  });
+  if (status !== 0) {
+    process.exit(1);
+  }
+}
 
 function findLocalNetworkAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -45,6 +56,7 @@ ${logins.join("\n")}
 async function main(): Promise<void> {
   loadEnvironment();
   requireServerPackages();
+  prepareDatabase();
   const ports = getPorts(Number(process.env.API_PORT ?? DEFAULT_API_PORT));
   const apiUrl = `http://127.0.0.1:${ports.api}`;
   // Headless keeps Expo's CLI from downloading its desktop debugger.
