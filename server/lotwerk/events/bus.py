@@ -37,6 +37,8 @@ class Event(BaseModel):
     company_id: UUID
     # When set, only the members who may see this project receive the event.
     project_id: UUID | None
+    # When set, the project's other workers do not receive it.
+    worker_id: UUID | None = None
     revision: int
     # The message, the ended session, or the project whose feed is the only one that changed.
     record_id: UUID | None = None
@@ -58,11 +60,13 @@ SELECT_COMPANY_SESSIONS = (
     .join(Member)
     .where(Member.company_id == bindparam("company_id"), Member.active)
 )
+IS_IN_PROJECT = Member.id == Project.member_ids.any_()
+IS_ADDRESSED_WORKER = Member.id == func.coalesce(bindparam("worker_id", type_=Uuid()), Member.id)
 SELECT_PROJECT_SESSIONS = SELECT_COMPANY_SESSIONS.join(
     Project, Project.company_id == Member.company_id
 ).where(
     Project.id == bindparam("project_id"),
-    (Member.role != Role.WORKER) | (Member.id == Project.member_ids.any_()),
+    (Member.role != Role.WORKER) | (IS_IN_PROJECT & IS_ADDRESSED_WORKER),
 )
 NOTIFY_COMPANY = build_notify_statement(SELECT_COMPANY_SESSIONS)
 NOTIFY_PROJECT = build_notify_statement(SELECT_PROJECT_SESSIONS)

@@ -39,6 +39,10 @@ class Record(Base):
         """Return which rows a worker may see. Project membership is checked in addition."""
         return true()
 
+    def get_sole_worker_id(self) -> UUID | None:
+        """Return the only worker who may see this record, or None if there can be several."""
+        return None
+
     def list_file_refs(self) -> list[UUID | None]:
         """Return the files that this record owns: they get its permissions and its lifetime."""
         return []

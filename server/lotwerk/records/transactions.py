@@ -63,6 +63,7 @@ class WriteTransaction(Transaction):
     # Set when an earlier write had the same idempotency key.
     previous_response: StoredResponse | None = None
     changed_project_ids: set[UUID] = field(default_factory=set)
+    sole_worker_ids: set[UUID | None] = field(default_factory=set)
     has_company_changes: bool = False
     # A message concerns only its project's members, but its sequence is in the company feed.
     has_chat_message: bool = False
@@ -136,10 +137,12 @@ async def publish_changes(transaction: WriteTransaction) -> None:
         )
     concerns_one_project = len(project_ids) == 1 and not transaction.has_company_changes
     project_id = project_ids[0] if concerns_one_project else None
+    worker_ids = list(transaction.sole_worker_ids)
     event = Event(
         name=EventName.CHANGED,
         company_id=transaction.company.id,
         project_id=project_id,
+        worker_id=worker_ids[0] if len(worker_ids) == 1 else None,
         revision=transaction.revision,
         record_id=None if transaction.has_chat_message else project_id,
     )

@@ -19,6 +19,7 @@ def mark_scope_changed(transaction: WriteTransaction, record: Record) -> UUID:
     """Note that the feed which carries `record` has news, and return that feed's scope id."""
     if isinstance(record, ProjectRecord):
         transaction.changed_project_ids.add(record.project_id)
+        transaction.sole_worker_ids.add(record.get_sole_worker_id())
         return record.project_id
     transaction.has_company_changes = True
     return transaction.company.id

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Index, column, false, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
@@ -64,3 +65,6 @@ class TimeEntry(ProjectRecord):
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_id == member_id
+
+    def get_sole_worker_id(self) -> UUID:
+        return self.member_id

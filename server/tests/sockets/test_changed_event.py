@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import create_contact, create_project, create_task, update_record
+from tests.time_entries.factories import create_entry
 
 
 @pytest.fixture
@@ -29,6 +30,24 @@ def test_project_write_skips_unassigned_worker(owner_client, worker_socket, coll
     task = create_task(owner_client, project_id=create_project(owner_client)["id"])
 
     assert task["revision"] not in collect_revisions(worker_socket)
+
+
+def test_time_entry_skips_other_workers(owner_client, worker_socket, project, collect_revisions):
+    update_record(owner_client, "/projects", project, status="active")
+
+    entry = create_entry(owner_client, project, "07:00", "08:00")
+
+    assert entry["revision"] not in collect_revisions(worker_socket)
+
+
+def test_time_entry_reaches_its_own_worker(
+    owner_client, worker_client, worker_socket, project, collect_revisions
+):
+    update_record(owner_client, "/projects", project, status="active")
+
+    entry = create_entry(owner_client, project, "07:00", "08:00", member_id=worker_client.member_id)
+
+    assert entry["revision"] in collect_revisions(worker_socket)
 
 
 def test_removal_from_project_reaches_the_removed_worker(
