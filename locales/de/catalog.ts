@@ -26,7 +26,7 @@ export const catalog = {
   threshold: "Öffnungen übermessen bis",
   thresholdHint:
     "Bei vereinbarter VOB/C meist 2,5 m² für Maler- und 0,1 m² für Fliesenarbeiten. Ohne Angabe wird jede Öffnung abgezogen.",
-  unitPrice: "Einheitspreis, netto",
+  unitPrice: "Einzelpreis, netto",
   empty: {
     title: "Noch keine Positionen",
     message: "Hier stehen Ihre Leistungen, Materialien und Maschinen mit Preis und Formel.",

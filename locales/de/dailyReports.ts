@@ -59,9 +59,9 @@ export const dailyReports = {
   },
   reopening: {
     title: "Bericht wieder öffnen?",
-    message: "Er wird zum Entwurf, neu ausgefüllt und muss erneut abgegeben werden.",
+    message: "Er wird als Entwurf neu ausgefüllt und muss erneut abgegeben werden.",
     signedMessage:
-      "Die Unterschrift des Kunden wird entfernt. Der Bericht wird zum Entwurf, neu ausgefüllt und muss erneut abgegeben werden.",
+      "Die Unterschrift des Kunden wird entfernt. Der Bericht wird als Entwurf neu ausgefüllt und muss erneut abgegeben werden.",
     confirm: "Wieder öffnen",
   },
   deletion: {

@@ -116,7 +116,7 @@ export const imports = {
     search: "Bezeichnung oder Artikelnummer",
     emptyTitle: "Noch keine Preisliste",
     searchTitle: "Artikel finden",
-    searchMessage: "Mit mindestens drei Zeichen suchen Sie bei {{suppliers}}.",
+    searchMessage: "Geben Sie mindestens drei Zeichen ein, um bei {{suppliers}} zu suchen.",
     moreResults: "Es kann weitere Treffer geben. Ein weiteres Wort grenzt die Suche ein.",
     salePrice: "Ihr Nettopreis",
     markupHint: "Einkaufspreis {{price}} plus {{markup}} % Aufschlag",

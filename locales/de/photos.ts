@@ -29,11 +29,12 @@ export const photos = {
     denied: {
       title: "Kein Zugriff auf die Kamera",
       message:
-        "Erlauben Sie Lotwerk in den Einstellungen, die Kamera zu nutzen. Fotos aus der Galerie und Skizzen gehen auch so.",
+        "Erlauben Sie Lotwerk in den Einstellungen, die Kamera zu nutzen. Galerie und Skizzen funktionieren auch ohne sie.",
     },
     failed: {
       title: "Die Kamera startet nicht",
-      message: "Vielleicht nutzt sie gerade eine andere App. Fotos aus der Galerie gehen auch so.",
+      message:
+        "Vielleicht nutzt sie gerade eine andere App. Die Galerie funktioniert auch ohne sie.",
     },
   },
   empty: {

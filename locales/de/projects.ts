@@ -6,7 +6,7 @@ export const projects = {
   search: "Projekt, Kunde oder Adresse",
   name: "Projektname",
   customer: "Kunde",
-  showCustomer: "Kunde anzeigen",
+  showCustomer: "Kunden anzeigen",
   trades: "Gewerke",
   tradesHint: "Das Projekt beginnt mit den Schritten dieser Gewerke",
   site: "Baustelle",

@@ -44,7 +44,7 @@ export const time = {
     endDate: "Enddatum",
     minutes: "Min.",
     workedTime: "Zeit ohne Pausen",
-    keepsRunning: "Ohne Ende läuft die Stoppuhr weiter.",
+    keepsRunning: "Ohne Endzeit läuft die Stoppuhr weiter.",
     deleteTitle: "Eintrag löschen?",
     deleteMessage: "{{duration}} am {{date}} werden gelöscht.",
   },
@@ -66,7 +66,7 @@ export const time = {
   },
   hints: { break_too_short: "Pause zu kurz", day_too_long: "Über 10 Stunden" },
   hintRules: {
-    break_too_short: "Über 6 Stunden sind 30 Minuten Pflicht, über 9 Stunden 45.",
+    break_too_short: "Pflicht sind 30 Min. bei über 6 Std. und 45 Min. bei über 9 Std.",
     day_too_long: "Ein Arbeitstag darf höchstens 10 Stunden dauern.",
   },
   reminder: {

@@ -12,7 +12,7 @@ export const timeEvaluation = {
   truncated: "Ältere Einträge werden nicht angezeigt. Der CSV-Export enthält alle.",
   empty: {
     title: "Keine Stunden in diesem Zeitraum",
-    message: "Stunden zählen hier, sobald ihre Stoppuhr gestoppt ist.",
+    message: "Stunden zählen hier, sobald die Stoppuhr gestoppt ist.",
   },
   period: {
     choose: "Zeitraum wählen",

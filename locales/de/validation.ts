@@ -2,7 +2,7 @@ export const validation = {
   checkFields: "Bitte die markierten Felder prüfen.",
   choose: "Bitte auswählen.",
   email: "Das ist keine E-Mail-Adresse.",
-  passwordTooShort: "Bitte mindestens {{limit}} Zeichen.",
+  passwordTooShort: "Bitte mindestens {{limit}} Zeichen eingeben.",
   required: "Bitte ausfüllen.",
   tooLong: "Bitte höchstens {{limit}} Zeichen.",
   number: {

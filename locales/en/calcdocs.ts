@@ -120,7 +120,7 @@ export const calcdocs = {
     unitPrice: "Net unit price",
     description: "Description",
     isCredit: "Deduct this line",
-    isCreditHint: "For example for work that the customer did",
+    isCreditHint: "Such as the customer's own work",
     origin: "Taken from",
     outdated: "Source changed",
     noPrice: "No price",

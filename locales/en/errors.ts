@@ -30,7 +30,7 @@ export const errors = {
     last_owner: "The company needs an owner. Make someone else an owner first.",
     contact_has_projects: "A contact with projects can't be deleted.",
     project_read_only: "The project has been closed. The office can reopen it.",
-    project_has_invoices: "The project has final invoices, which must be kept by law.",
+    project_has_invoices: "The project has finalised invoices, which must be kept by law.",
     end_before_start: "The end must be after the start.",
     address_not_found: "Address not found",
     structure_cycle: "A part of the building can't be moved into itself.",

@@ -65,7 +65,7 @@ export const planning = {
   },
   myWeek: {
     title: "My week",
-    emptyMessage: "The office has not planned any sites for you in this week.",
+    emptyMessage: "The office has not planned any sites for you this week.",
     showEarlier: "Show earlier days",
   },
   today: {

@@ -65,7 +65,7 @@ export const time = {
   },
   hints: { break_too_short: "Break too short", day_too_long: "Over 10 hours" },
   hintRules: {
-    break_too_short: "30 minutes are due above 6 hours, and 45 minutes above 9 hours.",
+    break_too_short: "Over 6 hours of work need a 30-minute break, over 9 hours a 45-minute break.",
     day_too_long: "A working day may last 10 hours at most.",
   },
   reminder: {
