@@ -13,6 +13,7 @@ const VARIANT_COLORS = {
   tonal: { container: "primaryContainer", label: "primary" },
   text: { container: "transparent", label: "primary" },
   destructive: { container: "transparent", label: "error" },
+  destructiveFilled: { container: "error", label: "onPrimary" },
   accent: { container: "accent", label: "onAccent" },
   onBrand: { container: "brandOverlay", label: "onBrand" },
 } as const satisfies Record<string, { container: ColorName; label: ColorName }>;

@@ -25,6 +25,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   subtitle?: string;
   actions?: ReactNode;
   submitLabel?: string;
+  /** Shows the submit button in the error color. */
+  isDestructive?: boolean;
   /** A live result above the submit button. */
   summary?: ReactNode;
   isDeletedElsewhere?: boolean;
@@ -44,6 +46,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   subtitle,
   actions,
   submitLabel,
+  isDestructive = false,
   summary,
   isDeletedElsewhere = false,
   onSubmit,
@@ -111,6 +114,7 @@ export function FormScreen<Input extends FieldValues, Output>({
                 </AppText>
               )}
               <Button
+                variant={isDestructive ? "destructiveFilled" : "primary"}
                 label={submitLabel ?? t("common.save")}
                 isDisabled={isDeletedElsewhere}
                 isBusy={isSubmitting}

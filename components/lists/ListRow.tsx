@@ -11,6 +11,8 @@ import { Touchable } from "../basics/Touchable";
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Truncates a longer title. By default, the title wraps without a limit. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   subtitleColor?: ColorName;
   icon?: IconName;
@@ -31,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount,
   subtitle,
   subtitleColor = "textSecondary",
   icon,
@@ -46,7 +49,7 @@ export function ListRow({
     <>
       {leading}
       <View style={layout.fill}>
-        <AppText weight="medium" color={titleColor}>
+        <AppText weight="medium" color={titleColor} numberOfLines={maxTitleLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

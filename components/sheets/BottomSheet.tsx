@@ -76,7 +76,7 @@ export function BottomSheet({ title, onClose, isTall, children }: BottomSheetPro
             ]}
           >
             <View style={[styles.header, layout.row]}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
   overlay: { overflow: "hidden" },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
 });

@@ -127,5 +127,5 @@ export function SelectionSheet({
 
 const styles = StyleSheet.create({
   message: { padding: spacing.xl },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
+  footer: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 });

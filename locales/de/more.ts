@@ -3,6 +3,7 @@ export const more = {
   calcdocsHint: "Entwürfe, offen und bezahlt",
   catalog: "Leistungskatalog",
   catalogHint: "Preise und Formeln",
+  catalogWorkerHint: "Positionen und Formeln",
   timeEvaluation: "Zeitauswertung",
   timeEvaluationHint: "Stunden je Person und Projekt",
   dailyReports: "Tagesberichte",

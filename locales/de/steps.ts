@@ -4,6 +4,7 @@ export const steps = {
   count_one: "{{count}} Schritt",
   count_other: "{{count}} Schritte",
   next: "Als Nächstes:",
+  stoppedAt: "Offen ab:",
   allDone: "Alle Schritte erledigt",
   doneOn: "Erledigt am {{date}}",
   add: "Neuer Schritt",

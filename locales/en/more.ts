@@ -3,6 +3,7 @@ export const more = {
   calcdocsHint: "Drafts, open and paid",
   catalog: "Catalogue",
   catalogHint: "Prices and formulas",
+  catalogWorkerHint: "Items and formulas",
   timeEvaluation: "Time evaluation",
   timeEvaluationHint: "Hours by person and project",
   dailyReports: "Daily reports",

@@ -4,6 +4,7 @@ export const steps = {
   count_one: "{{count}} step",
   count_other: "{{count}} steps",
   next: "Next:",
+  stoppedAt: "Stopped at:",
   allDone: "All steps done",
   doneOn: "Done {{date}}",
   add: "Add step",

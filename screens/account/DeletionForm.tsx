@@ -43,6 +43,7 @@ export function DeletionForm({ operation, children }: DeletionFormProps): ReactE
 
   return (
     <PasswordFormScreen
+      isDestructive
       form={form}
       title={t(`account.${operation}.action`)}
       onSubmit={confirmDeletion}

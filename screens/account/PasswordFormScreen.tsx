@@ -12,6 +12,7 @@ interface PasswordFormScreenProps<Values extends { password: string }> {
   form: UseFormReturn<Values, unknown, Values>;
   /** Also the label of the submit button. */
   title: string;
+  isDestructive?: boolean;
   onSubmit(values: Values): Promise<boolean | void>;
   onSaved?(): void;
   children: ReactNode;

@@ -26,11 +26,13 @@ export function CustomerRow({ calcDoc, onPress }: CustomerRowProps): ReactElemen
   const buyer = calcDoc.snapshot?.buyer ?? contact;
   const { serviceStart, serviceEnd } = calcDoc;
   const serviceDates = [serviceStart, serviceEnd].flatMap((date) => (date ? formatDate(date) : []));
+  // Non-breaking spaces make the period wrap between its dates, never inside one.
+  const period = [...new Set(serviceDates)].map((date) => date.replaceAll(" ", "\u00A0")).join("–");
   const validUntil = formatDate(calcDoc.validUntil ?? addDays(today, quoteValidityDays));
   const dueDate = formatDate(calcDoc.dueDate ?? addDays(today, paymentTermDays));
   const isPayable = calcDoc.kind === "invoice" && calcDoc.invoiceType !== "cancellation";
   const facts = [
-    serviceStart && t("calcdocs.servicePeriod", { period: [...new Set(serviceDates)].join("–") }),
+    serviceStart && t("calcdocs.servicePeriod", { period }),
     calcDoc.kind === "quote" && t("calcdocs.validUntil", { date: validUntil }),
     isPayable && t("calcdocs.dueOn", { date: dueDate }),
   ];

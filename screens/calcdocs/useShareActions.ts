@@ -19,7 +19,7 @@ export function useShareActions(calcDoc: CalcDoc): MenuAction[] {
     const fileRef = fileRefs[extension];
     const label = t(`calcdocs.share.${extension}`);
     return fileRef
-      ? [{ label, icon: "export-variant", onPress: () => shareFile(fileRef, extension) }]
+      ? [{ label, icon: "share-variant-outline", onPress: () => shareFile(fileRef, extension) }]
       : [];
   });
 }

@@ -2,7 +2,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SupplierArticleSheet } from "./SupplierArticleSheet";
-import { ErrorState, ListRow, ListSkeleton, NoResults, Notice, RecordList } from "../../components";
+import {
+  AppText,
+  ErrorState,
+  ListRow,
+  ListSkeleton,
+  NoResults,
+  Notice,
+  RecordList,
+} from "../../components";
 import { MAX_ARTICLE_RESULTS } from "../../constants/limits";
 import type { SupplierArticle } from "../../domain/supplierArticles";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -44,10 +52,16 @@ export function SupplierArticleResults({
         }
         renderItem={(article) => (
           <ListRow
-            trailing={null}
             title={article.name}
             subtitle={article.id}
             value={article.purchasePrice === null ? undefined : formatMoney(article.purchasePrice)}
+            trailing={
+              article.purchasePrice === null && (
+                <AppText variant="small" color="warning">
+                  {t("usages.noPrice")}
+                </AppText>
+              )
+            }
             onPress={() => setOpenArticle(article)}
           />
         )}

@@ -29,7 +29,7 @@ export function MeasurementRow({
   const content = (
     <>
       <View style={layout.row}>
-        <AppText weight="medium" style={layout.shrink}>
+        <AppText weight="medium" numberOfLines={3} style={layout.shrink}>
           {title}
         </AppText>
         {measurement.groupId && (

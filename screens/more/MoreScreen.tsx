@@ -36,7 +36,7 @@ export function MoreScreen(): ReactElement {
           <ListRow
             icon="book-open-outline"
             title={t("more.catalog")}
-            subtitle={t("more.catalogHint")}
+            subtitle={t(canManage ? "more.catalogHint" : "more.catalogWorkerHint")}
             onPress={() => navigation.navigate("Catalog")}
           />
           {canManage && (

@@ -61,7 +61,7 @@ export function StepList({ steps, isWritable, footer }: StepListProps): ReactEle
         getLabel={(step) => step.title}
         renderItem={renderStep}
         onReorder={isWritable ? saveOrder : undefined}
-        header={<StepProgress steps={steps} />}
+        header={<StepProgress steps={steps} isProjectClosed={!isWritable} />}
         footer={footer}
       />
       {editedStep && (

@@ -10,14 +10,16 @@ import type { Step } from "../../types/records";
 
 interface StepProgressProps {
   steps: readonly Step[];
+  isProjectClosed: boolean;
   onPress?(): void;
 }
 
-export function StepProgress({ steps, onPress }: StepProgressProps): ReactElement {
+export function StepProgress({ steps, isProjectClosed, onPress }: StepProgressProps): ReactElement {
   const { t } = useTranslation();
   const doneCount = steps.filter((step) => step.done).length;
   const nextStep = findNextStep(steps);
   const hasSteps = steps.length > 0;
+  const nextStepLabel = t(isProjectClosed ? "steps.stoppedAt" : "steps.next");
 
   return (
     <Card style={styles.card} onPress={onPress}>
@@ -34,7 +36,7 @@ export function StepProgress({ steps, onPress }: StepProgressProps): ReactElemen
       {hasSteps && <ProgressTrack label={t("steps.plan")} value={doneCount} total={steps.length} />}
       {nextStep ? (
         <AppText variant="small" color="textSecondary" numberOfLines={2}>
-          {t("steps.next")} <AppText variant="small">{nextStep.title}</AppText>
+          {nextStepLabel} <AppText variant="small">{nextStep.title}</AppText>
         </AppText>
       ) : (
         <AppText variant="small" color={hasSteps ? "success" : "textSecondary"}>

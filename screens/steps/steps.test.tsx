@@ -18,6 +18,14 @@ it("names the following step as next after a tick", async () => {
   expect(screen.getByText("Next: Paint")).toBeOnTheScreen();
 });
 
+it("names the step at which a closed project stopped", async () => {
+  const projects = [{ ...SITE, status: "done" as const }];
+
+  await renderScreen(StepsTab, { params, records: { projects, steps: [buildStep()] } });
+
+  expect(screen.getByText("Stopped at: Prime")).toBeOnTheScreen();
+});
+
 it("fills an empty plan from a template", async () => {
   const stepTemplates = [buildRecord({ trade: "painting", titles: ["Prime", "Paint"] })];
   const records = { projects: [SITE], stepTemplates };

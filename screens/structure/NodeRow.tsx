@@ -40,7 +40,11 @@ export function NodeRow({
     <>
       <Icon name={NODE_ICONS[kind]} color="primary" />
       <View style={styles.texts}>
-        <AppText weight={kind === "room" ? "regular" : "semibold"} style={styles.label}>
+        <AppText
+          weight={kind === "room" ? "regular" : "semibold"}
+          numberOfLines={3}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {children}

@@ -60,7 +60,7 @@ function CodeSheet({
         <AppText variant="small" color="textSecondary">
           {instruction} {t("team.code.shownOnce")}
         </AppText>
-        <Button icon="export-variant" label={t("team.code.share")} onPress={shareCode} />
+        <Button icon="share-variant-outline" label={t("team.code.share")} onPress={shareCode} />
       </SheetBody>
     </BottomSheet>
   );

@@ -74,7 +74,7 @@ function ProjectTitle({ project, onChangeProject }: TimerCardProps): ReactElemen
       weight="medium"
       color="onBrand"
       numberOfLines={2}
-      style={layout.shrink}
+      style={styles.projectName}
     >
       {project.name}
     </AppText>
@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: TOUCH_TARGET_SIZE,
   },
+  projectName: { flexShrink: 1, marginVertical: spacing.md },
   figures: {
     flexDirection: "row",
     flexWrap: "wrap",

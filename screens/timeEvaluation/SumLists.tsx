@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { EvaluationFilter } from "./useEvaluationQuery";
 import { Avatar, ListRow, RecordList } from "../../components";
+import { getLegalName } from "../../domain/contacts";
 import { countAbsenceDays } from "../../domain/time/absenceDays";
 import { sumChartMinutes } from "../../domain/time/chart";
 import { splitRange } from "../../domain/time/periods";
@@ -103,13 +104,17 @@ export function PersonSums({
 export function ProjectSums({ filter, totals, header }: EvaluationListProps): ReactElement {
   const projectsById = useCompanyTable("projects");
   const contactsById = useCompanyTable("contacts");
-  const sums = listLargestFirst(totals.secondsByProjectId).map(({ id, minutes }): Sum => ({
-    id,
-    minutes,
-    filter: { ...filter, projectId: id },
-    title: projectsById[id]?.name ?? "",
-    subtitle: contactsById[projectsById[id]?.contactId ?? ""]?.name,
-  }));
+  const sums = listLargestFirst(totals.secondsByProjectId).map(({ id, minutes }): Sum => {
+    const project = projectsById[id];
+    const contact = project && contactsById[project.contactId];
+    return {
+      id,
+      minutes,
+      filter: { ...filter, projectId: id },
+      title: project?.name ?? "",
+      subtitle: contact && getLegalName(contact),
+    };
+  });
   return <SumList sums={sums} header={header} />;
 }
 

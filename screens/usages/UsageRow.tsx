@@ -41,6 +41,7 @@ export function UsageRow({ usage }: { usage: Usage }): ReactElement {
     <ListRow
       icon={KIND_ICONS[usage.kind]}
       title={getItemName(usage, catalogItems)}
+      maxTitleLineCount={3}
       subtitle={[member?.name, formatExtraHours(usage, formatter)].filter(Boolean).join(" · ")}
       trailing={
         <View>
