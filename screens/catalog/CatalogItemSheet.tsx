@@ -104,5 +104,5 @@ export function CatalogItemSheet({
 
 const styles = StyleSheet.create({
   message: { padding: spacing.xl },
-  freeItem: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  freeItem: { margin: spacing.lg, marginTop: spacing.sm },
 });
