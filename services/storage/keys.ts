@@ -19,6 +19,11 @@ export function getUploadsPrefix(memberId: string): string {
   return `${getMemberPrefix(memberId)}uploads/`;
 }
 
+/** A chat's draft and outbox. They lie outside the project's scope, so that a reset keeps them. */
+export function getChatInputPrefix(memberId: string, channelId: string): string {
+  return `${getMemberPrefix(memberId)}chat/${channelId}/`;
+}
+
 export function getScopesPrefix(memberId: string): string {
   return `${getMemberPrefix(memberId)}scopes/`;
 }

@@ -1,6 +1,6 @@
 /** Stores a channel's received data with its project's scope, and unsent input with the member. */
 import type { OutgoingMessage } from "../../domain/chat";
-import { getMemberPrefix, getScopePrefix } from "../../services/storage/keys";
+import { getChatInputPrefix, getScopePrefix } from "../../services/storage/keys";
 import { type Channel, channelChanged, channelLoaded, readSequencesAdvanced } from "../chatSlice";
 import { selectCompanyRecords } from "../selectors/recordSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
@@ -13,7 +13,7 @@ type StoredValues = Channel & { readSequence: number };
 function selectStorageKey(state: RootState, channelId: string, name: keyof StoredValues): string {
   const memberId = selectMemberId(state);
   return name === "outbox" || name === "draft"
-    ? `${getMemberPrefix(memberId)}chat/${channelId}/${name}`
+    ? `${getChatInputPrefix(memberId, channelId)}${name}`
     : `${getScopePrefix(memberId, channelId)}chat/${name}`;
 }
 

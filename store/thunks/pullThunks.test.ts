@@ -133,6 +133,21 @@ it("keeps the typed text of a chat when the epoch changes", async () => {
   expect(phone.state.chat.channels[project.id].draft).toBe("Tile anyway?");
 });
 
+it("removes the typed text of a chat with its project", async () => {
+  const project = buildProject();
+  const phone = await startTestPhone({ records: { projects: [project] } });
+  await phone.store.dispatch(loadChannel(project.id));
+  await phone.store.dispatch(saveDraft(project.id, "Tile anyway?"));
+  serveFeeds(phone, {
+    "/sync": { revision: 2, deletions: [{ collection: "projects", id: project.id }] },
+  });
+
+  await phone.synchronizeAll();
+  await phone.store.dispatch(loadChannel(project.id));
+
+  expect(phone.state.chat.channels[project.id].draft).toBe("");
+});
+
 it("drops the projects' replicas together with the company's", async () => {
   const phone = await startTestPhone({ records: { projects: [buildProject()] } });
   await phone.runtime.services.recordStorage.removeScope(MEMBER_ID, "company");

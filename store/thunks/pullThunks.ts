@@ -24,7 +24,7 @@ const MAX_CONCURRENT_FEEDS = 4;
 /** After a role change or a restore of the server, nothing that was received is valid any more. */
 function discardReceivedData(): AppThunk {
   return async (dispatch, getState, { jsonStorage }) => {
-    await dispatch(removeProjectScopes(() => true));
+    await dispatch(removeProjectScopes(() => true, { shouldKeepChatInput: true }));
     await jsonStorage.removePrefix(getResponseCachePrefix(selectMemberId(getState())));
     await dispatch(removeAcknowledgedWrites());
   };

@@ -1,7 +1,7 @@
 /** Loads, updates and removes the replica of a scope, on disk and in the store. */
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { applyFeedPage } from "../../domain/replication/feed";
-import { getFilePath, getScopeDirectory } from "../../services/storage/keys";
+import { getChatInputPrefix, getFilePath, getScopeDirectory } from "../../services/storage/keys";
 import type { FeedPage } from "../../types/records";
 import type { ScopeReplica } from "../../types/replication";
 import { scopeRemoved, scopesReplaced, storedScopesLoaded } from "../recordsSlice";
@@ -64,12 +64,18 @@ export function deleteSentFiles(directoryPath: string): AppThunk {
   };
 }
 
-export function removeProjectScopes(shouldRemove: (projectId: string) => boolean): AppThunk {
-  return async (dispatch, getState, { recordStorage }) => {
+export function removeProjectScopes(
+  shouldRemove: (projectId: string) => boolean,
+  { shouldKeepChatInput = false }: { shouldKeepChatInput?: boolean } = {},
+): AppThunk {
+  return async (dispatch, getState, { jsonStorage, recordStorage }) => {
     const memberId = selectMemberId(getState());
     for (const scopeId of Object.keys(getState().records.scopes)) {
       if (scopeId !== COMPANY_SCOPE_ID && shouldRemove(scopeId)) {
         await dispatch(deleteSentFiles(getScopeDirectory(memberId, scopeId)));
+        if (!shouldKeepChatInput) {
+          await jsonStorage.removePrefix(getChatInputPrefix(memberId, scopeId));
+        }
         await recordStorage.removeScope(memberId, scopeId);
         dispatch(scopeRemoved(scopeId));
       }
