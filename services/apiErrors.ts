@@ -1,6 +1,14 @@
 import type { ErrorResponse } from "../types/records";
 
-/** The server answered with one of its own errors. */
+/** `context` selects the wording for a limit that the app does not know. */
+const PROXY_SIZE_ERROR: ErrorResponse = {
+  code: "payload_too_large",
+  message: "a proxy answered with status=413",
+  details: { context: "proxy" },
+  fields: [],
+};
+
+/** The server answered with one of its own errors, or its proxy refused the request's size. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -45,6 +53,10 @@ export function parseApiResponse<Body>(status: number, text: string): Body {
   }
   if (body && "code" in body && "fields" in body) {
     throw new ApiError(status, body as ErrorResponse);
+  }
+  // No captive portal answers with 413, and repeating the request would not make it smaller.
+  if (status === 413) {
+    throw new ApiError(status, PROXY_SIZE_ERROR);
   }
   throw new ConnectionError(`response with status=${status} is not from the Lotwerk API`);
 }

@@ -11,6 +11,8 @@ export const errors = {
     bad_request: "Der Server hat die Anfrage nicht verstanden.",
     validation_failed: "Der Server hat diese Eingabe nicht angenommen.",
     payload_too_large: "Das ist zu groß. Erlaubt sind {{limitMb}} MB.",
+    payload_too_large_proxy:
+      "Das ist zu groß für den Server. Bitte lassen Sie dessen Upload-Grenze erhöhen.",
     limit_exceeded: "Die Grenze von {{limit}} Einträgen ist erreicht.",
     not_found:
       "Der Eintrag oder etwas, worauf er verweist, wurde gelöscht oder ist für Sie nicht mehr sichtbar.",
@@ -66,5 +68,8 @@ export const errors = {
       "Die nächste Nummer lässt sich nur erhöhen. Sie ist mindestens {{minimum}}.",
     payment_exceeds_open_amount: "Die Zahlung ist höher als der offene Betrag.",
     import_unreadable: "Die Datei ist nicht lesbar.",
-  } satisfies Record<ErrorResponse["code"] | "time_entry_overlap_hidden", string>,
+  } satisfies Record<
+    ErrorResponse["code"] | "payload_too_large_proxy" | "time_entry_overlap_hidden",
+    string
+  >,
 };

@@ -11,6 +11,8 @@ export const errors = {
     bad_request: "The server did not understand the request.",
     validation_failed: "The server did not accept this input.",
     payload_too_large: "This is too large. The limit is {{limitMb}} MB.",
+    payload_too_large_proxy:
+      "This is too large for the server. Ask whoever runs it to raise the upload limit.",
     limit_exceeded: "The limit of {{limit}} entries has been reached.",
     not_found: "This, or something it refers to, was deleted or is no longer visible to you.",
     forbidden: "Your role does not allow this.",
@@ -61,5 +63,8 @@ export const errors = {
     next_number_too_low: "The next number can only be raised. It is at least {{minimum}}.",
     payment_exceeds_open_amount: "The payment is higher than the open amount.",
     import_unreadable: "The file can't be read.",
-  } satisfies Record<ErrorResponse["code"] | "time_entry_overlap_hidden", string>,
+  } satisfies Record<
+    ErrorResponse["code"] | "payload_too_large_proxy" | "time_entry_overlap_hidden",
+    string
+  >,
 };

@@ -42,6 +42,7 @@ it.each([
   ["404", buildErrorResponse(404, "not_found"), "rejected"],
   ["409", buildErrorResponse(409, "project_read_only"), "rejected"],
   ["413", buildErrorResponse(413, "payload_too_large"), "rejected"],
+  ["a proxy's 413", { status: 413, body: "<html>Too Large</html>" }, "rejected"],
   ["422", buildErrorResponse(422, "validation_failed"), "rejected"],
   ["201", ACCEPTED, "acknowledged"],
 ])("sets the status of a write that gets %s", async (_description, response, expectedStatus) => {
