@@ -11,15 +11,23 @@ interface UploadProgress {
 interface FileQueueState {
   /** By file ref, in queue order. */
   uploads: Record<string, QueuedUpload>;
+  /** The files that are being copied into the app's storage and have no queue entry yet. */
+  importPaths: string[];
   progress: UploadProgress | null;
 }
 
-const initialState: FileQueueState = { uploads: {}, progress: null };
+const initialState: FileQueueState = { uploads: {}, importPaths: [], progress: null };
 
 export const fileQueueSlice = createSlice({
   name: "fileQueue",
   initialState,
   reducers: {
+    importStarted(state, { payload: path }: PayloadAction<string>) {
+      state.importPaths.push(path);
+    },
+    importEnded(state, { payload: path }: PayloadAction<string>) {
+      state.importPaths = state.importPaths.filter((otherPath) => otherPath !== path);
+    },
     uploadSaved(state, { payload: upload }: PayloadAction<QueuedUpload>) {
       state.uploads[upload.fileRef] = upload;
     },
@@ -39,11 +47,17 @@ export const fileQueueSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionOpened, (_state, { payload: { queues } }) => ({
+        ...initialState,
         uploads: Object.fromEntries(queues.uploads.map((upload) => [upload.fileRef, upload])),
-        progress: null,
       }))
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { uploadSaved, uploadRemoved, uploadPostponed, uploadProgressed } =
-  fileQueueSlice.actions;
+export const {
+  importStarted,
+  importEnded,
+  uploadSaved,
+  uploadRemoved,
+  uploadPostponed,
+  uploadProgressed,
+} = fileQueueSlice.actions;

@@ -31,9 +31,17 @@ export function buildDocument(project, fields = {}) {
   });
 }
 
-/** Makes the server answer every upload with `{ status, body }`. */
-export function answerUploads(phone, { status, body } = { status: 201, body: {} }) {
-  phone.device.fileStorage.uploadFile.mockResolvedValue({ status, body: JSON.stringify(body) });
+export function buildUploadResponse({ fileRef }) {
+  return { status: 201, body: JSON.stringify({ fileRef, url: `/files/${fileRef}` }) };
+}
+
+/** Makes the server accept every upload, or answer it with `errorResponse`. */
+export function answerUploads(phone, errorResponse = null) {
+  phone.device.fileStorage.uploadFile.mockImplementation(async ({ fields }) =>
+    errorResponse
+      ? { status: errorResponse.status, body: JSON.stringify(errorResponse.body) }
+      : buildUploadResponse(fields),
+  );
 }
 
 /** Returns the names of the files on the phone: a ref, with ".thumbnail" for that variant. */

@@ -41,6 +41,7 @@ class UploadingDevice {
       fileStorage: {
         importFile: async (uri: string, path: string) => this.copyFile(uri, path),
         findUri: async (path: string) => (this.files.has(path) ? path : null),
+        listFiles: async () => [],
         uploadFile: (upload: FileUpload) => this.uploadFile(upload),
       },
     };

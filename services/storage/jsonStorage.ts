@@ -46,6 +46,13 @@ export class JsonStorage {
     return keys.filter((key) => key.startsWith(prefix) && !key.includes(PART_SEPARATOR));
   }
 
+  /** Returns each `segment` for which a key starts with `<prefix><segment>/`. */
+  async listSegments(prefix: string): Promise<string[]> {
+    const keys = await this.listKeys(prefix);
+    const segments = keys.map((key) => key.slice(prefix.length, key.indexOf("/", prefix.length)));
+    return [...new Set(segments)];
+  }
+
   /** Returns null for a missing key, and rejects when the stored value is corrupt. */
   async readValue<Value>(key: string): Promise<Value | null> {
     const storedText = await this.store.getItem(key);

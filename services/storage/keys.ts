@@ -19,9 +19,13 @@ export function getUploadsPrefix(memberId: string): string {
   return `${getMemberPrefix(memberId)}uploads/`;
 }
 
+export function getChatsPrefix(memberId: string): string {
+  return `${getMemberPrefix(memberId)}chat/`;
+}
+
 /** A chat's draft and outbox. They lie outside the project's scope, so that a reset keeps them. */
 export function getChatInputPrefix(memberId: string, channelId: string): string {
-  return `${getMemberPrefix(memberId)}chat/${channelId}/`;
+  return `${getChatsPrefix(memberId)}${channelId}/`;
 }
 
 export function getScopesPrefix(memberId: string): string {

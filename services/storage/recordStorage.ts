@@ -55,12 +55,8 @@ export class RecordStorage {
 
   constructor(private readonly storage: JsonStorage) {}
 
-  async listScopeIds(memberId: string): Promise<string[]> {
-    const prefix = getScopesPrefix(memberId);
-    const keys = await this.storage.listKeys(prefix);
-    return [
-      ...new Set(keys.map((key) => key.slice(prefix.length, key.indexOf("/", prefix.length)))),
-    ];
+  listScopeIds(memberId: string): Promise<string[]> {
+    return this.storage.listSegments(getScopesPrefix(memberId));
   }
 
   /** Returns null when the scope is not stored. A corrupt one is removed, so that it reloads. */

@@ -1,11 +1,14 @@
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { listProjectFiles, type RecordFile } from "../../domain/fileCache";
 import { isProjectClosed } from "../../domain/projects";
+import { isNotAccepted, listFieldValues } from "../../domain/replication/writeQueue";
+import { getFilePath } from "../../services/storage/keys";
 import type { Photo } from "../../types/records";
 import { sortBy } from "../../utils/collections";
 import type { RootState } from "../types";
+import { selectWrites } from "./queueSelectors";
 import { selectCompanyRecords, selectCompanyTable, selectProjectRecords } from "./recordSelectors";
-import { selectCompany } from "./sessionSelectors";
+import { selectCompany, selectMemberId } from "./sessionSelectors";
 
 export type FileOwner = Pick<Photo, "fileRef" | "uploadState">;
 export type UploadStatus = "pending" | "uploading" | "uploaded" | "failed";
@@ -32,6 +35,14 @@ export function selectUploadPercentage({ fileQueue }: RootState, fileRef: string
   return Math.min(100, Math.round((100 * fileQueue.progress.sentBytes) / upload.sizeBytes));
 }
 
+/** Read it after listing the files to delete, so that it covers every file in that list. */
+export function selectUnsentFilePaths(state: RootState): Set<string> {
+  const { uploads, importPaths } = state.fileQueue;
+  const memberId = selectMemberId(state);
+  const uploadPaths = Object.values(uploads).map((upload) => getFilePath(memberId, upload));
+  return new Set([...uploadPaths, ...importPaths]);
+}
+
 export function selectProjectFiles(state: RootState, projectId: string): RecordFile[] {
   const project = selectCompanyTable(state, "projects")[projectId];
   const owners = {
@@ -40,6 +51,17 @@ export function selectProjectFiles(state: RootState, projectId: string): RecordF
     documents: selectProjectRecords(state, "documents", projectId),
   };
   return listProjectFiles(owners, project !== undefined && !isProjectClosed(project));
+}
+
+/** Whether a record owns the file, or input in "Not accepted" needs it for its retry. */
+export function selectIsFileInUse(
+  state: RootState,
+  { scopeId, fileRef }: Pick<RecordFile, "scopeId" | "fileRef">,
+): boolean {
+  return (
+    selectProjectFiles(state, scopeId).some((file) => file.fileRef === fileRef) ||
+    listFieldValues(selectWrites(state).filter(isNotAccepted)).includes(fileRef)
+  );
 }
 
 /** Returns the logo, then the files of all projects, the most recently changed project first. */

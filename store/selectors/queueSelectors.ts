@@ -6,6 +6,7 @@ import {
   isNotAccepted,
   isUnsent,
   listBlockedWrites,
+  listFieldValues,
 } from "../../domain/replication/writeQueue";
 import type { AnyRecord } from "../../types/records";
 import type { QueuedUpload, QueuedWrite } from "../../types/replication";
@@ -49,11 +50,7 @@ export function filterReferencedUploads(
   uploads: readonly QueuedUpload[],
   writes: readonly QueuedWrite[],
 ): QueuedUpload[] {
-  const fieldValues = new Set<unknown>(
-    writes
-      .flatMap((write) => write.changes)
-      .flatMap(({ fields }): unknown[] => Object.values(fields)),
-  );
+  const fieldValues = new Set(listFieldValues(writes));
   return uploads.filter((upload) => fieldValues.has(upload.fileRef));
 }
 

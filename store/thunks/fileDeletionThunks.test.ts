@@ -1,7 +1,7 @@
 import { deletePhoto, discardFailedUpload } from "./fileDeletionThunks";
 import { enqueueUpload } from "./uploadThunks";
 import { createRecord } from "./writeThunks";
-import { buildProject, buildRecord } from "../../test/factories";
+import { buildErrorResponse, buildProject, buildRecord } from "../../test/factories";
 import { buildPhoto, listLocalFileNames } from "../../test/mediaFactories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectUploads } from "../selectors/queueSelectors";
@@ -32,6 +32,22 @@ it("keeps the unsent file of a deleted photo for the sketch that is drawn on it"
   const { phone, photo, upload } = await startWithUnsentPhoto();
   const sketch = buildRecord({ projectId: project.id, baseFileRef: photo.fileRef, pngRef: "png" });
   await phone.store.dispatch(createRecord("sketches", sketch));
+
+  await phone.store.dispatch(deletePhoto(photo));
+
+  expect(selectUploads(phone.state)).toEqual([upload]);
+});
+
+it("keeps the unsent file of a deleted photo for a sketch that was not accepted", async () => {
+  const { phone, photo, upload } = await startWithUnsentPhoto();
+  const sketch = buildRecord({ projectId: project.id, baseFileRef: photo.fileRef, pngRef: "png" });
+  await phone.store.dispatch(createRecord("sketches", sketch));
+  const responsesByPath = {
+    "/photos": { status: 201, body: { revision: 2 } },
+    "/sketches": buildErrorResponse(422, "validation_failed"),
+  };
+  phone.handleRequest.mockImplementation(({ path }) => responsesByPath[path]);
+  await phone.synchronizeAll();
 
   await phone.store.dispatch(deletePhoto(photo));
 

@@ -2,18 +2,17 @@
 import { buildPhotoDeleteWrite } from "../../domain/photos";
 import type { Photo, ProjectDocument } from "../../types/records";
 import type { QueuedUpload } from "../../types/replication";
-import { selectProjectFiles } from "../selectors/fileSelectors";
+import { selectIsFileInUse } from "../selectors/fileSelectors";
 import { selectProjectRecords } from "../selectors/recordSelectors";
 import type { AppThunk } from "../types";
 import { deleteCachedFile, type StoredFile } from "./fileThunks";
 import { discardUpload } from "./uploadThunks";
 import { deleteRecord, enqueueWrite } from "./writeThunks";
 
-/** Removes a file from the upload queue and the phone, unless a record still owns it. */
+/** Removes a file from the upload queue and the phone, unless it is still in use. */
 export function releaseFile(file: StoredFile): AppThunk {
   return async (dispatch, getState) => {
-    const ownedFiles = selectProjectFiles(getState(), file.scopeId);
-    if (!ownedFiles.some(({ fileRef }) => fileRef === file.fileRef)) {
+    if (!selectIsFileInUse(getState(), file)) {
       await dispatch(discardUpload(file.fileRef));
       await dispatch(deleteCachedFile(file));
     }

@@ -107,6 +107,25 @@ it("never evicts an unsent file from a full cache", async () => {
   expect(await prefetchFiles(phone)).toEqual([upload.fileRef]);
 });
 
+it("never evicts a file that is copied but not yet in the queue", async () => {
+  const phone = await startPhone();
+  const { fileStorage } = phone.device;
+  const { listFiles } = fileStorage;
+  fileStorage.listFiles = async (path) =>
+    (await listFiles(path)).map((file) => ({ ...file, sizeBytes: MAX_CACHE_BYTES + 1 }));
+  fileStorage.importFile.mockImplementation(async (uri, path) => {
+    await fileStorage.writeText(path, uri);
+    await prefetchFiles(phone);
+    return uri.length;
+  });
+
+  const upload = await phone.store.dispatch(
+    enqueueUpload({ scopeId: project.id, uri: "file:///a.jpg", name: "a.jpg", mime: "image/jpeg" }),
+  );
+
+  expect(await listLocalFileNames(phone)).toEqual([upload.fileRef]);
+});
+
 it("runs after the first pull, but not after one that changes no file", async () => {
   const { store, runtime } = await startPhone({ photos: [buildPhoto(project)] });
   const requestRun = jest.spyOn(runtime.services.tasks.prefetch, "requestRun");

@@ -5,8 +5,7 @@ import { getMemberDirectory, getResponseCachePrefix } from "../../services/stora
 import type { LocalFile } from "../../types/device";
 import { processConcurrently } from "../../utils/concurrency";
 import { selectIsOnline } from "../connectionSlice";
-import { selectRecordFiles } from "../selectors/fileSelectors";
-import { selectUploads } from "../selectors/queueSelectors";
+import { selectRecordFiles, selectUnsentFilePaths } from "../selectors/fileSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
 import { deleteCachedFile, loadFile, selectFilePath, type StoredFile } from "./fileThunks";
@@ -57,8 +56,8 @@ function evictOldestFiles(prefetchedFiles: readonly RecordFile[]): AppThunk {
   return async (dispatch, getState, { device }) => {
     const localFiles = await dispatch(listLocalFiles());
     const state = getState();
-    const protectedFiles = [...prefetchedFiles, ...selectUploads(state)];
-    const protectedPaths = new Set(protectedFiles.map((file) => selectFilePath(state, file)));
+    const prefetchedPaths = prefetchedFiles.map((file) => selectFilePath(state, file));
+    const protectedPaths = new Set([...prefetchedPaths, ...selectUnsentFilePaths(state)]);
     for (const { path } of listEvictedFiles(localFiles, protectedPaths)) {
       await device.fileStorage.deletePath(path);
     }

@@ -1,10 +1,19 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { correctRejectedWrite } from "./rejectionThunks";
+import { correctRejectedWrite, discardRejectedWrite } from "./rejectionThunks";
+import { storeFeedPage } from "./scopeThunks";
+import { enqueueUpload } from "./uploadThunks";
 import { createRecord, updateRecord } from "./writeThunks";
 import { buildCreateWrite } from "../../domain/replication/changes";
 import { StorageError } from "../../services/apiErrors";
-import { buildContact, buildErrorResponse } from "../../test/factories";
+import {
+  buildContact,
+  buildErrorResponse,
+  buildFeedPage,
+  buildProject,
+  buildRecord,
+} from "../../test/factories";
+import { buildPhoto, listLocalFileNames } from "../../test/mediaFactories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectWriteRecord } from "../selectors/queueSelectors";
 import { selectCompanyTable } from "../selectors/recordSelectors";
@@ -73,4 +82,23 @@ it("supersedes an update that the push had not reached when the connection dropp
   await phone.store.dispatch(correctRejectedWrite(phone.state.writeQueue.writes[0], correction));
 
   expect(selectCompanyTable(phone.state, "contacts")[contact.id].name).toBe("Corrected");
+});
+
+it("keeps the unsent file of a photo when a sketch on that photo is discarded", async () => {
+  const project = buildProject();
+  const phone = await startTestPhone({ records: { projects: [project] } });
+  const { dispatch } = phone.store;
+  const source = { scopeId: project.id, uri: "file:///a.jpg", name: "a.jpg", mime: "image/jpeg" };
+  const { fileRef } = await dispatch(enqueueUpload(source));
+  const { fileRef: pngRef } = await dispatch(enqueueUpload(source));
+  const photos = [buildPhoto(project, { fileRef, uploadState: "pending" })];
+  await dispatch(storeFeedPage(project.id, buildFeedPage({ revision: 2, records: { photos } })));
+  const sketch = buildRecord({ projectId: project.id, baseFileRef: fileRef, pngRef });
+  await dispatch(createRecord("sketches", sketch));
+  phone.handleRequest.mockReturnValue(buildErrorResponse(409, "project_read_only"));
+  await phone.synchronizeAll();
+
+  await dispatch(discardRejectedWrite(phone.state.writeQueue.writes[0]));
+
+  expect(await listLocalFileNames(phone)).toEqual([fileRef]);
 });

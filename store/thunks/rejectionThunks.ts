@@ -3,6 +3,7 @@ import { v4 as createUuid } from "uuid";
 
 import { listBlockedWrites } from "../../domain/replication/writeQueue";
 import type { QueuedWrite, WriteDraft } from "../../types/replication";
+import { selectIsFileInUse } from "../selectors/fileSelectors";
 import { filterReferencedUploads, selectUploads, selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
 import { requestPush } from "./pushThunks";
@@ -56,8 +57,10 @@ export function discardRejectedWrite(write: QueuedWrite): AppThunk {
 
     const uploads = filterReferencedUploads(selectUploads(getState()), discardedWrites);
     const neededUploads = filterReferencedUploads(uploads, selectWrites(getState()));
-    for (const upload of uploads.filter((candidate) => !neededUploads.includes(candidate))) {
-      await dispatch(discardUpload(upload.fileRef));
+    for (const upload of uploads) {
+      if (!neededUploads.includes(upload) && !selectIsFileInUse(getState(), upload)) {
+        await dispatch(discardUpload(upload.fileRef));
+      }
     }
   };
 }

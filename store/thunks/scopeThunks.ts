@@ -1,11 +1,16 @@
 /** Loads, updates and removes the replica of a scope, on disk and in the store. */
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { applyFeedPage } from "../../domain/replication/feed";
-import { getChatInputPrefix, getFilePath, getScopeDirectory } from "../../services/storage/keys";
+import {
+  getChatInputPrefix,
+  getChatsPrefix,
+  getMemberDirectory,
+  getScopeDirectory,
+} from "../../services/storage/keys";
 import type { FeedPage } from "../../types/records";
 import type { ScopeReplica } from "../../types/replication";
 import { scopeRemoved, scopesReplaced, storedScopesLoaded } from "../recordsSlice";
-import { selectUploads } from "../selectors/queueSelectors";
+import { selectUnsentFilePaths } from "../selectors/fileSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
 
@@ -18,6 +23,7 @@ export function loadStoredProjectScopes(): AppThunk {
     if (!(COMPANY_SCOPE_ID in getState().records.scopes)) {
       // Without the company's cursor, a change of role since the last pull would go unnoticed.
       await recordStorage.removeAllScopes(memberId);
+      await dispatch(deleteSentFiles(getMemberDirectory(memberId)));
     }
     const scopeIds = await recordStorage.listScopeIds(memberId);
     const projectIds = scopeIds.filter((scopeId) => scopeId !== COMPANY_SCOPE_ID);
@@ -53,14 +59,23 @@ export function storeFeedPage(scopeId: string, page: FeedPage): AppThunk {
 /** Deletes the files below `directoryPath`, except those that have not been uploaded yet. */
 export function deleteSentFiles(directoryPath: string): AppThunk {
   return async (_dispatch, getState, { device: { fileStorage } }) => {
-    const memberId = selectMemberId(getState());
-    const uploads = selectUploads(getState());
-    const unsentPaths = new Set(uploads.map((upload) => getFilePath(memberId, upload)));
-    for (const file of await fileStorage.listFiles(directoryPath)) {
+    const files = await fileStorage.listFiles(directoryPath);
+    const unsentPaths = selectUnsentFilePaths(getState());
+    for (const file of files) {
       if (!unsentPaths.has(file.path)) {
         await fileStorage.deletePath(file.path);
       }
     }
+  };
+}
+
+/** A project without a replica can still have a stored chat history or unsent chat input. */
+function listStoredScopeIds(): AppThunk<Promise<string[]>> {
+  return async (_dispatch, getState, { jsonStorage, recordStorage }) => {
+    const memberId = selectMemberId(getState());
+    const scopeIds = await recordStorage.listScopeIds(memberId);
+    const channelIds = await jsonStorage.listSegments(getChatsPrefix(memberId));
+    return [...scopeIds, ...channelIds];
   };
 }
 
@@ -70,7 +85,8 @@ export function removeProjectScopes(
 ): AppThunk {
   return async (dispatch, getState, { jsonStorage, recordStorage }) => {
     const memberId = selectMemberId(getState());
-    for (const scopeId of Object.keys(getState().records.scopes)) {
+    const loadedIds = Object.keys(getState().records.scopes);
+    for (const scopeId of new Set([...loadedIds, ...(await dispatch(listStoredScopeIds()))])) {
       if (scopeId !== COMPANY_SCOPE_ID && shouldRemove(scopeId)) {
         await dispatch(deleteSentFiles(getScopeDirectory(memberId, scopeId)));
         if (!shouldKeepChatInput) {

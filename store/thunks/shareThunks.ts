@@ -36,7 +36,10 @@ export function shareServerExport(apiPath: string, file: Omit<SharedFile, "path"
     // The export should include what this phone has queued.
     await dispatch(requestPush());
     await downloadToLocalFile(services, apiPath, path);
-    await dispatch(shareLocalFile({ ...file, path }));
-    await services.device.fileStorage.deletePath(path);
+    try {
+      await dispatch(shareLocalFile({ ...file, path }));
+    } finally {
+      await services.device.fileStorage.deletePath(path);
+    }
   };
 }

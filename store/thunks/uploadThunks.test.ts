@@ -2,12 +2,13 @@ import { addDocument } from "./documentThunks";
 import { enqueueUpload, requestUploads, retryUpload } from "./uploadThunks";
 import { MAX_UPLOAD_BYTES } from "../../constants/limits";
 import { StorageError } from "../../services/apiErrors";
+import { describeErrorResponse } from "../../services/errorMessages";
 import { getFilePath } from "../../services/storage/keys";
 import { buildErrorResponse, MEMBER_ID } from "../../test/factories";
-import { answerUploads, listLocalFileNames } from "../../test/mediaFactories";
+import { answerUploads, buildUploadResponse, listLocalFileNames } from "../../test/mediaFactories";
 import { startTestPhone } from "../../test/testPhone";
 import { selectUploadPercentage, selectUploadStatus } from "../selectors/fileSelectors";
-import { selectUploads } from "../selectors/queueSelectors";
+import { selectFailedUploads, selectUploads } from "../selectors/queueSelectors";
 
 const FILE = { uri: "file:///cache/plan.pdf", name: "Plan.pdf", mime: "application/pdf" };
 const SERVER_ERROR = buildErrorResponse(500, "internal_error");
@@ -92,13 +93,30 @@ describe("sending", () => {
     expect(getStatus(upload)).toBe("pending");
   });
 
-  it("does not take a captive portal's page for a success", async () => {
+  it.each([
+    { status: 200, body: "<html>" },
+    { status: 200, body: '{"captive":true}' },
+    { status: 204, body: "" },
+    { status: 403, body: "<html>" },
+  ])("keeps a file after a captive portal's $status with the body '$body'", async (response) => {
     const upload = await enqueueOffline();
-    phone.device.fileStorage.uploadFile.mockResolvedValue({ status: 200, body: "<html>" });
+    phone.device.fileStorage.uploadFile.mockResolvedValue(response);
 
     await attemptUploads();
 
     expect(selectUploads(phone.state)).toEqual([upload]);
+  });
+
+  it("fails a file that a proxy finds too large, and says why", async () => {
+    await enqueueOffline();
+    phone.device.fileStorage.uploadFile.mockResolvedValue({ status: 413, body: "<html>" });
+
+    await attemptUploads();
+
+    const errors = selectFailedUploads(phone.state).map((upload) => upload.error);
+    expect(errors.map(describeErrorResponse)).toEqual([
+      "This is too large for the server. Ask whoever runs it to raise the upload limit.",
+    ]);
   });
 
   it.each([
@@ -154,7 +172,7 @@ describe("sending", () => {
     phone.device.fileStorage.uploadFile.mockImplementation(async ({ fields }) =>
       fields.fileRef === droppedUpload.fileRef
         ? Promise.reject(new Error("timeout"))
-        : { status: 201, body: "{}" },
+        : buildUploadResponse(fields),
     );
 
     await attemptUploads(2);
@@ -165,10 +183,10 @@ describe("sending", () => {
   it("reports the progress of the file in transit", async () => {
     const { fileRef, sizeBytes } = await enqueueOffline();
     let percentage;
-    phone.device.fileStorage.uploadFile.mockImplementation(async ({ onProgress }) => {
+    phone.device.fileStorage.uploadFile.mockImplementation(async ({ fields, onProgress }) => {
       onProgress(sizeBytes / 2);
       percentage = selectUploadPercentage(phone.state, fileRef);
-      return { status: 201, body: "{}" };
+      return buildUploadResponse(fields);
     });
 
     await attemptUploads();

@@ -2,12 +2,20 @@
 import { v4 as createUuid } from "uuid";
 
 import { MAX_UPLOAD_BYTES } from "../../constants/limits";
-import { ApiError, createRefusal, StorageError } from "../../services/apiErrors";
+import { ApiError, ConnectionError, createRefusal, StorageError } from "../../services/apiErrors";
 import { uploadLocalFile } from "../../services/fileTransferService";
 import { isRefusal } from "../../services/replicationService";
 import { getFilePath } from "../../services/storage/keys";
+import type { Schemas } from "../../types/records";
 import type { QueuedUpload } from "../../types/replication";
-import { uploadPostponed, uploadProgressed, uploadRemoved, uploadSaved } from "../fileQueueSlice";
+import {
+  importEnded,
+  importStarted,
+  uploadPostponed,
+  uploadProgressed,
+  uploadRemoved,
+  uploadSaved,
+} from "../fileQueueSlice";
 import { selectUploads } from "../selectors/queueSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk, RootState } from "../types";
@@ -43,12 +51,16 @@ function transferUpload(upload: QueuedUpload): AppThunk {
       throw createRefusal("file_corrupt");
     }
     try {
-      await uploadLocalFile(services, "/files", {
+      const body = await uploadLocalFile<Partial<Schemas["UploadedFile"]>>(services, "/files", {
         path,
         mime,
         fields: { fileRef, name },
         onProgress: (sentBytes) => dispatch(uploadProgressed({ fileRef, sentBytes })),
       });
+      // A captive portal can answer with JSON too, and the file would leave the queue unsent.
+      if (body.fileRef !== fileRef) {
+        throw new ConnectionError(`response to the upload does not name fileRef=${fileRef}`);
+      }
     } finally {
       dispatch(uploadProgressed(null));
     }
@@ -102,6 +114,7 @@ export function enqueueUpload({ uri, ...source }: UploadSource): AppThunk<Promis
   return async (dispatch, getState, { device: { fileStorage } }) => {
     const file = { ...source, fileRef: createUuid() };
     const path = getFilePath(selectMemberId(getState()), file);
+    dispatch(importStarted(path));
     try {
       const sizeBytes = await fileStorage.importFile(uri, path).catch((cause: unknown) => {
         throw new StorageError("copying the file failed", { cause });
@@ -120,6 +133,8 @@ export function enqueueUpload({ uri, ...source }: UploadSource): AppThunk<Promis
     } catch (error) {
       await fileStorage.deletePath(path);
       throw error;
+    } finally {
+      dispatch(importEnded(path));
     }
   };
 }
