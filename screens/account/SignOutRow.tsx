@@ -6,6 +6,7 @@ import { ListRow, useConfirm } from "../../components";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectIsOnline } from "../../store/connectionSlice";
+import { countUnsentMessages } from "../../store/thunks/chatStorageThunks";
 import { signOut } from "../../store/thunks/sessionThunks";
 
 export function SignOutRow(): ReactElement {
@@ -13,9 +14,9 @@ export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isOnline = useAppSelector(selectIsOnline);
-  const count = useLocalChangeCount();
+  const changeCount = useLocalChangeCount();
 
-  function confirmSignOut(): Promise<boolean> {
+  function confirmSignOut(count: number): Promise<boolean> {
     return confirm({
       title: t("account.signOut.title"),
       message: count > 0 ? t("account.localChanges", { count }) : t("account.signOut.offline"),
@@ -25,8 +26,9 @@ export function SignOutRow(): ReactElement {
   }
 
   const [requestSignOut] = useAction(async () => {
+    const count = changeCount + (await dispatch(countUnsentMessages()));
     const isHarmless = count === 0 && isOnline;
-    if (isHarmless || (await confirmSignOut())) {
+    if (isHarmless || (await confirmSignOut(count))) {
       await dispatch(signOut());
     }
   });

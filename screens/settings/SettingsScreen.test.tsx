@@ -1,6 +1,9 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { SettingsScreen } from "./SettingsScreen";
+import { sendMessage } from "../../store/thunks/chatOutboxThunks";
+import { loadChannel } from "../../store/thunks/chatStorageThunks";
+import { buildProject } from "../../test/factories";
 import { fillFields, pressButton } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
@@ -28,6 +31,19 @@ it("stays signed in until the loss of unsent work is confirmed", async () => {
 
   expect(screen.getByText(/1 change has not reached the server/)).toBeOnTheScreen();
   expect(phone.state.session.account).not.toBeNull();
+});
+
+it("asks before signing out while a chat message is unsent", async () => {
+  const project = buildProject();
+  const phone = await renderScreen(SettingsScreen, { records: { projects: [project] } });
+  await act(async () => {
+    await phone.store.dispatch(loadChannel(project.id));
+    await phone.store.dispatch(sendMessage(project.id, "Moin", null));
+  });
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText(/1 change has not reached the server/)).toBeOnTheScreen();
 });
 
 it("turns crash reports off", async () => {

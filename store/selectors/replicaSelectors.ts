@@ -3,13 +3,23 @@ import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { isReplicatedByDefault } from "../../domain/replication/feed";
 import { listConfirmedWrites } from "../../domain/replication/writeQueue";
 import type { Project, RecordTable } from "../../types/records";
-import type { QueuedWrite } from "../../types/replication";
+import type { QueuedWrite, RecordChange } from "../../types/replication";
 import { sortBy } from "../../utils/collections";
 import type { RootState } from "../types";
 import { selectWrites } from "./queueSelectors";
 
 export function selectConfirmedProjects(state: RootState): RecordTable<Project> {
   return (state.records.scopes[COMPANY_SCOPE_ID]?.tables.projects ?? {}) as RecordTable<Project>;
+}
+
+/** A project is not lost while the server has yet to accept its creation. */
+export function selectIsProjectLost(state: RootState, projectId: string): boolean {
+  const isCreation = ({ operation, recordId }: RecordChange): boolean =>
+    operation === "create" && recordId === projectId;
+  return (
+    !(projectId in selectConfirmedProjects(state)) &&
+    !selectWrites(state).some(({ changes }) => changes.some(isCreation))
+  );
 }
 
 /** Returns the projects whose feeds have news, the most recently changed first. */

@@ -2,7 +2,7 @@
 import { v4 as createUuid } from "uuid";
 
 import { receiveMessage } from "./chatHistoryThunks";
-import { updateOutbox } from "./chatStorageThunks";
+import { loadChannel, updateOutbox } from "./chatStorageThunks";
 import {
   discardUpload,
   enqueueUpload,
@@ -75,6 +75,10 @@ function flushOutbox(channelId: string): AppThunk {
 export function sendMessage(channelId: string, text: string, photo: ChatPhoto | null): AppThunk {
   return async (dispatch, getState) => {
     const upload = photo && (await dispatch(enqueueUpload({ ...photo, scopeId: channelId })));
+    // A reset may have unloaded the channel while the photo was being copied.
+    if (!getState().chat.channels[channelId]) {
+      await dispatch(loadChannel(channelId));
+    }
     const message: OutgoingMessage = {
       id: createUuid(),
       channelId,

@@ -1,6 +1,7 @@
 /** Stores a channel's received data with its project's scope, and unsent input with the member. */
-import type { OutgoingMessage } from "../../domain/chat";
-import { getChatInputPrefix, getScopePrefix } from "../../services/storage/keys";
+import { getAttachmentRef, type OutgoingMessage } from "../../domain/chat";
+import { getChatInputPrefix, getChatsPrefix, getScopePrefix } from "../../services/storage/keys";
+import type { Project } from "../../types/records";
 import { type Channel, channelChanged, channelLoaded, readSequencesAdvanced } from "../chatSlice";
 import { selectCompanyRecords } from "../selectors/recordSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
@@ -86,10 +87,12 @@ export function markChannelRead(channelId: string, sequence: number): AppThunk {
 }
 
 /** Read positions are stored only on the phone, so a new one starts behind the latest messages. */
-export function markAllChannelsRead(): AppThunk {
+export function markAllChannelsRead(
+  isIncluded: (project: Project) => boolean = () => true,
+): AppThunk {
   return async (dispatch, getState) => {
     const lastSequences = selectCompanyRecords(getState(), "projects")
-      .filter((project) => project.lastMessageSequence > 0)
+      .filter((project) => project.lastMessageSequence > 0 && isIncluded(project))
       .map((project) => [project.id, project.lastMessageSequence] as const);
     dispatch(readSequencesAdvanced(Object.fromEntries(lastSequences)));
     for (const [channelId, sequence] of lastSequences) {
@@ -123,9 +126,25 @@ export function updateOutbox(
   channelId: string,
   getNextOutbox: (outbox: readonly OutgoingMessage[]) => OutgoingMessage[],
 ): AppThunk {
-  return (dispatch, getState) => {
-    const outbox = getNextOutbox(getState().chat.channels[channelId]?.outbox ?? []);
-    dispatch(channelChanged({ channelId, outbox }));
-    return dispatch(writeValue(channelId, "outbox", outbox));
+  return async (dispatch, getState) => {
+    const channel = getState().chat.channels[channelId];
+    // A reset unloads the channel and keeps its stored outbox, which must not be overwritten.
+    if (channel) {
+      const outbox = getNextOutbox(channel.outbox);
+      dispatch(channelChanged({ channelId, outbox }));
+      await dispatch(writeValue(channelId, "outbox", outbox));
+    }
+  };
+}
+
+/** Counts the unsent messages of all chats, except those that the upload queue counts already. */
+export function countUnsentMessages(): AppThunk<Promise<number>> {
+  return async (dispatch, getState, { jsonStorage }) => {
+    const channelIds = await jsonStorage.listSegments(getChatsPrefix(selectMemberId(getState())));
+    const outboxes = await Promise.all(channelIds.map((id) => dispatch(readValue(id, "outbox"))));
+    const { uploads } = getState().fileQueue;
+    return outboxes
+      .flatMap((outbox) => outbox ?? [])
+      .filter((message) => !((getAttachmentRef(message) ?? "") in uploads)).length;
   };
 }

@@ -2,12 +2,19 @@ import { waitFor } from "@testing-library/react-native";
 
 import { fetchMissedMessages, receiveMessage } from "./chatHistoryThunks";
 import { discardMessage, resendMessages, sendMessage } from "./chatOutboxThunks";
-import { loadChannel, markAllChannelsRead, markChannelRead, saveDraft } from "./chatStorageThunks";
+import {
+  loadChannel,
+  loadReadSequence,
+  markAllChannelsRead,
+  markChannelRead,
+  saveDraft,
+} from "./chatStorageThunks";
+import { requestPull } from "./pullThunks";
 import { removeProjectScopes } from "./scopeThunks";
 import { signOut } from "./sessionThunks";
 import { getScopePrefix } from "../../services/storage/keys";
 import { buildMessage, buildMessages, CHANNEL_ID, connectSocket } from "../../test/chatFactories";
-import { buildProject, MEMBER_ID } from "../../test/factories";
+import { buildFeedPage, buildProject, MEMBER_ID } from "../../test/factories";
 import { startTestPhone } from "../../test/testPhone";
 
 const PHOTO = { uri: "file:///cache/wall.jpg", name: "Photo.jpg", mime: "image/jpeg" };
@@ -144,5 +151,41 @@ describe("sending", () => {
     await dispatch(discardMessage(await sendUntilFailed(PHOTO)));
 
     expect([getChannel().outbox, phone.state.fileQueue.uploads]).toEqual([[], {}]);
+  });
+});
+
+describe("while the epoch changes", () => {
+  async function resetReplica() {
+    const records = { projects: [buildProject({ id: CHANNEL_ID })] };
+    const body = buildFeedPage({ revision: 2, isReset: true, records });
+    phone.handleRequest.mockReturnValueOnce({ status: 200, body });
+    await dispatch(requestPull());
+  }
+
+  it("keeps a message that is waiting for its acknowledgement", async () => {
+    await sendUntilFailed();
+    connectSocket(phone, async () => {
+      await resetReplica();
+      await dispatch(loadReadSequence(CHANNEL_ID));
+      throw new Error("operation has timed out");
+    });
+    await phone.synchronizeAll();
+
+    await dispatch(resendMessages(CHANNEL_ID));
+    await reopenChannel();
+
+    expect(getChannel().outbox).toMatchObject([{ text: "Moin" }]);
+  });
+
+  it("keeps a message whose photo is being copied", async () => {
+    phone.device.fileStorage.importFile.mockImplementation(async (uri) => {
+      await resetReplica();
+      return uri.length;
+    });
+
+    await dispatch(sendMessage(CHANNEL_ID, "Moin", PHOTO));
+    await reopenChannel();
+
+    expect(getChannel().outbox).toMatchObject([{ text: "Moin" }]);
   });
 });

@@ -125,7 +125,7 @@ it("keeps the typed text of a chat when the epoch changes", async () => {
   const phone = await startTestPhone({ records: { projects: [project] } });
   await phone.store.dispatch(loadChannel(project.id));
   await phone.store.dispatch(saveDraft(project.id, "Tile anyway?"));
-  serveFeeds(phone, { "/sync": { revision: 2, isReset: true } });
+  serveFeeds(phone, { "/sync": { revision: 2, isReset: true, records: { projects: [project] } } });
 
   await phone.synchronizeAll();
   await phone.store.dispatch(loadChannel(project.id));

@@ -1,5 +1,6 @@
 /** Brings the replica up to date from the change feeds. */
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
+import { isProjectClosed } from "../../domain/projects";
 import { hasErrorCode, StorageError } from "../../services/apiErrors";
 import { fetchFeedPage } from "../../services/replicationService";
 import { getResponseCachePrefix } from "../../services/storage/keys";
@@ -10,6 +11,7 @@ import { projectRequested, pullRequested, pullStarted } from "../recordsSlice";
 import {
   selectConfirmedProjects,
   selectConfirmedWrites,
+  selectIsProjectLost,
   selectOutdatedProjectIds,
 } from "../selectors/replicaSelectors";
 import { selectIsCompanyLoaded, selectMemberId } from "../selectors/sessionSelectors";
@@ -32,14 +34,21 @@ function discardReceivedData(): AppThunk {
 
 /** Runs before the page's cursor is stored, so that a crash in between repeats it. */
 function prepareForCompanyPage(page: FeedPage): AppThunk {
-  const deletedIds = new Set(page.deletions.map((deletion) => deletion.id));
-  return page.isReset
-    ? discardReceivedData()
-    : removeProjectScopes((projectId) => deletedIds.has(projectId));
+  return async (dispatch) => {
+    const deletedIds = page.deletions
+      .filter((deletion) => deletion.collection === "projects")
+      .map((deletion) => deletion.id);
+    if (page.isReset) {
+      await dispatch(discardReceivedData());
+    } else if (deletedIds.length > 0) {
+      await dispatch(removeProjectScopes((projectId) => deletedIds.includes(projectId)));
+    }
+  };
 }
 
-function pullScope(scopeId: string): AppThunk {
+function pullScope(scopeId: string): AppThunk<Promise<{ wasReset: boolean }>> {
   return async (dispatch, getState, { api }) => {
+    let wasReset = false;
     let page: FeedPage;
     do {
       page = await fetchFeedPage(api, scopeId, getState().records.scopes[scopeId]?.cursor);
@@ -47,7 +56,9 @@ function pullScope(scopeId: string): AppThunk {
         await dispatch(prepareForCompanyPage(page));
       }
       await dispatch(storeFeedPage(scopeId, page));
+      wasReset ||= page.isReset;
     } while (page.hasMore);
+    return { wasReset };
   };
 }
 
@@ -73,12 +84,15 @@ function pullOutdatedProjects(dueRevisions: Readonly<Record<string, number>>): A
 function pullCompany(): AppThunk {
   return async (dispatch, getState) => {
     const isFirstPull = !selectIsCompanyLoaded(getState());
-    await dispatch(pullScope(COMPANY_SCOPE_ID));
+    const { wasReset } = await dispatch(pullScope(COMPANY_SCOPE_ID));
     if (isFirstPull) {
       void dispatch(markAllChannelsRead());
+    } else if (wasReset) {
+      // The read positions are gone. The chat of an open project may really be unread.
+      void dispatch(markAllChannelsRead(isProjectClosed));
     }
-    const projects = selectConfirmedProjects(getState());
-    await dispatch(removeProjectScopes((projectId) => !(projectId in projects)));
+    // Only the complete feed shows which projects the member has lost.
+    await dispatch(removeProjectScopes((projectId) => selectIsProjectLost(getState(), projectId)));
   };
 }
 
