@@ -13,10 +13,22 @@ const SMALL_PHONE = { width: 360, height: 640 };
 const TABLET = { width: 1024, height: 768 };
 const DATABASE_NAME = `lotwerk_e2e_${PORTS.api}`;
 
+/** The storage from which `dev/index.tsx` reads the text size. */
+const LARGE_TEXT_STORAGE = {
+  cookies: [],
+  origins: [{ origin: PREVIEW_URL, localStorage: [{ name: "preview.fontScale", value: "1.3" }] }],
+};
+
 const SCREENSHOT_VARIANTS = {
   "en-light": { locale: "en-GB", colorScheme: "light", viewport: PHONE },
   "de-dark-small": { locale: "de-DE", colorScheme: "dark", viewport: SMALL_PHONE },
   "de-light": { locale: "de-DE", colorScheme: "light", viewport: PHONE },
+  "de-large-text": {
+    locale: "de-DE",
+    colorScheme: "light",
+    viewport: SMALL_PHONE,
+    storageState: LARGE_TEXT_STORAGE,
+  },
   "en-dark-tablet": { locale: "en-GB", colorScheme: "dark", viewport: TABLET },
 } as const;
 

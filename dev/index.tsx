@@ -2,9 +2,15 @@
 import { registerRootComponent } from "expo";
 
 import { App } from "../App";
+import { applyFontScale } from "./fontScale";
 import { getServiceUrl } from "./ports";
 import { browserDeviceServices } from "./standIns";
 import { startRuntime } from "../store/startRuntime";
+
+const fontScale = localStorage.getItem("preview.fontScale");
+if (fontScale !== null) {
+  applyFontScale(Number(fontScale));
+}
 
 const runtime = startRuntime(getServiceUrl("api"), browserDeviceServices);
 
