@@ -9,7 +9,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from limits.strategies import RateLimiter
 from obstore.store import LocalStore, MemoryStore, S3Store
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from lotwerk.settings import Settings
 
@@ -26,7 +26,7 @@ class Resources:
     # Sessions at REPEATABLE READ: all of their queries see the same committed revisions.
     snapshot_factory: async_sessionmaker[AsyncSession]
     # For reads of one statement, which save the round trips of BEGIN and COMMIT.
-    autocommit_engine: AsyncEngine
+    autocommit_factory: async_sessionmaker[AsyncSession]
     file_store: FileStore
     rate_limiter: RateLimiter
     # None when the operator has configured no SMTP server.

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.absences.models import Absence
 from lotwerk.absences.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
 from lotwerk.members.models import Member
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import check_reference, get_visible_record
@@ -17,8 +17,8 @@ from lotwerk.validation import require_ordered_dates
 router = APIRouter(prefix="/absences", tags=["absences"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_absences(query: PageQuery, transaction: MemberSnapshot) -> Page[AbsenceRead]:
+@router.get("", response_model=Page[AbsenceRead])
+async def list_absences(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Absence, AbsenceRead, query)
 
 

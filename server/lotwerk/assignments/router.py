@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.assignments.models import Assignment
 from lotwerk.assignments.schemas import (
@@ -14,7 +14,7 @@ from lotwerk.assignments.service import (
     delete_assignments,
     insert_assignments,
 )
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
@@ -25,8 +25,8 @@ from lotwerk.records.writes import delete_record
 router = APIRouter(prefix="/assignments", tags=["assignments"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_assignments(query: PageQuery, transaction: MemberSnapshot) -> Page[AssignmentRead]:
+@router.get("", response_model=Page[AssignmentRead])
+async def list_assignments(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Assignment, AssignmentRead, query)
 
 

@@ -22,6 +22,7 @@ from lotwerk.csv_export import CsvResponse, create_csv_response
 from lotwerk.fields import Language
 from lotwerk.records.dependencies import (
     AccessClaims,
+    MemberAutocommit,
     MemberSnapshot,
     OfficeSnapshot,
     OfficeTransaction,
@@ -41,8 +42,8 @@ class PdfResponse(Response):
     media_type = "application/pdf"
 
 
-@router.get("")
-async def list_calcdocs(query: PageQuery, transaction: MemberSnapshot) -> Page[CalcDocRead]:
+@router.get("", response_model=Page[CalcDocRead])
+async def list_calcdocs(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, CalcDoc, CalcDocRead, query)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.catalog_items.models import CatalogItem
 from lotwerk.catalog_items.schemas import CatalogItemCreate, CatalogItemRead, CatalogItemUpdate
@@ -9,7 +9,7 @@ from lotwerk.catalog_items.service import (
     delete_and_unlink_item,
     insert_catalog_items,
 )
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
@@ -19,10 +19,8 @@ from lotwerk.records.serialization import serialize_record
 router = APIRouter(prefix="/catalog-items", tags=["catalog-items"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_catalog_items(
-    query: PageQuery, transaction: MemberSnapshot
-) -> Page[CatalogItemRead]:
+@router.get("", response_model=Page[CatalogItemRead])
+async def list_catalog_items(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, CatalogItem, CatalogItemRead, query)
 
 

@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.addresses import clear_outdated_coordinates
 from lotwerk.contacts.models import Contact
 from lotwerk.contacts.schemas import ContactCreate, ContactRead, ContactUpdate
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.projects.models import Project
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import count_visible_records, get_visible_record
@@ -18,8 +18,8 @@ from lotwerk.records.writes import delete_record, insert_record, update_record
 router = APIRouter(prefix="/contacts", tags=["contacts"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_contacts(query: PageQuery, transaction: MemberSnapshot) -> Page[ContactRead]:
+@router.get("", response_model=Page[ContactRead])
+async def list_contacts(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Contact, ContactRead, query)
 
 

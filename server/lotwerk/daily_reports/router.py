@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.daily_reports.models import DailyReport, DailyReportStatus
 from lotwerk.daily_reports.schemas import DailyReportCreate, DailyReportRead, DailyReportUpdate
 from lotwerk.daily_reports.service import apply_daily_report_changes, insert_daily_report
 from lotwerk.errors import ConflictError, ErrorCode
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
@@ -17,10 +17,8 @@ from lotwerk.records.writes import delete_record
 router = APIRouter(prefix="/daily-reports", tags=["daily-reports"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_daily_reports(
-    query: PageQuery, transaction: MemberSnapshot
-) -> Page[DailyReportRead]:
+@router.get("", response_model=Page[DailyReportRead])
+async def list_daily_reports(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, DailyReport, DailyReportRead, query)
 
 

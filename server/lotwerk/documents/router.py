@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.documents.models import Document
 from lotwerk.documents.schemas import DocumentCreate, DocumentRead, DocumentUpdate
 from lotwerk.documents.service import get_editable_document, withdraw_from_workers
 from lotwerk.projects.models import Project
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.permissions import require_office
@@ -18,8 +18,8 @@ from lotwerk.records.writes import delete_record, insert_record, update_record
 router = APIRouter(prefix="/documents", tags=["documents"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_documents(query: PageQuery, transaction: MemberSnapshot) -> Page[DocumentRead]:
+@router.get("", response_model=Page[DocumentRead])
+async def list_documents(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Document, DocumentRead, query)
 
 

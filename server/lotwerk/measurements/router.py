@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.measurements.models import Measurement
 from lotwerk.measurements.schemas import (
@@ -16,7 +16,7 @@ from lotwerk.measurements.service import (
     insert_measurements,
     propagate_group_dims,
 )
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
@@ -27,8 +27,8 @@ from lotwerk.records.writes import delete_record
 router = APIRouter(prefix="/measurements", tags=["measurements"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_measurements(query: PageQuery, transaction: MemberSnapshot) -> Page[MeasurementRead]:
+@router.get("", response_model=Page[MeasurementRead])
+async def list_measurements(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Measurement, MeasurementRead, query)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.auth.password_reset import issue_reset_code
 from lotwerk.auth.schemas import IssuedCode
@@ -8,7 +8,11 @@ from lotwerk.errors import ConflictError, ErrorCode, ForbiddenError
 from lotwerk.members.models import Member
 from lotwerk.members.schemas import MemberRead, MemberUpdate
 from lotwerk.members.service import apply_member_changes, get_member_with_account
-from lotwerk.records.dependencies import AccessClaims, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberAutocommit,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.permissions import require_owner
@@ -20,8 +24,8 @@ from lotwerk.resources import AppResources
 router = APIRouter(prefix="/members", tags=["members"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_members(query: PageQuery, transaction: MemberSnapshot) -> Page[MemberRead]:
+@router.get("", response_model=Page[MemberRead])
+async def list_members(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Member, MemberRead, query)
 
 

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.calcdocs.models import CalcDoc
 from lotwerk.calcdocs.queries import get_unsettled_invoice
 from lotwerk.payments.models import Payment
 from lotwerk.payments.schemas import PaymentCreate, PaymentRead, PaymentUpdate
 from lotwerk.payments.service import require_open_amount
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import check_project_reference, get_visible_record
@@ -20,8 +20,8 @@ from lotwerk.records.writes import delete_record, insert_record, update_record
 router = APIRouter(prefix="/payments", tags=["payments"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_payments(query: PageQuery, transaction: MemberSnapshot) -> Page[PaymentRead]:
+@router.get("", response_model=Page[PaymentRead])
+async def list_payments(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Payment, PaymentRead, query)
 
 

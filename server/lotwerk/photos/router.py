@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.photos.models import Photo
 from lotwerk.photos.schemas import PhotoCreate, PhotoRead, PhotoUpdate
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -22,8 +22,8 @@ from lotwerk.survey_entries.models import SurveyEntry
 router = APIRouter(prefix="/photos", tags=["photos"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_photos(query: PageQuery, transaction: MemberSnapshot) -> Page[PhotoRead]:
+@router.get("", response_model=Page[PhotoRead])
+async def list_photos(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Photo, PhotoRead, query)
 
 

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.projects.models import Project
 from lotwerk.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
 from lotwerk.projects.service import apply_project_changes, delete_project_tree, insert_project
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
@@ -15,8 +15,8 @@ from lotwerk.records.serialization import serialize_record
 router = APIRouter(prefix="/projects", tags=["projects"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_projects(query: PageQuery, transaction: MemberSnapshot) -> Page[ProjectRead]:
+@router.get("", response_model=Page[ProjectRead])
+async def list_projects(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Project, ProjectRead, query)
 
 

@@ -1,6 +1,7 @@
 """Endpoint dependencies that authenticate, authorize and open a transaction.
 
-A `*Snapshot` reads; a `*Transaction` writes and commits before the response is sent.
+A `*Snapshot` reads with several statements and an `*Autocommit` with one. A `*Transaction` writes,
+and commits before the response is sent.
 """
 
 from collections.abc import AsyncIterator
@@ -13,7 +14,13 @@ from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.records.idempotency import IdempotencyKey, RepeatedWriteError, store_response
 from lotwerk.records.permissions import require_office, require_owner
-from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read, begin_write
+from lotwerk.records.transactions import (
+    Transaction,
+    WriteTransaction,
+    authenticate_reader,
+    begin_read,
+    begin_write,
+)
 from lotwerk.resources import AppResources
 
 BearerCredentials = Annotated[
@@ -37,6 +44,13 @@ async def open_snapshot(
         yield transaction
 
 
+async def open_autocommit(
+    resources: AppResources, claims: AccessClaims
+) -> AsyncIterator[Transaction]:
+    async with resources.autocommit_factory() as session:
+        yield await authenticate_reader(resources, session, claims)
+
+
 async def open_transaction(
     request: Request,
     resources: AppResources,
@@ -54,10 +68,16 @@ async def open_transaction(
 
 # With the default scope, FastAPI would send the response before the commit can fail.
 MemberSnapshot = Annotated[Transaction, Depends(open_snapshot, scope="function")]
+MemberAutocommit = Annotated[Transaction, Depends(open_autocommit, scope="function")]
 MemberTransaction = Annotated[WriteTransaction, Depends(open_transaction, scope="function")]
 
 
 async def authorize_office_snapshot(transaction: MemberSnapshot) -> Transaction:
+    require_office(transaction.member)
+    return transaction
+
+
+async def authorize_office_autocommit(transaction: MemberAutocommit) -> Transaction:
     require_office(transaction.member)
     return transaction
 
@@ -73,5 +93,6 @@ async def authorize_owner_transaction(transaction: MemberTransaction) -> WriteTr
 
 
 OfficeSnapshot = Annotated[Transaction, Depends(authorize_office_snapshot)]
+OfficeAutocommit = Annotated[Transaction, Depends(authorize_office_autocommit)]
 OfficeTransaction = Annotated[WriteTransaction, Depends(authorize_office_transaction)]
 OwnerTransaction = Annotated[WriteTransaction, Depends(authorize_owner_transaction)]

@@ -1,15 +1,17 @@
 """Keyset pagination for the list endpoints."""
 
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+import pydantic_core
+from fastapi import Query, Response
 from pydantic import Field
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
 
+from lotwerk.records.bulk_reads import ItemQuery, load_items, select_visible_items
 from lotwerk.records.models import ProjectRecord, Record
-from lotwerk.records.schemas import Page
-from lotwerk.records.serialization import SchemaT, load_serialized_records
+from lotwerk.records.schemas import RecordRead
 from lotwerk.records.transactions import Transaction
 from lotwerk.schemas import ApiModel
 
@@ -23,22 +25,44 @@ class PageParameters(ApiModel):
 PageQuery = Annotated[PageParameters, Query()]
 
 
-async def load_page(
-    transaction: Transaction,
+@cache
+def build_page_query(
     model: type[Record],
-    schema: type[SchemaT],
-    query: PageParameters,
-    *extra_conditions: ColumnElement[bool],
-) -> Page[SchemaT]:
-    conditions = list(extra_conditions)
-    if query.cursor is not None:
-        conditions.append(model.id > query.cursor)
-    if query.project_id is not None and issubclass(model, ProjectRecord):
-        conditions.append(model.project_id == query.project_id)
+    schema: type[RecordRead],
+    *,
+    is_worker: bool,
+    has_cursor: bool,
+    has_project_id: bool,
+) -> ItemQuery:
+    statement = select_visible_items(model, schema, is_worker=is_worker)
+    if has_cursor:
+        statement = statement.where(model.id > bindparam("cursor"))
+    if has_project_id and issubclass(model, ProjectRecord):
+        statement = statement.where(model.project_id == bindparam("project_id"))
+    return statement.order_by(model.id).limit(bindparam("row_limit"))
 
-    # The one record beyond the limit tells whether another page follows.
-    items = await load_serialized_records(
-        transaction, model, schema, *conditions, limit=query.limit + 1
+
+async def load_page(
+    transaction: Transaction, model: type[Record], schema: type[RecordRead], query: PageParameters
+) -> Response:
+    """Return the JSON of a `Page[schema]`."""
+    statement = build_page_query(
+        model,
+        schema,
+        is_worker=transaction.member.is_worker,
+        has_cursor=query.cursor is not None,
+        has_project_id=query.project_id is not None,
     )
-    next_cursor = items[query.limit - 1].id if len(items) > query.limit else None
-    return Page(items=items[: query.limit], next_cursor=next_cursor)
+    # The one record beyond the limit tells whether another page follows.
+    items = await load_items(
+        transaction,
+        model,
+        schema,
+        statement,
+        cursor=query.cursor,
+        project_id=query.project_id,
+        row_limit=query.limit + 1,
+    )
+    next_cursor = items[query.limit - 1]["id"] if len(items) > query.limit else None
+    page = {"items": items[: query.limit], "nextCursor": next_cursor}
+    return Response(pydantic_core.to_json(page), media_type="application/json")

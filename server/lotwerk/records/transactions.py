@@ -1,6 +1,6 @@
 """Database transactions on behalf of a signed-in member."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -82,14 +82,20 @@ class SessionEndedError(UnauthorizedError):
         )
 
 
+async def authenticate_reader(
+    resources: Resources, session: AsyncSession, claims: TokenClaims
+) -> Transaction:
+    result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
+    row = result.first()
+    if row is None:
+        raise SessionEndedError(claims)
+    return Transaction(session, row.Member, row.Company, resources.get_current_time())
+
+
 @asynccontextmanager
 async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator[Transaction]:
     async with resources.snapshot_factory.begin() as session:
-        result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
-        row = result.first()
-        if row is None:
-            raise SessionEndedError(claims)
-        yield Transaction(session, row.Member, row.Company, resources.get_current_time())
+        yield await authenticate_reader(resources, session, claims)
 
 
 @asynccontextmanager
@@ -116,10 +122,10 @@ async def begin_write(
 
 
 async def execute_plain_query(
-    transaction: Transaction, statement: Executable
+    transaction: Transaction, statement: Executable, parameters: Mapping[str, object]
 ) -> CursorResult[*tuple[Any, ...]]:
     """Run a query for columns without the ORM, whose result processing is slow for many rows."""
-    return await (await transaction.session.connection()).execute(statement)
+    return await (await transaction.session.connection()).execute(statement, parameters)
 
 
 async def lock_company(session: AsyncSession, *, company_id: UUID) -> Company | None:

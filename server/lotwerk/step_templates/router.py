@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
@@ -16,10 +16,8 @@ from lotwerk.step_templates.service import require_trade_without_template
 router = APIRouter(prefix="/step-templates", tags=["step-templates"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_step_templates(
-    query: PageQuery, transaction: MemberSnapshot
-) -> Page[StepTemplateRead]:
+@router.get("", response_model=Page[StepTemplateRead])
+async def list_step_templates(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, StepTemplate, StepTemplateRead, query)
 
 

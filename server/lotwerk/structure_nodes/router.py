@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
@@ -26,10 +26,8 @@ from lotwerk.structure_nodes.service import (
 router = APIRouter(prefix="/structure-nodes", tags=["structure-nodes"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_structure_nodes(
-    query: PageQuery, transaction: MemberSnapshot
-) -> Page[StructureNodeRead]:
+@router.get("", response_model=Page[StructureNodeRead])
+async def list_structure_nodes(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, StructureNode, StructureNodeRead, query)
 
 

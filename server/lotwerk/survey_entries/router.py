@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -22,10 +22,8 @@ from lotwerk.survey_entries.service import change_entry, record_assessment
 router = APIRouter(prefix="/survey-entries", tags=["survey-entries"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_survey_entries(
-    query: PageQuery, transaction: MemberSnapshot
-) -> Page[SurveyEntryRead]:
+@router.get("", response_model=Page[SurveyEntryRead])
+async def list_survey_entries(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, SurveyEntry, SurveyEntryRead, query)
 
 

@@ -1,6 +1,6 @@
 """What a page of the company feed carries in addition to its changes."""
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from lotwerk.companies.schemas import CompanyRead
 from lotwerk.contacts.models import Contact
@@ -9,14 +9,27 @@ from lotwerk.members.models import Member
 from lotwerk.members.schemas import MemberRead
 from lotwerk.projects.models import Project
 from lotwerk.projects.schemas import ProjectRead
+from lotwerk.records.bulk_reads import load_items, select_visible_items
+from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
-from lotwerk.records.serialization import load_serialized_records, serialize_record
+from lotwerk.records.serialization import SchemaT, serialize_record
 from lotwerk.records.transactions import Transaction
 from lotwerk.sync.schemas import FeedPage
 
 SELECT_WORKER_PROJECTS = select(Project.id, Project.contact_id).where(
     build_role_visibility(Project, is_worker=True)
 )
+
+
+async def load_records(
+    transaction: Transaction,
+    model: type[Record],
+    schema: type[SchemaT],
+    *conditions: ColumnElement[bool],
+) -> list[SchemaT]:
+    statement = select_visible_items(model, schema, is_worker=transaction.member.is_worker)
+    items = await load_items(transaction, model, schema, statement.where(*conditions))
+    return [schema.model_validate(item) for item in items]
 
 
 async def add_project_list_records(transaction: Transaction, page: FeedPage) -> None:
@@ -29,11 +42,9 @@ async def add_project_list_records(transaction: Transaction, page: FeedPage) -> 
     open_project = select(Project.id).where(Project.contact_id == Contact.id, is_open)
     records = page.records
     records.companies = [serialize_record(transaction, CompanyRead, transaction.company)]
-    records.members = await load_serialized_records(transaction, Member, MemberRead)
-    records.projects += await load_serialized_records(transaction, Project, ProjectRead, is_open)
-    records.contacts += await load_serialized_records(
-        transaction, Contact, ContactRead, open_project.exists()
-    )
+    records.members = await load_records(transaction, Member, MemberRead)
+    records.projects += await load_records(transaction, Project, ProjectRead, is_open)
+    records.contacts += await load_records(transaction, Contact, ContactRead, open_project.exists())
 
 
 async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:

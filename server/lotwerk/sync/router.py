@@ -38,5 +38,6 @@ async def read_company_feed(
 async def read_project_feed(
     project_id: UUID, query: FeedQuery, claims: AccessClaims, resources: AppResources
 ) -> FeedPage:
-    async with resources.autocommit_engine.connect() as connection:
+    async with resources.autocommit_factory() as session:
+        connection = await session.connection()
         return await read_feed_page(connection, claims, query, project_id=project_id)

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from lotwerk.members.models import Member
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -22,8 +22,8 @@ from lotwerk.tasks.service import align_task_completion
 router = APIRouter(prefix="/tasks", tags=["tasks"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_tasks(query: PageQuery, transaction: MemberSnapshot) -> Page[TaskRead]:
+@router.get("", response_model=Page[TaskRead])
+async def list_tasks(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Task, TaskRead, query)
 
 

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
@@ -23,8 +23,8 @@ from lotwerk.time_entries.timers import end_break, start_break
 router = APIRouter(prefix="/time-entries", tags=["time-entries"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_time_entries(query: PageQuery, transaction: MemberSnapshot) -> Page[TimeEntryRead]:
+@router.get("", response_model=Page[TimeEntryRead])
+async def list_time_entries(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, TimeEntry, TimeEntryRead, query)
 
 

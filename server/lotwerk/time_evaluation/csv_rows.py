@@ -16,7 +16,12 @@ from lotwerk.members.models import Member
 from lotwerk.projects.models import Project
 from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry, TimeEntryKind
-from lotwerk.time_evaluation.expressions import WORKED_SECONDS, build_conditions, build_start_date
+from lotwerk.time_evaluation.expressions import (
+    IS_EVALUATED,
+    WORKED_SECONDS,
+    build_start_date,
+    query_entries,
+)
 from lotwerk.time_evaluation.schemas import EvaluationExportFilter
 
 CsvRows = list[Sequence[CsvCell]]
@@ -71,10 +76,10 @@ async def load_exported_entries(
         .add_columns(Member.name.label("member_name"), Project.name.label("project_name"))
         .join(Member, Member.id == TimeEntry.member_id)
         .join(Project, Project.id == TimeEntry.project_id)
-        .where(*build_conditions(transaction, export_filter))
+        .where(IS_EVALUATED)
         .order_by(Member.name, Member.id, TimeEntry.start)
     )
-    return (await transaction.session.execute(statement)).all()
+    return (await query_entries(transaction, statement, export_filter)).all()
 
 
 async def load_entry_rows(

@@ -1,12 +1,13 @@
-"""SQL expressions that the evaluation and its exports share."""
+"""The SQL expressions and the filter that the evaluation and its exports share."""
 
 from datetime import date, datetime, time, timedelta
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, ColumnElement, Date, Label, cast, func
+from sqlalchemy import BigInteger, Date, Label, Result, Select, and_, bindparam, cast, func
 
 from lotwerk.errors import ErrorCode, InvalidInputError
-from lotwerk.records.permissions import build_visibility
+from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
 from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_evaluation.schemas import EvaluationFilter
@@ -17,6 +18,13 @@ WORKED_SECONDS = (
     - TimeEntry.break_min * 60
 )
 TOTAL_SECONDS = cast(func.sum(WORKED_SECONDS), BigInteger)
+# Only the office evaluates, so the condition has no variant for workers.
+IS_EVALUATED = and_(
+    build_role_visibility(TimeEntry, is_worker=False),
+    TimeEntry.start >= bindparam("period_start"),
+    TimeEntry.start < bindparam("period_end"),
+    TimeEntry.end.is_not(None),
+)
 
 
 def build_start_date(transaction: Transaction) -> Label[date]:
@@ -25,21 +33,26 @@ def build_start_date(transaction: Transaction) -> Label[date]:
     return cast(local_start, Date).label("start_date")
 
 
-def build_conditions(
+def build_filter_parameters(
     transaction: Transaction, entry_filter: EvaluationFilter
-) -> list[ColumnElement[bool]]:
+) -> dict[str, object]:
     start, end = entry_filter.start, entry_filter.end
     if end < start:
         raise InvalidInputError(ErrorCode.END_BEFORE_START, f"end={end} is before start={start}")
     midnight = time(tzinfo=ZoneInfo(transaction.company.time_zone))
-    conditions = [
-        build_visibility(TimeEntry, transaction.member),
-        TimeEntry.start >= datetime.combine(start, midnight),
-        TimeEntry.start < datetime.combine(end + timedelta(days=1), midnight),
-        TimeEntry.end.is_not(None),
-    ]
+    return build_viewer_parameters(transaction.member) | {
+        "period_start": datetime.combine(start, midnight),
+        "period_end": datetime.combine(end + timedelta(days=1), midnight),
+    }
+
+
+async def query_entries(
+    transaction: Transaction, statement: Select[*tuple[Any, ...]], entry_filter: EvaluationFilter
+) -> Result[*tuple[Any, ...]]:
+    """Run a `statement` that has the condition `IS_EVALUATED` on the entries of `entry_filter`."""
     if entry_filter.member_id is not None:
-        conditions.append(TimeEntry.member_id == entry_filter.member_id)
+        statement = statement.where(TimeEntry.member_id == entry_filter.member_id)
     if entry_filter.project_id is not None:
-        conditions.append(TimeEntry.project_id == entry_filter.project_id)
-    return conditions
+        statement = statement.where(TimeEntry.project_id == entry_filter.project_id)
+    parameters = build_filter_parameters(transaction, entry_filter)
+    return await transaction.session.execute(statement, parameters)

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from lotwerk.csv_export import CsvResponse, create_csv_response
-from lotwerk.records.dependencies import OfficeSnapshot
+from lotwerk.records.dependencies import OfficeAutocommit, OfficeSnapshot
 from lotwerk.time_evaluation.csv_rows import load_entry_rows, load_sum_rows
 from lotwerk.time_evaluation.schemas import (
     EvaluatedEntries,
@@ -22,7 +22,7 @@ router = APIRouter(prefix="/time-evaluation", tags=["time-evaluation"])
 
 
 @router.get("/totals")
-async def get_time_totals(query: FilterQuery, transaction: OfficeSnapshot) -> TimeTotals:
+async def get_time_totals(query: FilterQuery, transaction: OfficeAutocommit) -> TimeTotals:
     return await load_totals(transaction, query)
 
 

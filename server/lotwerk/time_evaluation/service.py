@@ -5,14 +5,15 @@ from uuid import UUID
 from sqlalchemy import Text, cast, func, select
 
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import Transaction, execute_plain_query
+from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_entries.schemas import TimeEntryRead
 from lotwerk.time_evaluation.expressions import (
+    IS_EVALUATED,
     TOTAL_SECONDS,
     WORKED_SECONDS,
-    build_conditions,
     build_start_date,
+    query_entries,
 )
 from lotwerk.time_evaluation.hints import WorkInterval, list_day_hints
 from lotwerk.time_evaluation.schemas import (
@@ -32,14 +33,15 @@ MAX_LISTED_ENTRIES = 2_000
 IntervalsByDate = dict[date, list[WorkInterval]]
 
 # The ids are JSON keys, so selecting them as text saves a conversion to UUID and back.
-SELECT_TOTALS = select(
-    cast(TimeEntry.member_id, Text), cast(TimeEntry.project_id, Text), TOTAL_SECONDS
-).group_by(func.grouping_sets(TimeEntry.member_id, TimeEntry.project_id))
+SELECT_TOTALS = (
+    select(cast(TimeEntry.member_id, Text), cast(TimeEntry.project_id, Text), TOTAL_SECONDS)
+    .where(IS_EVALUATED)
+    .group_by(func.grouping_sets(TimeEntry.member_id, TimeEntry.project_id))
+)
 
 
 async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeTotals:
-    statement = SELECT_TOTALS.where(*build_conditions(transaction, entry_filter))
-    rows = (await execute_plain_query(transaction, statement)).all()
+    rows = (await query_entries(transaction, SELECT_TOTALS, entry_filter)).all()
     by_member_id = {member_id: seconds for member_id, _, seconds in rows if member_id}
     by_project_id = {project_id: seconds for _, project_id, seconds in rows if project_id}
     return TimeTotals(
@@ -50,27 +52,29 @@ async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) 
 
 
 async def load_chart(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeChart:
-    conditions = build_conditions(transaction, entry_filter)
     project_statement = (
         select(TimeEntry.project_id)
-        .where(*conditions)
+        .where(IS_EVALUATED)
         .group_by(TimeEntry.project_id)
         .order_by(TOTAL_SECONDS.desc(), TimeEntry.project_id)
         .limit(MAX_CHART_PROJECTS)
     )
-    project_ids = list(await transaction.session.scalars(project_statement))
+    project_ids = list(
+        (await query_entries(transaction, project_statement, entry_filter)).scalars()
+    )
 
     start_date = build_start_date(transaction)
     project_sums = [
         func.coalesce(func.sum(WORKED_SECONDS).filter(TimeEntry.project_id == project_id), 0)
         for project_id in project_ids
     ]
-    rows = await transaction.session.execute(
+    statement = (
         select(start_date, TOTAL_SECONDS, *project_sums)
-        .where(*conditions)
+        .where(IS_EVALUATED)
         .group_by(start_date)
         .order_by(start_date)
     )
+    rows = await query_entries(transaction, statement, entry_filter)
     days = [
         TimeChartDay(date=day, seconds=[*project_seconds, total_seconds - sum(project_seconds)])
         for day, total_seconds, *project_seconds in rows
@@ -87,12 +91,13 @@ def list_hints(intervals_by_date: IntervalsByDate) -> list[WorkingTimeHint]:
 
 
 async def load_workdays(transaction: Transaction, entry_filter: EvaluationFilter) -> WorkdayList:
-    rows = await transaction.session.execute(
+    statement = (
         select(TimeEntry.member_id, build_start_date(transaction))
         .add_columns(TimeEntry.start, TimeEntry.end, TimeEntry.break_min)
-        .where(*build_conditions(transaction, entry_filter))
+        .where(IS_EVALUATED)
         .order_by(TimeEntry.start)
     )
+    rows = await query_entries(transaction, statement, entry_filter)
     intervals: dict[UUID, IntervalsByDate] = defaultdict(lambda: defaultdict(list))
     for member_id, day, start, end, break_min in rows:
         intervals[member_id][day].append(WorkInterval(start, end, break_min))
@@ -114,11 +119,11 @@ async def load_entries(
 ) -> EvaluatedEntries:
     statement = (
         select(TimeEntry)
-        .where(*build_conditions(transaction, entry_filter))
+        .where(IS_EVALUATED)
         .order_by(TimeEntry.start.desc(), TimeEntry.id)
         .limit(MAX_LISTED_ENTRIES + 1)
     )
-    entries = await transaction.session.scalars(statement)
+    entries = (await query_entries(transaction, statement, entry_filter)).scalars()
     items = [serialize_record(transaction, TimeEntryRead, entry) for entry in entries]
     return EvaluatedEntries(
         items=items[:MAX_LISTED_ENTRIES], is_truncated=len(items) > MAX_LISTED_ENTRIES

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
@@ -16,8 +16,8 @@ from lotwerk.usages.service import apply_usage_changes, insert_usage
 router = APIRouter(prefix="/usages", tags=["usages"], route_class=IdempotentRoute)
 
 
-@router.get("")
-async def list_usages(query: PageQuery, transaction: MemberSnapshot) -> Page[UsageRead]:
+@router.get("", response_model=Page[UsageRead])
+async def list_usages(query: PageQuery, transaction: MemberAutocommit) -> Response:
     return await load_page(transaction, Usage, UsageRead, query)
 
 

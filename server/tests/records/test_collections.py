@@ -60,6 +60,15 @@ class TestEveryCollection:
 
         assert record in records[to_camel(model.__tablename__)]
 
+    def test_list_carries_created_record(self, case, owner_client, record):
+        assert record in list_records(owner_client, case.path)
+
+    def test_worker_list_equals_worker_feed(self, model, case, worker_client, project, record):
+        records = read_feed(worker_client, model, project)["records"]
+
+        expected = sorted(records[to_camel(model.__tablename__)], key=lambda item: item["id"])
+        assert list_records(worker_client, case.path) == expected
+
     def test_update_increments_revision(self, case, owner_client, record):
         response = owner_client.patch(f"{case.path}/{record['id']}", json=case.changes)
 
