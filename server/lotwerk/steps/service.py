@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from lotwerk.input_limits import MAX_LIST_LENGTH
 from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import Transaction, WriteTransaction
@@ -15,11 +17,13 @@ def align_step_completion(transaction: Transaction, step: Step) -> None:
 
 
 async def insert_step(transaction: WriteTransaction, *, payload: StepCreate) -> Step:
-    steps = await find_visible_records(transaction, Step, Step.project_id == payload.project_id)
-    require_count_within_limit("step_count", len(steps) + 1, limit=MAX_LIST_LENGTH)
+    # A loaded step with the payload's id would conflict with the new one in the identity map.
+    statement = select(Step.order).filter_by(project_id=payload.project_id)
+    orders = (await transaction.session.scalars(statement)).all()
+    require_count_within_limit("step_count", len(orders) + 1, limit=MAX_LIST_LENGTH)
     step = Step(**payload.model_dump())
     if payload.order is None:
-        step.order = max((other.order + 1 for other in steps), default=0)
+        step.order = max(orders, default=-1) + 1
     align_step_completion(transaction, step)
     return await insert_record(transaction, step)
 

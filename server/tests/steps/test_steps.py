@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from lotwerk.input_limits import MAX_LIST_LENGTH
@@ -41,6 +43,19 @@ def test_create_rejects_step_beyond_limit(owner_client):
     response = owner_client.post("/steps", json={"projectId": project["id"], "title": "B"})
 
     assert read_error(response) == (422, "limit_exceeded")
+
+
+def test_create_rejects_id_of_existing_step(owner_client, project, steps):
+    payload = {"id": steps["A"]["id"], "projectId": project["id"], "title": "D"}
+
+    assert read_error(owner_client.post("/steps", json=payload)) == (409, "duplicate_id")
+
+
+def test_new_project_rejects_repeated_step_id(owner_client, project):
+    step = {"id": str(uuid4()), "title": "A"}
+    payload = {"name": "Dach", "contactId": project["contactId"], "steps": [step, step]}
+
+    assert read_error(owner_client.post("/projects", json=payload)) == (409, "duplicate_id")
 
 
 def test_ticking_records_time(owner_client, steps):
