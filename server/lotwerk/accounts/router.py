@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
-from lotwerk.accounts.schemas import PasswordChange, PasswordConfirmation
-from lotwerk.accounts.service import confirm_password, erase_account, erase_company
+from lotwerk.accounts.schemas import ChangedEmail, EmailChange, PasswordChange, PasswordConfirmation
+from lotwerk.accounts.service import confirm_password, erase_account, erase_company, replace_email
 from lotwerk.auth.password_reset import replace_password
 from lotwerk.auth.passwords import hash_password
 from lotwerk.files.store import purge_discarded_objects
@@ -26,6 +26,16 @@ async def change_password(
             password_hash=password_hash,
             kept_session_id=claims.session_id,
         )
+
+
+@router.post("/account/email")
+async def change_email(
+    payload: EmailChange, resources: AppResources, claims: AccessClaims
+) -> ChangedEmail:
+    await confirm_password(resources, claims, password=payload.password)
+    async with begin_write(resources, claims) as transaction:
+        await replace_email(transaction, email=payload.email, kept_session_id=claims.session_id)
+    return ChangedEmail(email=payload.email)
 
 
 @router.post("/account/delete", status_code=204)

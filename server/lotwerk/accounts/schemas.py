@@ -1,4 +1,5 @@
 from lotwerk.auth.schemas import NewPassword, Password
+from lotwerk.fields import Email
 from lotwerk.schemas import ApiModel
 
 
@@ -8,3 +9,12 @@ class PasswordConfirmation(ApiModel):
 
 class PasswordChange(PasswordConfirmation):
     new_password: NewPassword
+
+
+class EmailChange(PasswordConfirmation):
+    email: Email
+
+
+class ChangedEmail(ApiModel):
+    # The address as it was normalized and stored.
+    email: str

@@ -4,7 +4,9 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from lotwerk.auth.models import AuthSession
+from lotwerk.auth.password_reset import revoke_other_access
 from lotwerk.auth.passwords import verify_password
+from lotwerk.auth.service import flush_member
 from lotwerk.auth.sessions import revoke_sessions
 from lotwerk.auth.throttling import AttemptKind, count_attempt, reset_attempts
 from lotwerk.auth.tokens import TokenClaims
@@ -27,6 +29,17 @@ async def confirm_password(resources: Resources, claims: TokenClaims, *, passwor
     await count_attempt(resources, AttemptKind.PASSWORD, email=str(member.email))
     if not await verify_password(resources.settings, password, member.password_hash):
         raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "password is wrong")
+
+
+async def replace_email(
+    transaction: WriteTransaction, *, email: str, kept_session_id: UUID
+) -> None:
+    """Set the sign-in address. A reset code that was mailed to the previous one must not work."""
+    await revoke_other_access(
+        transaction.session, transaction.member, kept_session_id=kept_session_id
+    )
+    await update_record(transaction, transaction.member, {"email": email})
+    await flush_member(transaction.session)
 
 
 async def erase_account(transaction: WriteTransaction, *, session_id: UUID) -> None:

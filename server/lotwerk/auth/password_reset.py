@@ -78,14 +78,20 @@ def issue_reset_code(transaction: WriteTransaction, member: Member) -> IssuedCod
     return issued
 
 
-async def replace_password(
-    session: AsyncSession, member: Member, *, password_hash: str, kept_session_id: UUID | None
+async def revoke_other_access(
+    session: AsyncSession, member: Member, *, kept_session_id: UUID | None
 ) -> None:
-    """Set the password, and invalidate the member's reset codes and other sessions."""
-    member.password_hash = password_hash
+    """Delete the member's reset codes, other sessions and attempt counters."""
     await session.execute(delete(ResetCode).filter_by(member_id=member.id))
     await revoke_sessions(session, member, kept_session_id=kept_session_id)
     await reset_attempts(session, [member])
+
+
+async def replace_password(
+    session: AsyncSession, member: Member, *, password_hash: str, kept_session_id: UUID | None
+) -> None:
+    member.password_hash = password_hash
+    await revoke_other_access(session, member, kept_session_id=kept_session_id)
 
 
 async def redeem_reset_code(

@@ -18,12 +18,17 @@ from lotwerk.step_templates.service import create_default_step_templates
 FIRST_REVISION = 1
 
 
-async def insert_member(session: AsyncSession, member: Member) -> None:
-    session.add(member)
+async def flush_member(session: AsyncSession) -> None:
+    """Write a new or changed member. The unique index decides whether its address is free."""
     try:
         await session.flush()
     except IntegrityError:
         raise ConflictError(ErrorCode.EMAIL_TAKEN, "email belongs to another account") from None
+
+
+async def insert_member(session: AsyncSession, member: Member) -> None:
+    session.add(member)
+    await flush_member(session)
 
 
 async def register_company(resources: Resources, *, payload: SignUpRequest) -> SessionResponse:
