@@ -1,4 +1,4 @@
-/** What does not prevent finalising, but is probably a mistake that finalising would freeze. */
+/** Probable mistakes that finalising would freeze. The server refuses only an overdue invoice. */
 import type { CalcDoc, Company } from "../../types/records";
 
 export type DraftWarning = "unpricedLines" | "expired" | "overdue" | "senderAddress" | "iban";

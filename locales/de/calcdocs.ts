@@ -34,7 +34,7 @@ export const calcdocs = {
   warnings: {
     unpricedLines: "Nicht jede Position hat einen Preis.",
     expired: "Das Angebot wäre sofort abgelaufen.",
-    overdue: "Die Rechnung wäre sofort überfällig.",
+    overdue: "Die Fälligkeit ist verstrichen. Zum Festschreiben bitte ändern.",
     senderAddress: "Im Briefkopf fehlt Ihre Anschrift.",
     iban: "Für die Überweisung fehlt Ihre IBAN.",
   },

@@ -54,6 +54,8 @@ export const errors = {
     break_too_long: "Die Pause muss kürzer sein als der Eintrag.",
     step_template_exists: "Für dieses Gewerk gibt es bereits eine Vorlage.",
     daily_report_exists: "Für dieses Projekt und diesen Tag gibt es schon einen Bericht.",
+    daily_report_signed:
+      "Der Kunde hat den Bericht unterschrieben. Entfernen Sie die Unterschrift, um ihn zu ändern.",
     daily_report_submitted: "Der Bericht ist abgegeben. Nur das Büro kann ihn wieder öffnen.",
     calcdoc_final: "Das Dokument ist festgeschrieben. Kopieren Sie es in einen neuen Entwurf.",
     calcdoc_not_final: "Das Dokument muss zuerst festgeschrieben werden.",
@@ -62,6 +64,8 @@ export const errors = {
     calcdoc_incomplete: "Es fehlen Pflichtangaben.",
     calcdoc_cancelled: "Die Rechnung wurde storniert.",
     calcdoc_settled: "Diese Abschlagsrechnung ist schon in einer Schlussrechnung verrechnet.",
+    due_date_in_past:
+      "Die Fälligkeit liegt vor dem Rechnungsdatum. Bitte heute oder einen späteren Tag wählen.",
     source_already_billed: "„{{lineName}}“ ist schon mit {{number}} abgerechnet.",
     unprintable_character: "Das Zeichen „{{character}}“ kann nicht gedruckt werden.",
     next_number_too_low:

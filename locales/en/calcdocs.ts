@@ -33,7 +33,7 @@ export const calcdocs = {
   warnings: {
     unpricedLines: "Not every line has a price.",
     expired: "This quote would expire at once.",
-    overdue: "This invoice would be overdue at once.",
+    overdue: "The due date has passed. Change it to finalise.",
     senderAddress: "The letterhead lacks your address.",
     iban: "There is no IBAN to pay to.",
   },

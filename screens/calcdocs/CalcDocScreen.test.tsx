@@ -58,7 +58,7 @@ describe("a draft", () => {
   it("warns of a due date in the past", async () => {
     await renderCalcDoc(buildDraftOf("invoice", { dueDate: "2020-01-01" }));
 
-    expect(screen.getByText("This invoice would be overdue at once.")).toBeOnTheScreen();
+    expect(screen.getByText("The due date has passed. Change it to finalise.")).toBeOnTheScreen();
   });
 
   it("cannot be finalised without a connection", async () => {

@@ -54,6 +54,7 @@ class ErrorCode(StrEnum):
     BREAK_TOO_LONG = auto()
     STEP_TEMPLATE_EXISTS = auto()
     DAILY_REPORT_EXISTS = auto()
+    DAILY_REPORT_SIGNED = auto()
     DAILY_REPORT_SUBMITTED = auto()
 
     CALCDOC_FINAL = auto()
@@ -63,6 +64,7 @@ class ErrorCode(StrEnum):
     CALCDOC_INCOMPLETE = auto()
     CALCDOC_CANCELLED = auto()
     CALCDOC_SETTLED = auto()
+    DUE_DATE_IN_PAST = auto()
     SOURCE_ALREADY_BILLED = auto()
     UNPRINTABLE_CHARACTER = auto()
     NEXT_NUMBER_TOO_LOW = auto()

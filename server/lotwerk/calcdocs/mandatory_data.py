@@ -28,9 +28,15 @@ def list_missing_data(invoice: CalcDocContent) -> list[str]:
 
 
 def require_mandatory_data(invoice: CalcDocContent) -> None:
+    """Raise if data is missing, or if the invoice would be due before it is issued."""
     if missing_keys := ",".join(list_missing_data(invoice)):
         raise InvalidInputError(
             ErrorCode.CALCDOC_INCOMPLETE,
             f"calcdoc_id={invoice.id} lacks {missing_keys}",
             details={"missing": missing_keys},
+        )
+    if invoice.due_date and invoice.due_date < invoice.issue_date:
+        raise InvalidInputError(
+            ErrorCode.DUE_DATE_IN_PAST,
+            f"due_date={invoice.due_date} is before issue_date={invoice.issue_date}",
         )

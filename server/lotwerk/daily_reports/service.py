@@ -13,6 +13,8 @@ from lotwerk.records.queries import check_reference, count_visible_records
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import insert_record, update_record
 
+SIGNED_FIELD_NAMES = ("weather", "notes", "content")
+
 
 def derive_submission_fields(transaction: Transaction, fields: dict[str, Any]) -> dict[str, Any]:
     """Return `content` and `submitted_at` as `status` and `signature` in `fields` require them."""
@@ -76,16 +78,17 @@ async def reopen_daily_report(transaction: WriteTransaction, report: DailyReport
     await update_record(transaction, report, {"status": DailyReportStatus.DRAFT, **cleared_fields})
 
 
-def reject_signed_content_change(report: DailyReport, changes: dict[str, Any]) -> None:
+def reject_signed_field_changes(report: DailyReport, changes: dict[str, Any]) -> None:
     if report.signature is None:
         return
     # Parsing gives the stored JSON the value types that `changes` has.
     stored = DailyReportFields.model_validate(report).model_dump()
     updated = stored | changes
-    if updated["signature"] == stored["signature"] and updated["content"] != stored["content"]:
-        raise InvalidInputError(
-            ErrorCode.VALIDATION_FAILED,
-            f"content of daily_report_id={report.id} changes only together with its signature",
+    changed_names = [name for name in SIGNED_FIELD_NAMES if updated[name] != stored[name]]
+    if changed_names and updated["signature"] == stored["signature"]:
+        raise ConflictError(
+            ErrorCode.DAILY_REPORT_SIGNED,
+            f"{changed_names} of daily_report_id={report.id} change only with its signature",
         )
 
 
@@ -93,7 +96,7 @@ async def apply_daily_report_changes(
     transaction: WriteTransaction, report: DailyReport, *, changes: dict[str, Any]
 ) -> None:
     if report.status is DailyReportStatus.DRAFT:
-        reject_signed_content_change(report, changes)
+        reject_signed_field_changes(report, changes)
         fields = {"signature": report.signature, "content": report.content} | changes
         derived_fields = derive_submission_fields(transaction, fields)
         await update_record(transaction, report, changes | derived_fields)

@@ -47,6 +47,24 @@ def test_invoice_is_due_after_company_term(owner_client, project):
     assert issue_invoice(owner_client, project)["dueDate"] == "2027-01-26"
 
 
+def test_invoice_due_before_issue_date_is_refused(owner_client, project):
+    draft = create_invoice(owner_client, project, due_date="2027-01-11")
+
+    assert read_error(post_finalise(owner_client, draft)) == (422, "due_date_in_past")
+
+
+def test_invoice_may_be_due_on_issue_date(owner_client, project):
+    assert issue_invoice(owner_client, project, due_date="2027-01-12")["dueDate"] == "2027-01-12"
+
+
+def test_draft_keeps_due_date_in_past(owner_client, project):
+    draft = create_invoice(owner_client, project)
+
+    updated_draft = update_record(owner_client, "/calcdocs", draft, due_date="2027-01-11")
+
+    assert updated_draft["dueDate"] == "2027-01-11"
+
+
 def test_draft_without_lines_is_refused(owner_client, project):
     response = post_finalise(owner_client, create_quote(owner_client, project, lines=[]))
 

@@ -104,16 +104,35 @@ def test_signed_draft_is_submitted_with_signed_content(worker_client, draft):
     assert read_success(response)["content"] == CONTENT
 
 
-def test_signed_content_cannot_change_under_its_signature(worker_client, draft):
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"content": CONTENT | {"usages": []}},
+        {"notes": "Nachtrag"},
+        {"weather": "rain"},
+        {"notes": "Nachtrag", "signature": SIGNATURE},
+        {"notes": "Nachtrag", "status": "submitted"},
+    ],
+)
+def test_signed_fields_cannot_change_under_their_signature(worker_client, draft, fields):
     read_success(patch_report(worker_client, draft, signature=SIGNATURE, content=CONTENT))
 
-    response = patch_report(worker_client, draft, content=CONTENT | {"usages": []})
+    response = patch_report(worker_client, draft, **fields)
 
-    assert read_error(response) == (422, "validation_failed")
+    assert read_error(response) == (409, "daily_report_signed")
 
 
-def test_signed_content_can_be_sent_again(worker_client, draft):
-    fields = {"signature": SIGNATURE, "content": CONTENT}
+@pytest.mark.parametrize("signature", [None, SIGNATURE | {"path": "M1 2L3 4"}])
+def test_signed_notes_change_together_with_the_signature(worker_client, draft, signature):
+    read_success(patch_report(worker_client, draft, signature=SIGNATURE, content=CONTENT))
+
+    response = patch_report(worker_client, draft, notes="Nachtrag", signature=signature)
+
+    assert read_success(response)["notes"] == "Nachtrag"
+
+
+def test_signed_fields_can_be_sent_again(worker_client, draft):
+    fields = {"signature": SIGNATURE, "content": CONTENT, "notes": "Estrich", "weather": "rain"}
     read_success(patch_report(worker_client, draft, **fields))
 
     assert patch_report(worker_client, draft, status="submitted", **fields).status_code == 200
