@@ -9,6 +9,7 @@ test("report form and signature", async ({ phone, demo, t, captureScreen }) => {
   await phone.tapButton(t("dailyReports.todayReport"));
   await phone.getControl("radio", t("dailyReports.weathers.cloudy")).click();
   await captureScreen("reports-form");
+  await phone.fillFields({ [t("common.notes")]: "Estrich am Fenster ist noch feucht." });
   // Offline, the stopped timer does not change the shared demo company.
   await phone.goOffline();
   await phone.tapRow(t("dailyReports.signature.title"));
@@ -17,6 +18,8 @@ test("report form and signature", async ({ phone, demo, t, captureScreen }) => {
   await drawSignature(phone);
   await captureScreen("reports-signature");
   await phone.tapButton(t("dailyReports.signature.accept"));
+  await phone.getText(t("dailyReports.signedHint")).scrollIntoViewIfNeeded();
+  await captureScreen("reports-form-locked");
   await phone.getControl("button", t("dailyReports.signature.remove")).scrollIntoViewIfNeeded();
   await captureScreen("reports-form-signed");
 });

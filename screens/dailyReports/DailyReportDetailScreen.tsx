@@ -4,18 +4,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ReportStatusChip } from "./ReportStatusChip";
+import { NotesCard, WeatherRow } from "./ReportTexts";
 import { SignatureCard } from "./SignatureCard";
 import { StoredContentSection } from "./StoredContentSection";
 import { useDaySubtitle } from "./useDaySubtitle";
 import { usePrefilledContent } from "./usePrefilledContent";
 import { usePrintReport } from "./usePrintReport";
-import { WEATHER_ICONS } from "./weatherIcons";
 import {
   AppText,
   Avatar,
   BottomBar,
   Button,
-  Card,
   ListRow,
   MissingRecordScreen,
   RowGroup,
@@ -27,7 +26,6 @@ import {
 import { spacing } from "../../constants/theme";
 import type { ReportContent } from "../../domain/dailyReports/content";
 import type { ReportDay } from "../../domain/dailyReports/days";
-import { isWeatherKey } from "../../domain/dailyReports/weather";
 import { useAction } from "../../hooks/useAction";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCompanyRecord, useIsProjectWritable } from "../../hooks/useRecords";
@@ -36,7 +34,7 @@ import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectDayReport } from "../../store/selectors/dailyReportSelectors";
 import { updateRecord } from "../../store/thunks/writeThunks";
 import type { DailyReport } from "../../types/records";
-import { formatInstant, formatWeather } from "../../utils/siteWorkTexts";
+import { formatInstant } from "../../utils/siteWorkTexts";
 
 interface ReportProps {
   report: DailyReport;
@@ -60,13 +58,7 @@ function ReportFacts({ report }: ReportProps): ReactElement {
           }
         />
       )}
-      {weather !== "" && (
-        <ListRow
-          icon={isWeatherKey(weather) ? WEATHER_ICONS[weather] : "weather-partly-cloudy"}
-          title={formatWeather(weather)}
-          subtitle={t("dailyReports.weather")}
-        />
-      )}
+      {weather !== "" && <WeatherRow weather={weather} />}
     </RowGroup>
   );
 }
@@ -150,14 +142,7 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
           projectId={day.projectId}
           content={content}
         />
-        {report.notes !== "" && (
-          <Card style={styles.notes}>
-            <AppText variant="caption" color="textSecondary">
-              {t("common.notes")}
-            </AppText>
-            <AppText selectable>{report.notes}</AppText>
-          </Card>
-        )}
+        {report.notes !== "" && <NotesCard notes={report.notes} />}
         {report.signature && <SignatureCard signature={report.signature} />}
         {canManage && isWritable && isSubmitted && <ReopenButton report={report} />}
       </ScrollBody>
@@ -168,5 +153,4 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
 
 const styles = StyleSheet.create({
   statusChip: { marginRight: spacing.md },
-  notes: { gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { RecordedSection } from "./RecordedSection";
 import { reportSchema, type ReportValues } from "./reportSchema";
 import { ReportStatusChip } from "./ReportStatusChip";
+import { NotesCard, WeatherRow } from "./ReportTexts";
 import { SignatureField } from "./SignatureField";
 import { StoredContentSection } from "./StoredContentSection";
 import { useDaySubtitle } from "./useDaySubtitle";
@@ -17,9 +18,12 @@ import {
   ChipRow,
   FormScreen,
   FormTextField,
+  Notice,
+  RowGroup,
   SectionHeader,
   showToast,
 } from "../../components";
+import type { ReportContent } from "../../domain/dailyReports/content";
 import { WEATHER_KEYS } from "../../domain/dailyReports/weather";
 import { useAction } from "../../hooks/useAction";
 import { useConfirmedDeletion } from "../../hooks/useConfirmedDeletion";
@@ -44,6 +48,34 @@ function WeatherField(): ReactElement {
       value={value}
       onChange={(weather) => onChange(weather === value ? "" : weather)}
     />
+  );
+}
+
+interface SignedSectionsProps {
+  projectId: string;
+  content: ReportContent;
+}
+
+function SignedSections({ projectId, content }: SignedSectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const [weather, notes] = useWatch<ReportValues, ["weather", "notes"]>({
+    name: ["weather", "notes"],
+  });
+  return (
+    <>
+      <Notice icon="lock-outline" message={t("dailyReports.signedHint")} />
+      {weather !== "" && (
+        <RowGroup>
+          <WeatherRow weather={weather} />
+        </RowGroup>
+      )}
+      <StoredContentSection
+        title={t("dailyReports.signedContent")}
+        projectId={projectId}
+        content={content}
+      />
+      {notes !== "" && <NotesCard notes={notes} />}
+    </>
   );
 }
 
@@ -77,6 +109,11 @@ export function DailyReportFormScreen({
       showToast(t("dailyReports.draftSaved"));
     })(),
   );
+
+  /** The notes must be valid before the signature locks them. */
+  async function prepareSigning(): Promise<boolean> {
+    return (await form.trigger(undefined, { shouldFocus: true })) && editor.stopOwnTimer();
+  }
 
   const barActions = (
     <>
@@ -112,19 +149,17 @@ export function DailyReportFormScreen({
       onSaved={() => navigation.dispatch(StackActions.replace("DailyReportDetail", day))}
       onDelete={deleteDraft}
     >
-      <SectionHeader title={t("dailyReports.weather")} />
-      <WeatherField />
       {signedContent ? (
-        <StoredContentSection
-          title={t("dailyReports.signedContent")}
-          projectId={day.projectId}
-          content={signedContent}
-        />
+        <SignedSections projectId={day.projectId} content={signedContent} />
       ) : (
-        <RecordedSection day={day} />
+        <>
+          <SectionHeader title={t("dailyReports.weather")} />
+          <WeatherField />
+          <RecordedSection day={day} />
+          <FormTextField control={form.control} name="notes" label={t("common.notes")} multiline />
+        </>
       )}
-      <FormTextField control={form.control} name="notes" label={t("common.notes")} multiline />
-      <SignatureField day={day} onBeforeSigning={editor.stopOwnTimer} />
+      <SignatureField day={day} onBeforeSigning={prepareSigning} />
     </FormScreen>
   );
 }

@@ -5,7 +5,8 @@ import { DailyReportDetailScreen } from "./DailyReportDetailScreen";
 import { DailyReportFormScreen } from "./DailyReportFormScreen";
 import { DailyReportListScreen } from "./DailyReportListScreen";
 import { SignatureScreen } from "./SignatureScreen";
-import { listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
+import { MAX_NOTE_LENGTH } from "../../constants/limits";
+import { fillFields, listQueuedRequests, pressButton, pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 import {
   buildDailyReport,
@@ -19,6 +20,8 @@ import { installFakeClock } from "../../test/timeFactories";
 installFakeClock("10:00");
 
 const CLOSED_SITE = { ...SITE, status: "done" };
+const SIGNATURE = { signerName: "Weber", path: "M1 1L2 2", signedAt: "2027-01-05T15:00:00Z" };
+const DRAFT_FIELDS = { status: "draft", submittedAt: null, weather: "rain", notes: "Damp screed" };
 
 function renderDay(Screen, records = {}, role = "worker") {
   return renderScreen(Screen, {
@@ -37,13 +40,21 @@ describe("form", () => {
   });
 
   it("leaves out material that was logged after the customer signed", async () => {
-    const signature = { signerName: "Weber", path: "M1 1L2 2", signedAt: "2027-01-05T15:00:00Z" };
-    const dailyReports = [buildDailyReport({ status: "draft", signature, submittedAt: null })];
+    const dailyReports = [buildDailyReport({ ...DRAFT_FIELDS, signature: SIGNATURE })];
 
     await renderDay(DailyReportFormScreen, { dailyReports, usages: [buildUsage()] });
 
     expect(screen.getByText("As signed by the customer")).toBeVisible();
     expect(screen.queryByText("Tile adhesive")).toBeNull();
+  });
+
+  it("asks for no signature under notes that are too long to save", async () => {
+    await renderDay(DailyReportFormScreen);
+
+    await fillFields({ Notes: "x".repeat(MAX_NOTE_LENGTH + 1) });
+    await pressButton(/Customer signature/);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/characters/);
   });
 
   it("saves into the day's existing draft", async () => {
@@ -75,6 +86,51 @@ describe("form", () => {
     await pressButton("Submit report");
 
     expect(listQueuedRequests(phone)).toEqual([]);
+  });
+});
+
+describe("signed draft", () => {
+  const signedDraft = buildDailyReport({ ...DRAFT_FIELDS, signature: SIGNATURE });
+
+  it("shows its notes without a field to edit them", async () => {
+    await renderDay(DailyReportFormScreen, { dailyReports: [signedDraft] });
+
+    expect(screen.getByText("Damp screed")).toBeVisible();
+    expect(screen.queryByLabelText("Notes")).toBeNull();
+  });
+
+  it("shows its weather without the choices", async () => {
+    await renderDay(DailyReportFormScreen, { dailyReports: [signedDraft] });
+
+    expect(screen.getByText("Rain")).toBeVisible();
+    expect(screen.queryByRole("radio")).toBeNull();
+  });
+
+  it("can be edited after its signature is removed", async () => {
+    await renderDay(DailyReportFormScreen, { dailyReports: [signedDraft] });
+
+    await pressButton("Remove signature");
+    await pressButton("Remove");
+
+    expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Damp screed");
+  });
+
+  it("is saved with the weather and notes that the customer saw", async () => {
+    const { content } = signedDraft;
+    const phone = await renderScreen(DailyReportFormScreen, {
+      params: { ...REPORT_DAY, signature: SIGNATURE, content },
+      records: {
+        projects: [SITE],
+        dailyReports: [buildDailyReport({ ...DRAFT_FIELDS, content: null })],
+      },
+    });
+
+    await pressButton("More actions");
+    await pressButton(/Save as draft/);
+
+    expect(listQueuedRequests(phone).map(({ body }) => body)).toEqual([
+      { weather: "rain", notes: "Damp screed", signature: SIGNATURE, content },
+    ]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type ReportValues, toReportValues } from "./reportSchema";
+import { pickReportChanges, type ReportValues, toReportValues } from "./reportSchema";
 import { useConfirm } from "../../components";
 import { MAX_LIST_LENGTH } from "../../constants/limits";
 import { buildReportContent, type ReportContent } from "../../domain/dailyReports/content";
@@ -16,7 +16,6 @@ import { selectDayRecords, selectDayReport } from "../../store/selectors/dailyRe
 import { selectCompanyTable } from "../../store/selectors/recordSelectors";
 import type { ProjectRecordEditorParams } from "../../types/navigation";
 import type { DailyReport } from "../../types/records";
-import { pickChangedFields } from "../../utils/collections";
 import { useStopTimer } from "../time/useStopTimer";
 
 /** Without a record, `date` defaults to today and `memberId` to the current member. */
@@ -63,7 +62,7 @@ export function useReportEditor(params: ReportEditorParams): ReportEditor {
     }
     await saveWrite(
       report
-        ? buildUpdateWrite("dailyReports", report, pickChangedFields(report, fields))
+        ? buildUpdateWrite("dailyReports", report, pickReportChanges(report, fields))
         : buildCreateWrite("dailyReports", { id: recordId, ...day, ...fields }),
     );
   }
