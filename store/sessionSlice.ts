@@ -38,7 +38,11 @@ export const sessionSlice = createSlice({
       account: null,
       expiredEmail: payload.expiredEmail,
     }),
+    emailChanged: (state, { payload }: PayloadAction<string>) => ({
+      ...state,
+      account: state.account && { ...state.account, email: payload },
+    }),
   },
 });
 
-export const { sessionOpened, sessionClosed } = sessionSlice.actions;
+export const { sessionOpened, sessionClosed, emailChanged } = sessionSlice.actions;

@@ -65,6 +65,20 @@ test("a changed password works after signing out", async ({ phone, owner }) => {
   await expect(phone.getText("No projects yet")).toBeVisible();
 });
 
+test("a changed e-mail address works after signing out", async ({ phone, owner }) => {
+  const newEmail = `new-${owner.session.member.email}`;
+  await phone.openAs(owner);
+  await openSettings(phone, "Change e-mail address");
+
+  await phone.fillFields({ "New e-mail address": newEmail, "Current password": PASSWORD });
+  await phone.tapButton("Change e-mail address");
+  await phone.tapButton("Sign out");
+  await phone.fillFields({ "E-mail": newEmail, Password: PASSWORD });
+  await phone.tapButton("Sign in");
+
+  await expect(phone.getText("No projects yet")).toBeVisible();
+});
+
 test("the chosen language survives a restart", async ({ phone, owner }) => {
   await phone.openAs(owner);
   await openSettings(phone, "Language");

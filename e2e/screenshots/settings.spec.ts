@@ -1,3 +1,4 @@
+import { PASSWORD } from "../support/factories";
 import { test } from "../support/screenshotFixtures";
 import { openSettings, restartLocked } from "../support/settings";
 
@@ -7,6 +8,7 @@ const TITLE_KEYS_BY_SCREENSHOT = {
   "settings-terms": "settings.terms.title",
   "settings-numbering": "settings.numbering.title",
   "settings-about": "settings.about.title",
+  "account-email": "account.email.title",
   "account-password": "account.password.title",
   "account-data-protection": "account.privacy.title",
 } as const;
@@ -24,6 +26,18 @@ test("settings of an owner", async ({ phone, demo, t, captureScreen }) => {
   await captureScreen("account-last-owner");
   await phone.tapRow(t("account.deleteCompany.action"));
   await captureScreen("account-delete-company");
+});
+
+test("e-mail address that is taken", async ({ phone, owner, demo, t, captureScreen }) => {
+  await phone.openAs(owner);
+  await openSettings(phone, t("account.email.title"));
+  await phone.fillFields({
+    [t("account.email.new")]: demo.staff.anna.session.member.email,
+    [t("account.password.current")]: PASSWORD,
+  });
+  await phone.tapButton(t("account.email.title"));
+  await phone.getText(t("errors.codes.email_taken")).waitFor();
+  await captureScreen("account-email-taken");
 });
 
 test("settings of the office", async ({ phone, demo, t, captureScreen }) => {

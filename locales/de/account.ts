@@ -5,6 +5,13 @@ export const account = {
   whatGoes: "Das wird gelöscht",
   localChanges_one: "1 Änderung ist noch nicht auf dem Server und ginge verloren.",
   localChanges_other: "{{count}} Änderungen sind noch nicht auf dem Server und gingen verloren.",
+  email: {
+    title: "E-Mail-Adresse ändern",
+    current: "Aktuelle Adresse",
+    new: "Neue E-Mail-Adresse",
+    hint: "Damit melden Sie sich künftig an. Bitte auf Tippfehler prüfen.",
+    changed: "E-Mail-Adresse geändert",
+  },
   password: {
     title: "Passwort ändern",
     current: "Aktuelles Passwort",

@@ -5,6 +5,13 @@ export const account = {
   whatGoes: "What is deleted",
   localChanges_one: "1 change has not reached the server and would be lost.",
   localChanges_other: "{{count}} changes have not reached the server and would be lost.",
+  email: {
+    title: "Change e-mail address",
+    current: "Current address",
+    new: "New e-mail address",
+    hint: "You sign in with it from now on. Check the spelling.",
+    changed: "E-mail address changed",
+  },
   password: {
     title: "Change password",
     current: "Current password",

@@ -29,6 +29,11 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           <ProfileRow />
           <ListRow
+            icon="email-outline"
+            title={t("account.email.title")}
+            onPress={() => navigation.navigate("ChangeEmail")}
+          />
+          <ListRow
             icon="key-outline"
             title={t("account.password.title")}
             onPress={() => navigation.navigate("ChangePassword")}
