@@ -4,7 +4,7 @@ import csv
 import io
 from datetime import date
 from decimal import Decimal
-from itertools import islice
+from itertools import accumulate, islice
 from zipfile import BadZipFile, ZipFile
 
 import charset_normalizer
@@ -40,6 +40,15 @@ def check_unpacked_size(archive: ZipFile) -> None:
 def check_row_count(row_count: int, *, limit: int = MAX_IMPORT_ROWS) -> None:
     if row_count > limit:
         raise UnreadableFileError(FileProblem.TOO_MANY_ROWS, limit=MAX_IMPORT_ROWS)
+
+
+def check_csv_row_count(content: bytes) -> None:
+    """Count the rows in the bytes, because detecting the encoding of 200 MB takes many seconds."""
+    # A line ends a row unless it ends inside quotes, that is, after an odd number of them.
+    quote_counts = accumulate(line.count(b'"') for line in io.BytesIO(content))
+    row_ends = (quote_count for quote_count in quote_counts if quote_count % 2 == 0)
+    for row_count, _ in enumerate(row_ends, start=1):
+        check_row_count(row_count, limit=MAX_GRID_ROW_COUNT)
 
 
 def score_delimiter(text: str, delimiter: str) -> int:
@@ -97,4 +106,5 @@ def read_grids(content: bytes) -> dict[str, Grid]:
     """Return the file's grids by worksheet name. A CSV file has one, with an empty name."""
     if content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE)):
         return read_workbook_grids(content)
+    check_csv_row_count(content)
     return {"": read_csv_grid(decode_text(content))}

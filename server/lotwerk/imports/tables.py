@@ -74,14 +74,18 @@ def read_table(
         for index, cell in enumerate(header)
     ]
 
+    cells_by_number = {
+        number: cells
+        for number, cells in enumerate(body, start=header_index + 2)
+        if cells != header and any(map(get_cell_text, cells))
+    }
+    check_row_count(len(cells_by_number))
     rows: list[Row] = []
-    for number, cells in enumerate(body, start=header_index + 2):
-        if cells != header and any(map(get_cell_text, cells)):
-            try:
-                rows.append(build_row(number, cells, report.columns))
-            except RowError as error:
-                report.add_skipped_row(number, error)
-    check_row_count(len(rows))
+    for number, cells in cells_by_number.items():
+        try:
+            rows.append(build_row(number, cells, report.columns))
+        except RowError as error:
+            report.add_skipped_row(number, error)
     return rows
 
 

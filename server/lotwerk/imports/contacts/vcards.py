@@ -112,6 +112,8 @@ def read_card(number: int, card_text: str) -> Row:
 
 def read_vcards(content: bytes, report: ImportReport) -> list[Row]:
     """Parse one card at a time, because vobject gives up on a file at its first damaged card."""
+    # Refuses most oversized files before the slow detection of their encoding.
+    check_row_count(content.count(b"BEGIN:VCARD"))
     card_texts = CARD_START_PATTERN.split(decode_text(content))[1:]
     check_row_count(len(card_texts))
     rows: list[Row] = []

@@ -14,9 +14,12 @@ from lotwerk.imports.datanorm.records import Entry, parse_record
 from lotwerk.imports.problems import FileProblem, RowError, RowProblem, UnreadableFileError
 from lotwerk.imports.schemas import ImportReport
 from lotwerk.imports.sheets import ZIP_SIGNATURE, check_unpacked_size
+from lotwerk.input_limits import MAX_SUPPLIER_ARTICLES
 from lotwerk.text import normalize_text
+from lotwerk.validation import require_count_within_limit
 
 MAX_LINE_BYTES = 4096
+COUNTING_CHUNK_BYTES = 1024 * 1024
 ENCODING_SAMPLE_LINE_COUNT = 200
 V4_HEADER_PATTERN = re.compile(r"V.\d{6}(?P<supplier>.{40}).*04(?P<currency>[A-Z]{3})?")
 V5_HEADER_PATTERN = re.compile(r"V;050;[^;]*;[^;]*;(?P<currency>[^;]*);?(?P<supplier>[^;]{0,40}).*")
@@ -62,6 +65,16 @@ def open_member_files(upload: IO[bytes]) -> Iterator[tuple[str, IO[bytes]]]:
                     yield normalize_text(member.filename), file
 
 
+def count_new_article_records(upload: IO[bytes]) -> int:
+    """Search whole chunks, which is about a hundred times faster than parsing the records."""
+    record_count = 0
+    for _, file in open_member_files(upload):
+        file.seek(0)
+        while lines := file.read(COUNTING_CHUNK_BYTES) + file.readline(MAX_LINE_BYTES):
+            record_count += (b"\n" + lines).count(b"\nA;N;")
+    return record_count
+
+
 def read_file_entries(
     file_name: str, file: IO[bytes], report: ImportReport
 ) -> Iterator[tuple[int, Entry]]:
@@ -85,8 +98,10 @@ def read_file_entries(
 
 
 def read_entries(upload: IO[bytes], report: ImportReport) -> Iterator[tuple[int, Entry]]:
-    """Yield each entry with its line number. Raises only `UnreadableFileError`."""
+    """Yield each entry with its line number. Raises only `InvalidInputError`."""
     try:
+        record_count = count_new_article_records(upload)
+        require_count_within_limit("article_count", record_count, limit=MAX_SUPPLIER_ARTICLES)
         for file_name, file in open_member_files(upload):
             yield from read_file_entries(file_name, file, report)
     # zipfile reports encryption, unknown compression and truncation with built-in errors.
