@@ -7,7 +7,7 @@ from lotwerk.catalog_items.schemas import CatalogItemCreate, CatalogItemRead, Ca
 from lotwerk.catalog_items.service import (
     apply_item_changes,
     delete_and_unlink_item,
-    insert_catalog_items,
+    insert_catalog_item,
 )
 from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
@@ -34,7 +34,7 @@ async def get_catalog_item(catalog_item_id: UUID, transaction: MemberSnapshot) -
 async def create_catalog_item(
     payload: CatalogItemCreate, transaction: OfficeTransaction
 ) -> CatalogItemRead:
-    [catalog_item] = await insert_catalog_items(transaction, payloads=[payload])
+    catalog_item = await insert_catalog_item(transaction, payload=payload)
     return serialize_record(transaction, CatalogItemRead, catalog_item)
 
 

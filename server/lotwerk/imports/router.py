@@ -1,8 +1,8 @@
-"""An import is one transaction. A dry run reports what it would do, and rolls back."""
+"""An import is one transaction. A dry run reports what it would do, and stores nothing."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from collections.abc import Callable
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form, Query, UploadFile
@@ -21,17 +21,15 @@ from lotwerk.imports.contacts.merge import merge_contacts
 from lotwerk.imports.contacts.reader import read_contacts
 from lotwerk.imports.datanorm.merge import import_datanorm
 from lotwerk.imports.schemas import ImportReport, TableOptions
+from lotwerk.imports.storage import Fields, load_rows, save_rows
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
+from lotwerk.records.models import Record
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import WriteTransaction, begin_read, begin_write
+from lotwerk.records.transactions import begin_read, begin_write
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["imports"])
-
-
-class DryRunError(Exception):
-    """Rolls the transaction of a dry run back."""
 
 
 async def authorize_import(resources: AppResources, claims: AccessClaims) -> Company:
@@ -41,17 +39,25 @@ async def authorize_import(resources: AppResources, claims: AccessClaims) -> Com
         return transaction.company
 
 
-@asynccontextmanager
-async def begin_import(
-    resources: AppResources, claims: AccessClaims, *, is_dry_run: bool
-) -> AsyncIterator[WriteTransaction]:
-    with suppress(DryRunError):
-        async with begin_write(resources, claims) as transaction:
-            # The role may have changed while the file was parsed.
-            require_office(transaction.member)
-            yield transaction
-            if is_dry_run:
-                raise DryRunError
+async def apply_import(
+    resources: AppResources,
+    claims: AccessClaims,
+    model: type[Record],
+    merge_rows: Callable[[list[Fields]], list[Fields]],
+    *,
+    is_dry_run: bool,
+) -> None:
+    """`merge_rows` takes the stored rows and returns the new and changed ones, in a thread."""
+    if is_dry_run:
+        async with begin_read(resources, claims) as snapshot:
+            stored_rows = await load_rows(snapshot, model)
+        await asyncio.to_thread(merge_rows, stored_rows)
+        return
+    async with begin_write(resources, claims) as transaction:
+        # The role may have changed while the file was parsed.
+        require_office(transaction.member)
+        changed_rows = await asyncio.to_thread(merge_rows, await load_rows(transaction, model))
+        await save_rows(transaction, model, changed_rows)
 
 
 ImportingCompany = Annotated[Company, Depends(authorize_import)]
@@ -76,8 +82,14 @@ async def import_contacts(
         options=options or TableOptions(),
         default_country_code=company.country_code,
     )
-    async with begin_import(resources, claims, is_dry_run=is_dry_run) as transaction:
-        await merge_contacts(transaction, report, payloads=payloads)
+    merge_rows = partial(
+        merge_contacts,
+        report=report,
+        payloads=payloads,
+        default_country_code=company.country_code,
+        now=resources.get_current_time(),
+    )
+    await apply_import(resources, claims, Contact, merge_rows, is_dry_run=is_dry_run)
     return report
 
 
@@ -93,8 +105,8 @@ async def import_catalog_items(
     payloads = await asyncio.to_thread(
         read_catalog_items, await file.read(), report, options=options or TableOptions()
     )
-    async with begin_import(resources, claims, is_dry_run=is_dry_run) as transaction:
-        await merge_catalog_items(transaction, report, payloads=payloads)
+    merge_rows = partial(merge_catalog_items, report=report, payloads=payloads)
+    await apply_import(resources, claims, CatalogItem, merge_rows, is_dry_run=is_dry_run)
     return report
 
 

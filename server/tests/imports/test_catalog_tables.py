@@ -1,5 +1,6 @@
 import pytest
 
+from tests.clients import read_success
 from tests.factories import create_catalog_item, list_records
 from tests.imports.requests import build_workbook, post_import, run_import
 
@@ -80,6 +81,25 @@ def test_row_with_known_code_updates_item(owner_client):
     import_rows(owner_client, "F-1;Fliesen;qm;35")
 
     assert list_item_values(owner_client, "unitPrice") == ["35.00"]
+
+
+@pytest.mark.parametrize(("formula", "expected_formula"), [("", "l"), ("2*l", "2*l")])
+def test_only_default_formula_follows_imported_unit(owner_client, formula, expected_formula):
+    create_catalog_item(owner_client, code="F-1", unit="m2", formula=formula)
+
+    import_rows(owner_client, "F-1;Fliesen;lfm;35")
+
+    assert list_item_values(owner_client, "formula") == [expected_formula]
+
+
+def test_updated_item_reaches_the_feed(owner_client):
+    item = create_catalog_item(owner_client, code="F-1")
+    cursor = read_success(owner_client.get("/sync"))["cursor"]
+
+    import_rows(owner_client, "F-1;Fliesen;qm;35")
+
+    feed = read_success(owner_client.get("/sync", params={"cursor": cursor}))
+    assert [record["id"] for record in feed["records"]["catalogItems"]] == [item["id"]]
 
 
 def test_row_without_code_is_not_imported_twice(owner_client):

@@ -178,6 +178,16 @@ def test_export_imports_again_unchanged(owner_client, other_company_client, lang
     assert imported | {"id": contact["id"]} == contact
 
 
+@pytest.mark.parametrize(("city", "expected_latitude"), [("Hanau", 50.1), ("Mainz", None)])
+def test_coordinates_are_cleared_when_address_changes(owner_client, city, expected_latitude):
+    create_contact(owner_client, name="Petra Weber", city="Hanau", lat=50.1, lng=8.9)
+
+    run_import(owner_client, "contacts", f"Name;Ort;Notizen\nPetra Weber;{city};Hund im Hof")
+
+    [contact] = list_records(owner_client, "/contacts")
+    assert contact["lat"] == expected_latitude
+
+
 def test_row_is_skipped_when_merged_notes_exceed_limit(owner_client):
     create_contact(owner_client, name="Petra Weber", notes="x" * MAX_NOTE_LENGTH)
 

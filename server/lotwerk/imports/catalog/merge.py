@@ -1,47 +1,58 @@
 """Creates imported catalogue items, or updates the existing items that they are."""
 
-from lotwerk.catalog_items.models import CatalogItem
+from uuid import UUID
+
 from lotwerk.catalog_items.schemas import CatalogItemCreate
-from lotwerk.catalog_items.service import apply_item_changes, insert_catalog_items
+from lotwerk.catalog_items.service import (
+    build_item_fields,
+    require_catalog_capacity,
+    resolve_changed_formula,
+)
 from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.schemas import ImportReport
-from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import WriteTransaction
+from lotwerk.imports.storage import Fields
 
 
-def get_name_key(item: CatalogItem | CatalogItemCreate) -> str:
-    return f"{item.name.casefold()}\n{item.unit}\n{item.trade}"
+def get_name_key(item: Fields) -> str:
+    return f"{item['name'].casefold()}\n{item['unit']}\n{item['trade']}"
 
 
-async def merge_catalog_items(
-    transaction: WriteTransaction, report: ImportReport, *, payloads: dict[int, CatalogItemCreate]
-) -> None:
-    """An item is identified by its code or, in a row without one, by its name, unit and trade."""
-    items = await find_visible_records(transaction, CatalogItem)
+def merge_catalog_items(
+    items: list[Fields], *, report: ImportReport, payloads: dict[int, CatalogItemCreate]
+) -> list[Fields]:
+    """Return the items that `payloads` create or change.
+
+    An item is identified by its code or, in a row without one, by its name, unit and trade.
+    """
     # Items without a code come last, so that they win a name that a coded item has too.
     items_by_key = {
-        get_name_key(item): item for item in sorted(items, key=lambda item: not item.code)
+        get_name_key(item): item for item in sorted(items, key=lambda item: not item["code"])
     }
-    items_by_key |= {item.code: item for item in items if item.code}
-    new_payloads: list[CatalogItemCreate] = []
+    items_by_key |= {item["code"]: item for item in items if item["code"]}
+    # One row can name an item by its code, and another by its name.
+    changed_items: dict[UUID, Fields] = {}
     previous_keys: set[str] = set()
 
     for row_number, payload in payloads.items():
-        key = payload.code or get_name_key(payload)
+        key = payload.code or get_name_key(dict(payload))
         if key in previous_keys:
             report.add_skipped_row(
                 row_number, RowError(RowProblem.DUPLICATE, value=payload.code or payload.name)
             )
         elif item := items_by_key.get(key):
             imported = payload.model_dump(exclude_unset=True)
-            changes = {
-                name: value for name, value in imported.items() if value != getattr(item, name)
-            }
-            report.count_match(has_changes=bool(changes))
-            if changes:
-                await apply_item_changes(transaction, item, changes=imported)
+            has_changes = any(value != item[name] for name, value in imported.items())
+            report.count_match(has_changes=has_changes)
+            if has_changes:
+                formula = resolve_changed_formula(
+                    imported, previous_formula=item["formula"], previous_unit=item["unit"]
+                )
+                item.update(imported, formula=formula)
+                changed_items[item["id"]] = item
         else:
-            new_payloads.append(payload)
+            changed_items[payload.id] = build_item_fields(payload)
+            report.created_count += 1
         previous_keys.add(key)
 
-    report.created_count = len(await insert_catalog_items(transaction, payloads=new_payloads))
+    require_catalog_capacity(item_count=len(items) + report.created_count)
+    return list(changed_items.values())

@@ -1,20 +1,15 @@
 """Creates imported contacts, or updates the existing contacts that they are."""
 
 from collections import defaultdict
-from typing import Any
+from datetime import datetime
 
-from lotwerk.addresses import clear_outdated_coordinates
-from lotwerk.contacts.models import Contact
+from lotwerk.addresses import ADDRESS_FIELD_NAMES
 from lotwerk.contacts.schemas import ContactCreate
 from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.schemas import ImportReport
+from lotwerk.imports.storage import Fields
 from lotwerk.imports.values import normalize_keyword
 from lotwerk.input_limits import MAX_LIST_LENGTH, MAX_NOTE_LENGTH
-from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import WriteTransaction
-from lotwerk.records.writes import insert_records, update_record
-
-Fields = dict[str, Any]
 
 # "+49 171 3920045" and "0171/3920045" agree in their last digits.
 COMPARED_PHONE_DIGIT_COUNT = 8
@@ -56,59 +51,61 @@ def list_changes(existing: Fields, imported: Fields) -> Fields:
     return {name: value for name, value in merged.items() if value != existing[name]}
 
 
-def find_best_match(namesakes: list[Contact], payload: ContactCreate) -> Contact | None:
-    fields = payload.model_dump(exclude={"id"})
-    matches = [contact for contact in namesakes if is_same_contact(vars(contact), fields)]
+def find_best_match(namesakes: list[Fields], fields: Fields) -> Fields | None:
+    matches = [contact for contact in namesakes if is_same_contact(contact, fields)]
     return max(
         matches,
-        key=lambda contact: sum(getattr(contact, name) == value for name, value in fields.items()),
+        key=lambda contact: sum(contact[name] == value for name, value in fields.items()),
         default=None,
     )
 
 
-async def merge_row(
-    transaction: WriteTransaction,
-    report: ImportReport,
-    contact: Contact,
-    *,
-    row_number: int,
-    imported: Fields,
-) -> None:
-    changes = list_changes(vars(contact), imported)
+def merge_row(
+    contact: Fields, report: ImportReport, *, row_number: int, imported: Fields
+) -> Fields | None:
+    """Return the changed contact, or None if it stays as it is."""
+    changes = list_changes(contact, imported)
     if any(len(changes.get(name, "")) > limit for name, limit in MAX_MERGED_LENGTHS.items()):
-        report.add_skipped_row(row_number, RowError(RowProblem.TOO_LONG, value=contact.name))
-        return
+        report.add_skipped_row(row_number, RowError(RowProblem.TOO_LONG, value=contact["name"]))
+        return None
     report.count_match(has_changes=bool(changes))
-    if changes:
-        await update_record(transaction, contact, clear_outdated_coordinates(contact, changes))
+    if changes.keys() & ADDRESS_FIELD_NAMES:
+        changes |= {"lat": None, "lng": None}
+    return contact | changes if changes else None
 
 
-async def merge_contacts(
-    transaction: WriteTransaction, report: ImportReport, *, payloads: dict[int, ContactCreate]
-) -> None:
-    unmatched_by_name: defaultdict[str, list[Contact]] = defaultdict(list)
-    for existing in await find_visible_records(transaction, Contact):
-        unmatched_by_name[normalize_keyword(existing.name)].append(existing)
-    new_contacts: list[Contact] = []
+def merge_contacts(
+    contacts: list[Fields],
+    *,
+    report: ImportReport,
+    payloads: dict[int, ContactCreate],
+    default_country_code: str,
+    now: datetime,
+) -> list[Fields]:
+    """Return the contacts that `payloads` create or change."""
+    unmatched_by_name: defaultdict[str, list[Fields]] = defaultdict(list)
+    for existing in contacts:
+        unmatched_by_name[normalize_keyword(existing["name"])].append(existing)
+    changed_contacts: list[Fields] = []
     previous_rows: set[str] = set()
 
     for row_number, payload in payloads.items():
-        imported = payload.model_dump(exclude_unset=True)
+        fields, imported = payload.model_dump(), payload.model_dump(exclude_unset=True)
+        row_key = repr(imported)
         namesakes = unmatched_by_name[normalize_keyword(payload.name)]
-        if contact := find_best_match(namesakes, payload):
+        if contact := find_best_match(namesakes, fields):
             namesakes.remove(contact)
-            await merge_row(transaction, report, contact, row_number=row_number, imported=imported)
-        elif repr(imported) in previous_rows:
+            if merged := merge_row(contact, report, row_number=row_number, imported=imported):
+                changed_contacts.append(merged)
+        elif row_key in previous_rows:
             report.add_skipped_row(row_number, RowError(RowProblem.DUPLICATE, value=payload.name))
         else:
             defaults = {
-                "country_code": transaction.company.country_code,
+                "country_code": default_country_code,
                 "is_business": bool(payload.company),
+                "created_at": now,
             }
-            new_contacts.append(
-                Contact(**payload.model_dump() | defaults | imported, created_at=transaction.now)
-            )
-        previous_rows.add(repr(imported))
-
-    report.created_count = len(new_contacts)
-    await insert_records(transaction, new_contacts)
+            changed_contacts.append(fields | defaults | imported)
+            report.created_count += 1
+        previous_rows.add(row_key)
+    return changed_contacts
