@@ -54,14 +54,18 @@ const getSearchText = weakMapMemoize((item: CatalogItem) =>
 );
 
 /** Sorts by kind, then by name. Comparing search texts is much cheaper than using a collator. */
-export const sortCatalog = weakMapMemoize(
-  (items: readonly CatalogItem[]): readonly CatalogItem[] => {
-    const itemsByKind = groupBy(sortBy(items, getSearchText), ({ kind }) => kind);
-    return ITEM_KINDS.flatMap((kind) => itemsByKind.get(kind) ?? []);
-  },
-);
+export function sortCatalog(items: readonly CatalogItem[]): CatalogItem[] {
+  const itemsByKind = groupBy(sortBy(items, getSearchText), ({ kind }) => kind);
+  return ITEM_KINDS.flatMap((kind) => itemsByKind.get(kind) ?? []);
+}
 
-export function searchCatalog(items: readonly CatalogItem[], query: string): CatalogItem[] {
+export function searchCatalog(
+  items: readonly CatalogItem[],
+  query: string,
+): readonly CatalogItem[] {
+  if (query === "") {
+    return items;
+  }
   const isMatch = createSearchMatcher(query);
   return items.filter((item) => isMatch(getSearchText(item)));
 }

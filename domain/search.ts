@@ -37,6 +37,9 @@ export function createItemSearch<Item extends object>(
   }
 
   return (items, query) => {
+    if (query === "") {
+      return items;
+    }
     const isMatch = createSearchMatcher(query);
     return items.filter((item) => isMatch(getSearchText(item)));
   };

@@ -4,7 +4,7 @@ import { v4 as createUuid } from "uuid";
 import { useAppSelector, useAppStore } from "./useStore";
 import { COMPANY_SCOPE_ID } from "../constants/collections";
 import { selectWriteRecord, selectWrites } from "../store/selectors/queueSelectors";
-import { selectTable } from "../store/selectors/recordSelectors";
+import { selectRecord } from "../store/selectors/recordSelectors";
 import { correctRejectedWrite } from "../store/thunks/rejectionThunks";
 import { enqueueWrite } from "../store/thunks/writeThunks";
 import type { RecordEditorParams } from "../types/navigation";
@@ -33,8 +33,8 @@ export function useRecordEditor<C extends CollectionName>(
   const store = useAppStore();
   const { rejectedWriteId, projectId: scopeId = COMPANY_SCOPE_ID } = params;
   const [recordId] = useState(() => params.recordId ?? createUuid());
-  const currentRecord = useAppSelector(
-    (state) => selectTable(state, collection, scopeId)[recordId],
+  const currentRecord = useAppSelector((state) =>
+    selectRecord(state, collection, scopeId, recordId),
   );
   const [savedRecord] = useState(currentRecord);
   const [initialRecord] = useState(() =>

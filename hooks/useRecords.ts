@@ -1,11 +1,13 @@
 import { useMemo } from "react";
 
 import { useAppSelector } from "./useStore";
+import { COMPANY_SCOPE_ID } from "../constants/collections";
 import { isProjectClosed } from "../domain/projects";
 import {
   selectCompanyRecords,
   selectCompanyTable,
   selectProjectRecords,
+  selectRecord,
   selectTable,
 } from "../store/selectors/recordSelectors";
 import type {
@@ -34,7 +36,9 @@ export function useCompanyRecord<C extends CompanyCollectionName>(
   collection: C,
   recordId: string | null | undefined,
 ): RecordOf<C> | undefined {
-  return useAppSelector((state) => selectCompanyTable(state, collection)[recordId ?? ""]);
+  return useAppSelector((state) =>
+    selectRecord(state, collection, COMPANY_SCOPE_ID, recordId ?? ""),
+  );
 }
 
 export function useProjectRecords<C extends ProjectCollectionName>(
@@ -57,12 +61,12 @@ export function useProjectRecord<C extends ProjectCollectionName>(
   projectId: string,
   recordId: string | null | undefined,
 ): RecordOf<C> | undefined {
-  return useAppSelector((state) => selectTable(state, collection, projectId)[recordId ?? ""]);
+  return useAppSelector((state) => selectRecord(state, collection, projectId, recordId ?? ""));
 }
 
 export function useIsProjectWritable(projectId: string): boolean {
   return useAppSelector((state) => {
-    const project = selectCompanyTable(state, "projects")[projectId];
+    const project = selectRecord(state, "projects", COMPANY_SCOPE_ID, projectId);
     return project !== undefined && !isProjectClosed(project);
   });
 }

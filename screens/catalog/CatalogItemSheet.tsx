@@ -6,8 +6,9 @@ import { StyleSheet } from "react-native";
 import { CatalogItemRow } from "./CatalogItemRow";
 import { AppText, BarControls, BottomSheet, Button, SearchField } from "../../components";
 import { spacing } from "../../constants/theme";
-import { ITEM_KINDS, type ItemKind, searchCatalog, sortCatalog } from "../../domain/catalog";
-import { useCompanyRecords } from "../../hooks/useRecords";
+import { ITEM_KINDS, type ItemKind, searchCatalog } from "../../domain/catalog";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectSortedCatalog } from "../../store/selectors/listSelectors";
 import type { CatalogItem } from "../../types/records";
 import { sortBy } from "../../utils/collections";
 
@@ -46,7 +47,7 @@ export function CatalogItemSheet({
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const catalog = sortCatalog(useCompanyRecords("catalogItems"));
+  const catalog = useAppSelector(selectSortedCatalog);
   const items = useMemo(
     () =>
       moveRecentItemsFirst(

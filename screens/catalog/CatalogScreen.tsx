@@ -15,10 +15,11 @@ import {
   SearchField,
   TopBar,
 } from "../../components";
-import { searchCatalog, sortCatalog } from "../../domain/catalog";
+import { searchCatalog } from "../../domain/catalog";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useCompanyRecords } from "../../hooks/useRecords";
 import { usePermissions } from "../../hooks/useSession";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectSortedCatalog } from "../../store/selectors/listSelectors";
 import type { CatalogItem } from "../../types/records";
 import { groupBy, sortByName } from "../../utils/collections";
 import { ImportMenu } from "../imports/ImportMenu";
@@ -30,9 +31,8 @@ function useCatalogSections(catalog: readonly CatalogItem[]): CatalogSection[] {
   const { t } = useTranslation();
   const { formatTrade } = useFormatter();
   return useMemo(() => {
-    const items = sortCatalog(catalog);
     const itemsByTrade = groupBy(
-      items.filter((item) => item.active),
+      catalog.filter((item) => item.active),
       (item) => item.trade,
     );
     const trades = [...sortByName([...itemsByTrade.keys()].filter(Boolean), formatTrade), ""];
@@ -44,7 +44,7 @@ function useCatalogSections(catalog: readonly CatalogItem[]): CatalogSection[] {
     const inactiveSection = {
       key: "inactive",
       header: { title: t("catalog.inactive") },
-      items: items.filter((item) => !item.active),
+      items: catalog.filter((item) => !item.active),
     };
     return [...tradeSections, inactiveSection].filter((section) => section.items.length > 0);
   }, [catalog, formatTrade, t]);
@@ -58,7 +58,7 @@ export function CatalogScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const [sectionKey, setSectionKey] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query);
-  const catalog = useCompanyRecords("catalogItems");
+  const catalog = useAppSelector(selectSortedCatalog);
   const sections = useCatalogSections(catalog);
   const matchingSections = useMemo(
     () =>

@@ -18,11 +18,12 @@ import {
 } from "../../components";
 import { formatAddress } from "../../domain/address";
 import { CONTACT_TYPES, getEmployerName } from "../../domain/contacts";
-import { useCompanyRecords } from "../../hooks/useRecords";
 import { useSearch } from "../../hooks/useSearch";
 import { usePermissions } from "../../hooks/useSession";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectSortedContacts } from "../../store/selectors/listSelectors";
 import type { Contact } from "../../types/records";
-import { groupBy, sortByName } from "../../utils/collections";
+import { groupBy } from "../../utils/collections";
 import { ImportMenu } from "../imports/ImportMenu";
 
 function getContactTexts(contact: Contact): string[] {
@@ -49,9 +50,8 @@ export function ContactListScreen(): ReactElement {
   const { canManage } = usePermissions();
   const [query, setQuery] = useState("");
   const [type, setType] = useState<Contact["type"] | null>(null);
-  const contacts = useCompanyRecords("contacts");
-  const sortedContacts = useMemo(() => sortByName(contacts, ({ name }) => name), [contacts]);
-  const matches = useSearch(sortedContacts, query, getContactTexts);
+  const contacts = useAppSelector(selectSortedContacts);
+  const matches = useSearch(contacts, query, getContactTexts);
   const matchesByType = useMemo(() => groupBy(matches, (contact) => contact.type), [matches]);
   const shownContacts = type ? (matchesByType.get(type) ?? []) : matches;
   const openForm = (): void => navigation.navigate("ContactForm", {});

@@ -14,22 +14,23 @@ import {
   SearchField,
   TitleBar,
 } from "../../components";
-import { listProjectSearchTexts, PROJECT_STATUSES, sortProjects } from "../../domain/projects";
-import { useCompanyRecords, useCompanyTable } from "../../hooks/useRecords";
+import { listProjectSearchTexts, PROJECT_STATUSES } from "../../domain/projects";
+import { useCompanyTable } from "../../hooks/useRecords";
 import { useSearch } from "../../hooks/useSearch";
 import { usePermissions } from "../../hooks/useSession";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectSortedProjects } from "../../store/selectors/listSelectors";
 import type { Project } from "../../types/records";
 import { groupBy } from "../../utils/collections";
 import { PullProgressStrip } from "../sync/PullProgressStrip";
 
 function useMatchingProjects(projects: readonly Project[], query: string): readonly Project[] {
   const contacts = useCompanyTable("contacts");
-  const sortedProjects = useMemo(() => sortProjects(projects), [projects]);
   const getTexts = useCallback(
     (project: Project) => listProjectSearchTexts(project, contacts[project.contactId]),
     [contacts],
   );
-  return useSearch(sortedProjects, query, getTexts);
+  return useSearch(projects, query, getTexts);
 }
 
 export function ProjectListScreen(): ReactElement {
@@ -38,7 +39,7 @@ export function ProjectListScreen(): ReactElement {
   const { canManage } = usePermissions();
   const [query, setQuery] = useState("");
   const [status, setStatus] = useState<Project["status"] | null>(null);
-  const projects = useCompanyRecords("projects");
+  const projects = useAppSelector(selectSortedProjects);
   const matches = useMatchingProjects(projects, query);
   const matchesByStatus = useMemo(() => groupBy(matches, (project) => project.status), [matches]);
   const shownProjects = status ? (matchesByStatus.get(status) ?? []) : matches;

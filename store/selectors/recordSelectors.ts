@@ -3,8 +3,9 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
-import { overlayChanges } from "../../domain/replication/overlay";
+import { applyChange, overlayChanges } from "../../domain/replication/overlay";
 import type {
+  AnyRecord,
   CollectionName,
   CompanyCollectionName,
   ProjectCollectionName,
@@ -15,8 +16,13 @@ import type { RecordChange } from "../../types/replication";
 import type { RootState } from "../types";
 
 const EMPTY_TABLE: RecordTable = {};
+const NO_CHANGES: readonly RecordChange[] = [];
 
 const getOverlaidTable = weakMapMemoize(overlayChanges);
+const getOverlaidRecord = weakMapMemoize(
+  (changes: readonly RecordChange[], recordId: string, record: AnyRecord | undefined) =>
+    changes.filter((change) => change.recordId === recordId).reduce(applyChange, record),
+);
 const listTableRecords = weakMapMemoize(<R>(table: RecordTable<R>): readonly R[] =>
   Object.values(table),
 );
@@ -26,6 +32,34 @@ function resolveTable<C extends CollectionName>(
   changes?: readonly RecordChange[],
 ): RecordTable<RecordOf<C>> {
   return changes ? getOverlaidTable(confirmedTable, changes) : confirmedTable;
+}
+
+export function selectConfirmedTable<C extends CollectionName>(
+  state: RootState,
+  collection: C,
+  scopeId: string,
+): RecordTable<RecordOf<C>> {
+  return resolveTable<C>(state.records.scopes[scopeId]?.tables[collection]);
+}
+
+export function selectChanges(
+  state: RootState,
+  collection: CollectionName,
+  scopeId: string,
+): readonly RecordChange[] {
+  return state.writeQueue.changeIndex[collection]?.[scopeId] ?? NO_CHANGES;
+}
+
+/** Unlike a lookup in `selectTable`, it does not copy the table after a save. */
+export function selectRecord<C extends CollectionName>(
+  state: RootState,
+  collection: C,
+  scopeId: string,
+  recordId: string,
+): RecordOf<C> | undefined {
+  const record = selectConfirmedTable(state, collection, scopeId)[recordId];
+  const changes = selectChanges(state, collection, scopeId);
+  return changes.length > 0 ? getOverlaidRecord(changes, recordId, record) : record;
 }
 
 export function selectTable<C extends CollectionName>(
@@ -67,24 +101,41 @@ function selectScopes(state: RootState): RootState["records"]["scopes"] {
   return state.records.scopes;
 }
 
+/** The projects that queued writes create or delete. Editing a project keeps the same array. */
+const selectProjectListChanges = createSelector(
+  [(state: RootState) => selectChanges(state, "projects", COMPANY_SCOPE_ID)],
+  (changes) => changes.filter((change) => change.operation !== "update"),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** Has the ids of the projects that the user sees, but not their queued edits. */
+const selectListedProjects = createSelector(
+  [
+    (state: RootState) => selectConfirmedTable(state, "projects", COMPANY_SCOPE_ID),
+    selectProjectListChanges,
+  ],
+  overlayChanges,
+);
+
+type Primitive = string | number | boolean | null;
+
 /**
- * Creates a selector for the matching records of all replicated projects. Matches are cached per
- * project, so a write filters only its own project again. `parameters` must be primitives.
+ * Creates a selector that joins what `listMatches` returns for each replicated project. Matches are
+ * cached per project, so a write filters only its own project again.
  */
-export function createCrossProjectSelector<
+export function createCrossProjectListSelector<
   C extends ProjectCollectionName,
-  Parameters extends (string | number | boolean | null)[],
+  Parameters extends Primitive[],
 >(
   collection: C,
-  isMatch: (record: RecordOf<C>, ...parameters: Parameters) => boolean,
+  listMatches: (records: readonly RecordOf<C>[], ...parameters: Parameters) => RecordOf<C>[],
 ): (state: RootState, ...parameters: Parameters) => readonly RecordOf<C>[] {
   const createParameterizedSelector = weakMapMemoize((...parameters: Parameters) => {
     const filterTable = weakMapMemoize((table: RecordTable<RecordOf<C>>) =>
-      listTableRecords(table).filter((record) => isMatch(record, ...parameters)),
+      listMatches(listTableRecords(table), ...parameters),
     );
-    const selectProjects = (state: RootState): RecordTable => selectCompanyTable(state, "projects");
     const selectConfirmedMatches = createSelector(
-      [selectProjects, selectScopes],
+      [selectListedProjects, selectScopes],
       (projects, scopes) =>
         Object.keys(projects)
           .map((id) => [id, filterTable(resolveTable<C>(scopes[id]?.tables[collection]))] as const)
@@ -93,7 +144,7 @@ export function createCrossProjectSelector<
     return createSelector(
       [
         selectConfirmedMatches,
-        selectProjects,
+        selectListedProjects,
         selectScopes,
         (state: RootState) => state.writeQueue.changeIndex[collection],
       ],
@@ -111,12 +162,24 @@ export function createCrossProjectSelector<
   return (state, ...parameters) => createParameterizedSelector(...parameters)(state);
 }
 
+/** Creates a selector for the records of all replicated projects that satisfy `isMatch`. */
+export function createCrossProjectSelector<
+  C extends ProjectCollectionName,
+  Parameters extends Primitive[],
+>(
+  collection: C,
+  isMatch: (record: RecordOf<C>, ...parameters: Parameters) => boolean,
+): (state: RootState, ...parameters: Parameters) => readonly RecordOf<C>[] {
+  return createCrossProjectListSelector(collection, (records, ...parameters: Parameters) =>
+    records.filter((record) => isMatch(record, ...parameters)),
+  );
+}
+
 /** False until the project's records have been read from storage or from the server. */
 export function selectIsProjectLoaded(state: RootState, projectId: string): boolean {
   const { scopes } = state.records;
   const isConfirmed = scopes[COMPANY_SCOPE_ID]?.tables.projects?.[projectId] !== undefined;
-  const projectChanges = state.writeQueue.changeIndex.projects?.[COMPANY_SCOPE_ID] ?? [];
-  const isCreatedHere = projectChanges.some(
+  const isCreatedHere = selectChanges(state, "projects", COMPANY_SCOPE_ID).some(
     (change) => change.operation === "create" && change.recordId === projectId,
   );
   return projectId in scopes || !isConfirmed || isCreatedHere;

@@ -7,9 +7,10 @@ import type { QueuedWrite, RecordChange } from "../../types/replication";
 import { sortBy } from "../../utils/collections";
 import type { RootState } from "../types";
 import { selectWrites } from "./queueSelectors";
+import { selectConfirmedTable } from "./recordSelectors";
 
 export function selectConfirmedProjects(state: RootState): RecordTable<Project> {
-  return (state.records.scopes[COMPANY_SCOPE_ID]?.tables.projects ?? {}) as RecordTable<Project>;
+  return selectConfirmedTable(state, "projects", COMPANY_SCOPE_ID);
 }
 
 /** A project is not lost while the server has yet to accept its creation. */
