@@ -1,7 +1,7 @@
 /** Time entries across the replicated projects. The order of the entries is unspecified. */
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
-import { createCrossProjectSelector } from "./recordSelectors";
+import { createCrossProjectListSelector } from "./recordSelectors";
 import { selectCompany, selectMemberId } from "./sessionSelectors";
 import { addDays, toInstant } from "../../domain/calendar";
 import type { TimeEntry } from "../../types/records";
@@ -16,12 +16,17 @@ const getPeriodBoundsMs = weakMapMemoize(
   ],
 );
 
-const selectEntriesStartingBetween = createCrossProjectSelector(
+/** The selectors below share this one pass over a project's entries. */
+const filterMemberEntries = weakMapMemoize((entries: readonly TimeEntry[], memberId: string) =>
+  entries.filter((entry) => entry.memberId === memberId),
+);
+
+const selectEntriesStartingBetween = createCrossProjectListSelector(
   "timeEntries",
-  (entry, memberId: string, startMs: number, endMs: number) =>
-    entry.memberId === memberId &&
-    Date.parse(entry.start) >= startMs &&
-    Date.parse(entry.start) < endMs,
+  (entries, memberId: string, startMs: number, endMs: number) =>
+    filterMemberEntries(entries, memberId).filter(
+      ({ start }) => Date.parse(start) >= startMs && Date.parse(start) < endMs,
+    ),
 );
 
 /** Returns the member's entries that start on a day from `firstDate` to `lastDate`. */
@@ -35,18 +40,19 @@ export function selectMemberEntriesByDate(
   return selectEntriesStartingBetween(state, memberId, ...boundsMs);
 }
 
-export const selectMemberEntries = createCrossProjectSelector(
+export const selectMemberEntries = createCrossProjectListSelector(
   "timeEntries",
-  (entry, memberId: string) => entry.memberId === memberId,
+  (entries, memberId: string) => filterMemberEntries(entries, memberId),
 );
 
 const findLatestEntry = weakMapMemoize((entries: readonly TimeEntry[]) =>
   maxBy(entries, (entry) => Date.parse(entry.start)),
 );
 
-const selectRunningTimers = createCrossProjectSelector(
+const selectRunningTimers = createCrossProjectListSelector(
   "timeEntries",
-  (entry, memberId: string) => entry.memberId === memberId && entry.end === null,
+  (entries, memberId: string) =>
+    filterMemberEntries(entries, memberId).filter((entry) => entry.end === null),
 );
 
 /** Two timers can run while only one of their projects has been pulled; the later one counts. */
