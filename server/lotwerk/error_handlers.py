@@ -20,6 +20,7 @@ from lotwerk.errors import (
     PayloadTooLargeError,
     ServiceUnavailableError,
 )
+from lotwerk.records.idempotency import RepeatedWriteError
 from lotwerk.text import normalize_text
 
 logger = logging.getLogger(__name__)
@@ -47,6 +48,10 @@ def create_error_response(status_code: int, body: ErrorResponse) -> Response:
 
 async def handle_api_error(request: Request, error: ApiError) -> Response:
     return create_error_response(error.status_code, error.to_response())
+
+
+async def handle_repeated_write(request: Request, error: RepeatedWriteError) -> Response:
+    return error.response
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
@@ -103,6 +108,7 @@ async def handle_unexpected_error(request: Request, error: Exception) -> Respons
 
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(RepeatedWriteError)(handle_repeated_write)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(sqlalchemy_errors.DBAPIError)(handle_database_error)

@@ -1,10 +1,13 @@
 """The external resources that one server process shares between its requests."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from email.message import EmailMessage
 from typing import Annotated
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 from fastapi import Depends, Request
 from limits.strategies import RateLimiter
@@ -32,6 +35,10 @@ class Resources:
     # None when the operator has configured no SMTP server.
     send_mail: MailTransport | None
     get_current_time: Clock
+    # A company's writes queue here, so that waiting ones hold no database connection.
+    company_locks: WeakValueDictionary[UUID, asyncio.Lock] = field(
+        default_factory=WeakValueDictionary
+    )
 
 
 def get_system_time() -> datetime:

@@ -58,32 +58,42 @@ def build_notify_statement(select_session_ids: Select[UUID]) -> Select[Any]:
 SELECT_COMPANY_SESSIONS = (
     select(AuthSession.id)
     .join(Member)
-    .where(Member.company_id == bindparam("company_id"), Member.active)
+    .where(Member.company_id == bindparam("event_company_id"), Member.active)
 )
 IS_IN_PROJECT = Member.id == Project.member_ids.any_()
-IS_ADDRESSED_WORKER = Member.id == func.coalesce(bindparam("worker_id", type_=Uuid()), Member.id)
+IS_ADDRESSED_WORKER = Member.id == func.coalesce(
+    bindparam("event_worker_id", type_=Uuid()), Member.id
+)
 SELECT_PROJECT_SESSIONS = SELECT_COMPANY_SESSIONS.join(
     Project, Project.company_id == Member.company_id
 ).where(
-    Project.id == bindparam("project_id"),
+    Project.id == bindparam("event_project_id"),
     (Member.role != Role.WORKER) | (IS_IN_PROJECT & IS_ADDRESSED_WORKER),
 )
 NOTIFY_COMPANY = build_notify_statement(SELECT_COMPANY_SESSIONS)
 NOTIFY_PROJECT = build_notify_statement(SELECT_PROJECT_SESSIONS)
-NOTIFY_ENDED_SESSION = build_notify_statement(select(bindparam("record_id", type_=Uuid())))
+NOTIFY_ENDED_SESSION = build_notify_statement(select(bindparam("event_record_id", type_=Uuid())))
+
+
+def get_notify_statement(event: Event) -> Select[Any]:
+    """Return the statement that publishes `event`, given `build_notify_parameters(event)`.
+
+    It computes the recipients, so an open socket loses access with the write that takes it away,
+    and no process needs a query to deliver the event.
+    """
+    if event.name is EventName.SESSION_ENDED:
+        return NOTIFY_ENDED_SESSION
+    return NOTIFY_PROJECT if event.project_id else NOTIFY_COMPANY
+
+
+def build_notify_parameters(event: Event) -> dict[str, object]:
+    # In a statement with an UPDATE, SQLAlchemy would write a parameter that has a column's name.
+    return {"event": event} | {f"event_{name}": value for name, value in event}
 
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
-    """Deliver `event` to every server process when the session's transaction commits.
-
-    The recipients are computed here, so an open socket loses access with the write that takes it
-    away, and no process needs a query to deliver the event.
-    """
-    if event.name is EventName.SESSION_ENDED:
-        statement = NOTIFY_ENDED_SESSION
-    else:
-        statement = NOTIFY_PROJECT if event.project_id else NOTIFY_COMPANY
-    await session.execute(statement, dict(event, event=event))
+    """Deliver `event` to every server process when the session's transaction commits."""
+    await session.execute(get_notify_statement(event), build_notify_parameters(event))
 
 
 class EventListener:

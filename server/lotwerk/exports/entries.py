@@ -40,7 +40,9 @@ def serialize_row(transaction: Transaction, table: ExportTable, row: object) -> 
 
 
 async def stream_json_array(transaction: Transaction, table: ExportTable) -> AsyncIterator[bytes]:
-    statement = select(table.model).where(table.condition)
+    statement = (
+        select(table.model).where(table.condition).order_by(*table.model.get_table().primary_key)
+    )
     result = await transaction.session.stream_scalars(
         statement.execution_options(yield_per=ROW_BATCH_SIZE)
     )

@@ -12,7 +12,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.errors import ErrorCode, UnauthorizedError
-from lotwerk.records.idempotency import IdempotencyKey, RepeatedWriteError, store_response
+from lotwerk.records.idempotency import IdempotencyKey, raise_if_repeated, store_response
 from lotwerk.records.permissions import require_office, require_owner
 from lotwerk.records.transactions import (
     Transaction,
@@ -57,13 +57,16 @@ async def open_transaction(
     claims: AccessClaims,
     idempotency_key: IdempotencyKey = None,
 ) -> AsyncIterator[WriteTransaction]:
-    async with begin_write(resources, claims, idempotency_key=idempotency_key) as transaction:
-        if transaction.previous_response:
-            raise RepeatedWriteError(transaction.previous_response)
-        yield transaction
+    try:
+        async with begin_write(resources, claims) as transaction:
+            yield transaction
+            if idempotency_key:
+                response = request.state.response
+                store_response(transaction, idempotency_key=idempotency_key, response=response)
+    except Exception:
         if idempotency_key:
-            response = request.state.response
-            await store_response(transaction, idempotency_key=idempotency_key, response=response)
+            await raise_if_repeated(resources, claims, idempotency_key=idempotency_key)
+        raise
 
 
 # With the default scope, FastAPI would send the response before the commit can fail.

@@ -1,4 +1,8 @@
-"""Replays the stored response when a client repeats a write with the same Idempotency-Key."""
+"""Replays the stored response when a client repeats a write with the same Idempotency-Key.
+
+A repeat always fails, at the latest on the primary key of its stored response. So only a failed
+write has to look for an earlier response.
+"""
 
 from collections.abc import Callable, Coroutine
 from datetime import timedelta
@@ -6,20 +10,20 @@ from typing import Annotated, Any
 
 from fastapi import Header, Request, Response
 from fastapi.routing import APIRoute
-from sqlalchemy import insert
 
+from lotwerk.auth.tokens import TokenClaims
+from lotwerk.members.models import Member
 from lotwerk.records.models import StoredResponse
-from lotwerk.records.transactions import WriteTransaction
+from lotwerk.records.transactions import SELECT_MEMBER, WriteTransaction
+from lotwerk.resources import Resources
 
 STORED_RESPONSE_LIFETIME = timedelta(days=90)
-
-INSERT_STORED_RESPONSE = insert(StoredResponse.get_table())
 
 IdempotencyKey = Annotated[str | None, Header(pattern=r"^[!-~]{1,200}$")]
 
 
 class RepeatedWriteError(Exception):
-    """Aborts a request, and rolls its transaction back, in favor of the stored response."""
+    """Replaces the error of a repeated write. Its handler sends the stored response."""
 
     def __init__(self, stored: StoredResponse) -> None:
         super().__init__(f"idempotency_key={stored.idempotency_key} was already applied")
@@ -33,24 +37,34 @@ class IdempotentRoute(APIRoute):
         call_endpoint = super().get_route_handler()
 
         async def handle_request(request: Request) -> Response:
-            try:
-                response = await call_endpoint(request)
-            except RepeatedWriteError as repeated_write:
-                return repeated_write.response
+            response = await call_endpoint(request)
             request.state.response = response
             return response
 
         return handle_request
 
 
-async def store_response(
+async def raise_if_repeated(
+    resources: Resources, claims: TokenClaims, *, idempotency_key: str
+) -> None:
+    statement = (
+        SELECT_MEMBER.join(StoredResponse, StoredResponse.member_id == Member.id)
+        .where(StoredResponse.idempotency_key == idempotency_key)
+        .with_only_columns(StoredResponse, maintain_column_froms=True)
+    )
+    async with resources.autocommit_factory() as session:
+        stored = await session.scalar(statement, {"session_id": claims.session_id})
+    if stored is not None:
+        raise RepeatedWriteError(stored)
+
+
+def store_response(
     transaction: WriteTransaction, *, idempotency_key: str, response: Response
 ) -> None:
-    values = {
+    transaction.response_values = {
         "member_id": transaction.member.id,
         "idempotency_key": idempotency_key,
         "status_code": response.status_code,
         "body": response.body,
         "created_at": transaction.now,
     }
-    await transaction.session.execute(INSERT_STORED_RESPONSE, values)

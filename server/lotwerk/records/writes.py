@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.util import identity_key
 
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.files.models import FileLink
@@ -31,7 +32,18 @@ def stamp_record(transaction: WriteTransaction, record: Record) -> None:
     mark_scope_changed(transaction, record)
 
 
+class DuplicateIdError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.DUPLICATE_ID, "a record with this id exists")
+
+
 async def insert_records(transaction: WriteTransaction, records: Sequence[Record]) -> None:
+    # SQLAlchemy would warn about an id that the session has loaded before the database rejects it.
+    loaded_keys = transaction.session.identity_map
+    if any(
+        record.id and identity_key(type(record), record.id) in loaded_keys for record in records
+    ):
+        raise DuplicateIdError
     for record in records:
         record.company_id = transaction.company.id
         stamp_record(transaction, record)
@@ -41,7 +53,7 @@ async def insert_records(transaction: WriteTransaction, records: Sequence[Record
     except IntegrityError as error:
         if '"pk_' not in str(error.orig):
             raise
-        raise ConflictError(ErrorCode.DUPLICATE_ID, "a record with this id exists") from None
+        raise DuplicateIdError from None
     for record in records:
         if any(record.list_file_refs()):
             await link_files(transaction, record, previous_refs=[])
