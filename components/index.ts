@@ -35,6 +35,7 @@ export { ZoomableImage } from "./files/ZoomableImage";
 export { AddressFields } from "./forms/AddressFields";
 export { DateTimeField } from "./forms/DateTimeField";
 export { EnumField } from "./forms/EnumField";
+export { ErrorScroller, useErrorScrollTarget } from "./forms/ErrorScroller";
 export { FieldFrame, type FieldProps } from "./forms/FieldFrame";
 export { FocusChain } from "./forms/FocusChain";
 export {

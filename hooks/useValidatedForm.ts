@@ -6,5 +6,10 @@ export function useValidatedForm<Input extends FieldValues, Output extends Field
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<Input & DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  return useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    // `ErrorScroller` sets the focus, because the first error may belong to a field without an input.
+    shouldFocusError: false,
+  });
 }

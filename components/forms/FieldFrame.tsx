@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import type { ReactElement, ReactNode, RefObject } from "react";
+import { type StyleProp, StyleSheet, type TextInput, View, type ViewStyle } from "react-native";
 
+import { useErrorScrollTarget } from "./ErrorScroller";
 import { type ColorName, radii, spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../basics/AppText";
@@ -15,6 +16,8 @@ export interface FieldProps {
 
 interface FieldFrameProps extends Omit<FieldProps, "label"> {
   isFocused?: boolean;
+  /** Gets the focus when this field has the first error of a submitted form. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
@@ -31,13 +34,15 @@ export function FieldFrame({
   hint,
   style,
   isFocused = false,
+  inputRef,
   children,
 }: FieldFrameProps): ReactElement {
   const { colors } = useTheme();
+  const viewRef = useErrorScrollTarget(Boolean(error), inputRef);
   const borderColor = colors[getBorderColor(Boolean(error), isFocused)];
   const message = error ?? hint;
   return (
-    <View style={style}>
+    <View ref={viewRef} style={style}>
       <View
         style={[
           styles.frame,

@@ -1,10 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 
+import { ErrorScroller } from "./ErrorScroller";
 import { FocusChain } from "./FocusChain";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
@@ -18,6 +23,9 @@ import { BottomBar } from "../layout/BottomBar";
 import { ScreenLayout } from "../layout/ScreenLayout";
 import { TopBar } from "../layout/TopBar";
 import { useBottomInset } from "../layout/useBottomInset";
+
+/** Fits an error of three lines between the focused input and the bottom bar. */
+const ERROR_CLEARANCE = 68;
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -57,6 +65,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [barHeight, setBarHeight] = useState(0);
   const { isDirty, errors } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
@@ -98,11 +107,13 @@ export function FormScreen<Input extends FieldValues, Output>({
           <Notice isStrip tone="error" message={t("common.deletedElsewhere")} />
         )}
         <KeyboardAwareScrollView
-          bottomOffset={barHeight + spacing.xxl}
+          ref={scrollRef}
+          bottomOffset={barHeight + ERROR_CLEARANCE}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, layout.readableWidth]}
         >
-          <FocusChain>{children}</FocusChain>
+          <ErrorScroller scrollRef={scrollRef} style={[styles.content, layout.readableWidth]}>
+            <FocusChain>{children}</FocusChain>
+          </ErrorScroller>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View onLayout={(event) => setBarHeight(event.nativeEvent.layout.height - bottomInset)}>

@@ -61,7 +61,7 @@ export function TextField({
   };
 
   return (
-    <FieldFrame error={error} hint={hint} style={style} isFocused={isFocused}>
+    <FieldFrame error={error} hint={hint} style={style} isFocused={isFocused} inputRef={inputRef}>
       <Pressable
         accessible={false}
         tabIndex={-1}

@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { type ScrollView, StyleSheet } from "react-native";
 
 import { BottomSheet } from "./BottomSheet";
 import { SheetBody } from "./SheetBody";
+import { spacing } from "../../constants/theme";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardConfirmation } from "../../hooks/useDiscardGuard";
 import { Button } from "../basics/Button";
+import { ErrorScroller } from "../forms/ErrorScroller";
 
 interface FormSheetProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -31,6 +34,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   children,
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const confirmDiscard = useDiscardConfirmation();
   const { isDirty } = useFormState({ control: form.control });
   const [submitForm] = useAction(() =>
@@ -43,8 +47,10 @@ export function FormSheet<Input extends FieldValues, Output>({
   return (
     <BottomSheet title={title} onClose={isDirty ? (): void => confirmDiscard(onClose) : onClose}>
       <FormProvider {...form}>
-        <SheetBody>
-          {children}
+        <SheetBody ref={scrollRef}>
+          <ErrorScroller scrollRef={scrollRef} style={styles.fields}>
+            {children}
+          </ErrorScroller>
           <Button label={submitLabel ?? t("common.save")} onPress={submitForm} />
           {footer}
         </SheetBody>
@@ -52,3 +58,7 @@ export function FormSheet<Input extends FieldValues, Output>({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});

@@ -1,13 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { FocusChain } from "../forms/FocusChain";
 
+interface SheetBodyProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** The padded, scrolling content of a sheet with fields or text. */
-export function SheetBody({ children }: { children: ReactNode }): ReactElement {
+export function SheetBody({ ref, children }: SheetBodyProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <FocusChain>{children}</FocusChain>
     </ScrollView>
   );

@@ -1,13 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { type FieldValues, FormProvider, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BrandPanel } from "./BrandPanel";
-import { AppText, FocusChain } from "../../components";
+import { AppText, ErrorScroller, FocusChain } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
@@ -32,26 +35,30 @@ export function AuthLayout<Input extends FieldValues, Output>({
 }: AuthLayoutProps<Input, Output>): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const insets = useSafeAreaInsets();
   return (
     <View style={[layout.fill, { backgroundColor: colors.surface }]}>
       <StatusBar style="light" />
       <View style={{ height: insets.top, backgroundColor: colors.brand }} />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        <BrandPanel onBack={hasBackButton ? navigation.goBack : undefined} />
-        <View style={[styles.form, layout.readableWidth]}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
-          <FormProvider {...form}>
-            <FocusChain>{children}</FocusChain>
-          </FormProvider>
-          <View style={styles.footer}>{footer}</View>
-        </View>
+        <FormProvider {...form}>
+          <ErrorScroller scrollRef={scrollRef} style={styles.content}>
+            <BrandPanel onBack={hasBackButton ? navigation.goBack : undefined} />
+            <View style={[styles.form, layout.readableWidth]}>
+              <AppText role="heading" variant="headline">
+                {title}
+              </AppText>
+              <FocusChain>{children}</FocusChain>
+              <View style={styles.footer}>{footer}</View>
+            </View>
+          </ErrorScroller>
+        </FormProvider>
       </KeyboardAwareScrollView>
     </View>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { EntryFormValues } from "./entrySchema";
-import { AppText, Icon, type IconName, Touchable } from "../../components";
+import { AppText, Icon, type IconName, Touchable, useErrorScrollTarget } from "../../components";
 import { type Condition, CONDITION_TONES, CONDITIONS } from "../../constants/conditions";
 import { layout } from "../../constants/styles";
 import { radii, spacing, tones } from "../../constants/theme";
@@ -20,6 +20,7 @@ export function ConditionField(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { field, fieldState } = useController<EntryFormValues, "condition">({ name: "condition" });
+  const viewRef = useErrorScrollTarget(fieldState.invalid);
 
   function renderOption(condition: Condition): ReactElement {
     const isSelected = condition === field.value;
@@ -50,7 +51,7 @@ export function ConditionField(): ReactElement {
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View role="radiogroup" aria-label={t("survey.condition")} style={layout.row}>
         {CONDITIONS.map(renderOption)}
       </View>
