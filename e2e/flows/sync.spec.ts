@@ -1,6 +1,6 @@
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { API_URL } from "../support/addresses";
-import { createProject } from "../support/factories";
+import { createProject, PASSWORD } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -53,6 +53,19 @@ test("cached data stays readable when the server is unreachable", async ({ phone
 
   await expect(phone.getText("Can't reach server")).toBeVisible();
   await expect(phone.getText("Bathroom")).toBeVisible();
+});
+
+test("a first sync that cannot reach the server offers to sign out", async ({ phone, owner }) => {
+  await phone.page.route(`${API_URL}/sync*`, (route) => route.abort());
+  await phone.page.goto("/");
+  await phone.fillFields({ "E-mail": owner.session.member.email, Password: PASSWORD });
+  await phone.tapButton("Sign in");
+  await expect(phone.getControl("button", "Retry")).toBeVisible();
+
+  await phone.tapButton("Sign out");
+  await phone.tapButton("Sign out anyway");
+
+  await expect(phone.getControl("button", "Sign in")).toBeVisible();
 });
 
 test("a write that was not accepted can be retried", async ({ phone, owner }) => {

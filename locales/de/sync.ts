@@ -2,6 +2,7 @@ export const sync = {
   title: "Abgleich",
   now: "Jetzt abgleichen",
   lastSynced: "Zuletzt um {{time}}",
+  signedInAs: "Angemeldet als {{email}}",
   notAccepted: "Nicht angenommen",
   waiting: "In der Warteschlange",
   pending: "Wartet",

@@ -2,6 +2,7 @@ export const sync = {
   title: "Sync",
   now: "Sync now",
   lastSynced: "Last synced {{time}}",
+  signedInAs: "Signed in as {{email}}",
   notAccepted: "Not accepted",
   waiting: "Waiting",
   pending: "Pending",

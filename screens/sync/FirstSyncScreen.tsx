@@ -1,20 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { AppText, BarSurface, ErrorState, ListSkeleton, ScreenLayout } from "../../components";
+import {
+  AppText,
+  BarSurface,
+  BottomBar,
+  Button,
+  ErrorState,
+  ListSkeleton,
+  ScreenLayout,
+} from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { ConnectionError } from "../../services/apiErrors";
 import { selectIsOnline } from "../../store/connectionSlice";
 import { synchronizeRecords } from "../../store/thunks/syncThunks";
+import { useSignOut } from "../account/useSignOut";
 
 /** Shown after signing in, until the first page of the company feed has arrived. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  const email = useAppSelector((state) => state.session.account?.email);
+  const requestSignOut = useSignOut();
   const topBar = (
     <BarSurface>
       <AppText variant="title" style={[styles.title, layout.readableWidth]}>
@@ -24,18 +35,32 @@ export function FirstSyncScreen(): ReactElement {
   );
   return (
     <ScreenLayout topBar={topBar}>
-      {isOnline ? (
-        <ListSkeleton />
-      ) : (
-        <ErrorState
-          error={new ConnectionError()}
-          onRetry={() => void dispatch(synchronizeRecords())}
+      <View style={styles.content}>
+        {isOnline ? (
+          <ListSkeleton />
+        ) : (
+          <ErrorState
+            error={new ConnectionError()}
+            onRetry={() => void dispatch(synchronizeRecords())}
+          />
+        )}
+      </View>
+      <BottomBar>
+        <AppText variant="small" color="textSecondary" align="center">
+          {t("sync.signedInAs", { email })}
+        </AppText>
+        <Button
+          variant="tonal"
+          icon="logout"
+          label={t("account.signOut.action")}
+          onPress={requestSignOut}
         />
-      )}
+      </BottomBar>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, overflow: "hidden" },
   title: { paddingHorizontal: spacing.lg, paddingVertical: 11 },
 });
