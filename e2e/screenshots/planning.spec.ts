@@ -1,3 +1,4 @@
+import { addDays } from "../../domain/calendar";
 import { dragProjectOver, getCell, listCurrentWeekDates } from "../support/board";
 import { addColleague, createContact, createProject } from "../support/factories";
 import { expect, test } from "../support/screenshotFixtures";
@@ -36,6 +37,39 @@ test("worker's plan", async ({ phone, demo, t, captureScreen }) => {
   await captureScreen("planning-my-next-week");
   await phone.tapButton(t("planning.nextWeek"));
   await captureScreen("planning-my-week-empty");
+});
+
+test("corrections", async ({ phone, owner, t, captureScreen }) => {
+  const { memberId } = await addColleague(owner);
+  const bathroom = await createProject(owner, { name: "Badsanierung" });
+  const stairwell = await createProject(owner, { name: "Treppenhaus streichen" });
+  const date = addDays(listCurrentWeekDates()[0], -7);
+  await owner.post("/assignments", { projectId: bathroom.id, memberId, date });
+  await owner.post("/assignments", { projectId: stairwell.id, machineName: "Gerüst", date });
+  await phone.openAs(owner);
+  await phone.openTab(t("common.tabs.Planning"));
+  await phone.tapButton(t("planning.previousWeek"));
+  await expect(getCell(phone, "Jonas Keller", 0)).toHaveAccessibleName(/Badsanierung/);
+  await expect(phone.getText("Gerüst")).toBeVisible();
+  await phone.tapButton(t("planning.nextWeek"));
+  await phone.goOffline();
+  await phone.chooseMenuAction(t("planning.copy.action"));
+  await dragProjectOver(phone, stairwell.name, getCell(phone, "Jonas Keller", 2));
+  await phone.page.mouse.up();
+  await captureScreen("planning-undo");
+
+  await owner.patch(`/projects/${stairwell.id}`, { status: "done" });
+  await phone.goOnline();
+  await phone.tapButton(t("sync.review"));
+  const correctButtons = phone.page.getByRole("button", { name: t("sync.correct") });
+  await expect(correctButtons).toHaveCount(2);
+  await captureScreen("planning-not-accepted");
+  await correctButtons.first().click();
+  await captureScreen("planning-correct-week");
+  await phone.goBack();
+  await correctButtons.last().click();
+  await phone.tapButton(t("common.save"));
+  await captureScreen("planning-correct-entry");
 });
 
 test("empty board, then long and similar names", async ({ phone, owner, t, captureScreen }) => {

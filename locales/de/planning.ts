@@ -53,6 +53,10 @@ export const planning = {
     chooseAtLeastOne: "Bitte wählen Sie mindestens einen aus.",
     absenceInstead: "Stattdessen Abwesenheit eintragen",
   },
+  correction: {
+    title: "Planung korrigieren",
+    kept: "Speichern plant {{keptCount}} von {{totalCount}} Einträgen ein. Geschlossene Projekte und deaktivierte Mitarbeiter entfallen.",
+  },
   absence: {
     add: "Abwesenheit eintragen",
     edit: "Abwesenheit bearbeiten",

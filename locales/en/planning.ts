@@ -53,6 +53,10 @@ export const planning = {
     chooseAtLeastOne: "Choose at least one.",
     absenceInstead: "Add an absence instead",
   },
+  correction: {
+    title: "Correct the plan",
+    kept: "Saving plans {{keptCount}} of {{totalCount}} entries. Closed projects and deactivated staff are left out.",
+  },
   absence: {
     add: "Add absence",
     edit: "Edit absence",

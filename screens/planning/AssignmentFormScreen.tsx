@@ -10,17 +10,8 @@ import {
   buildRecordInput,
   listPlacements,
 } from "./assignmentSchema";
-import { DaysField } from "./DaysField";
-import { ReservationFields } from "./ReservationFields";
-import {
-  Button,
-  FormMultiSelectField,
-  FormScreen,
-  FormSelectField,
-  FormTextField,
-  type SheetOption,
-  showUndoToast,
-} from "../../components";
+import { PlacementFields } from "./PlacementFields";
+import { Button, FormScreen, type SheetOption, showUndoToast } from "../../components";
 import { buildPlacementEdit } from "../../domain/planning/edits";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useMemberOptions } from "../../hooks/useMemberOptions";
@@ -54,7 +45,6 @@ export function AssignmentFormScreen({
     ? buildRecordInput(savedRecord, formatter)
     : buildPresetInput({ ...params, memberId, projectId });
   const form = useValidatedForm(assignmentSchema, initialInput);
-  const { control } = form;
   const isForStaff = initialInput.kind === "member";
   const staffTitle = t(savedRecord ? "planning.form.editAssignment" : "planning.planStaff");
 
@@ -81,25 +71,7 @@ export function AssignmentFormScreen({
       onSubmit={saveAssignments}
       onDelete={savedRecord && ((): Promise<void> => removeAssignment(savedRecord))}
     >
-      <FormSelectField
-        control={control}
-        name="projectId"
-        label={t("common.project")}
-        options={projectOptions}
-      />
-      {isForStaff ? (
-        <FormMultiSelectField
-          control={control}
-          name="memberIds"
-          label={t("planning.form.staff")}
-          hint={t("planning.form.staffHint")}
-          options={memberOptions}
-        />
-      ) : (
-        <ReservationFields />
-      )}
-      <DaysField initialDate={initialInput.dates[0] ?? params.weekStart} />
-      <FormTextField control={control} name="note" label={t("common.note")} multiline />
+      <PlacementFields initialDate={initialInput.dates[0] ?? params.weekStart} />
       {memberId !== undefined && (
         <Button
           variant="text"

@@ -29,7 +29,7 @@ export type AssignmentFormParams = {
   weekStart?: string;
 };
 
-const requiredList = z
+export const requiredList = z
   .array(z.string())
   .min(1, { error: () => t("planning.form.chooseAtLeastOne") });
 

@@ -2,11 +2,19 @@
 import type { IconName } from "../../components";
 import { toLocalDate } from "../../domain/calendar";
 import { getItemName } from "../../domain/measurements";
-import type { CatalogItem, CollectionName, RecordOf, RecordTable } from "../../types/records";
+import { getReservationName } from "../../domain/planning/assignments";
+import type {
+  CatalogItem,
+  CollectionName,
+  Member,
+  RecordOf,
+  RecordTable,
+} from "../../types/records";
 import type { Formatter } from "../../utils/formatter";
 
 interface PresenterContext extends Formatter {
   catalogItems: RecordTable<CatalogItem>;
+  members: RecordTable<Member>;
 }
 
 export interface RecordPresenter<C extends CollectionName> {
@@ -14,19 +22,37 @@ export interface RecordPresenter<C extends CollectionName> {
   describeRecord(record: RecordOf<C>, context: PresenterContext): string;
   /** A screen that takes `RecordEditorParams`, with `projectId` for a project's record. */
   editorRoute?: keyof ReactNavigation.RootParamList;
+  /** The editor offers other projects, so it also opens after the project was deleted. */
+  canChangeProject?: boolean;
 }
 
 function describeByDate({ date }: { date: string }, { formatDate }: PresenterContext): string {
   return formatDate(date, "weekdayShort");
 }
 
+function joinParts(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(", ");
+}
+
 const PRESENTERS: { [C in CollectionName]: RecordPresenter<C> } = {
   absences: {
     icon: "calendar-remove-outline",
-    describeRecord: ({ start, end }, { formatDateRange }) => formatDateRange(start, end),
+    describeRecord: ({ memberId, start, end }, { members, formatDateRange }) =>
+      joinParts(members[memberId]?.name, formatDateRange(start, end)),
     editorRoute: "AbsenceForm",
   },
-  assignments: { icon: "calendar-month-outline", describeRecord: describeByDate },
+  assignments: {
+    icon: "calendar-month-outline",
+    describeRecord: (assignment, context) =>
+      joinParts(
+        assignment.memberId
+          ? context.members[assignment.memberId]?.name
+          : getReservationName(assignment),
+        describeByDate(assignment, context),
+      ),
+    editorRoute: "PlanCorrection",
+    canChangeProject: true,
+  },
   calcdocs: {
     icon: "file-document-outline",
     describeRecord: ({ number, gross }, { formatMoney }) => number ?? formatMoney(gross),

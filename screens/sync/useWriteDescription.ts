@@ -27,10 +27,14 @@ export function useWriteDescription(write: QueuedWrite): WriteDescription {
   const [{ operation, collection, scopeId, recordId }] = write.changes;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const context = { ...useFormatter(), catalogItems: useCompanyTable("catalogItems") };
+  const context = {
+    ...useFormatter(),
+    catalogItems: useCompanyTable("catalogItems"),
+    members: useCompanyTable("members"),
+  };
   const project = useCompanyRecord("projects", scopeId);
   const record = useAppSelector((state) => selectWriteRecord(state, write.id), shallowEqual);
-  const { icon, describeRecord, editorRoute } = getPresenter(collection);
+  const { icon, describeRecord, editorRoute, canChangeProject } = getPresenter(collection);
 
   const recordText = record ? describeRecord(record, context).slice(0, MAX_SUMMARY_LENGTH) : "";
   const hasScope = scopeId === COMPANY_SCOPE_ID || project !== undefined;
@@ -40,7 +44,7 @@ export function useWriteDescription(write: QueuedWrite): WriteDescription {
     title: [t(`sync.collections.${collection}`), project?.name].filter(Boolean).join(" · "),
     summary: [operation === "delete" && t("sync.deleted"), recordText].filter(Boolean).join(": "),
     openEditor:
-      editorRoute && record && hasScope && operation !== "delete"
+      editorRoute && record && (hasScope || canChangeProject) && operation !== "delete"
         ? (): void => navigation.dispatch(CommonActions.navigate(editorRoute, params))
         : undefined,
   };
