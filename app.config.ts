@@ -87,8 +87,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
+    // DETECT_SCREEN_CAPTURE stays: expo-screen-capture uses it when it loads on Android 14 and later.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "com.google.android.c2dm.permission.RECEIVE",
     ],

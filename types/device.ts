@@ -75,6 +75,18 @@ export interface Biometrics {
   authenticateUser(promptMessage: string): Promise<boolean>;
 }
 
+export interface AppSwitcher {
+  /** Hides the app's content in Android's recent apps, which also blocks screenshots. */
+  setThumbnailHidden(isHidden: boolean): Promise<void>;
+}
+
+export interface Accessibility {
+  /** Whether VoiceOver or TalkBack is running. */
+  checkScreenReader(): Promise<boolean>;
+  /** Extends `defaultMs` to Android's "Time to take action" setting. */
+  getRecommendedTimeout(defaultMs: number): Promise<number>;
+}
+
 export interface LocalNotification {
   id: string;
   title: string;
@@ -115,6 +127,8 @@ export interface DeviceServices {
   printing: Printing;
   crashReporting: CrashReporting;
   biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
+  accessibility: Accessibility;
   notifications: Notifications;
   backgroundTasks: BackgroundTasks;
   /** Visible while it is mounted. */

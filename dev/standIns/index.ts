@@ -19,6 +19,11 @@ export const browserDeviceServices: DeviceServices = {
   PdfView,
   printing,
   sharing,
+  accessibility: {
+    checkScreenReader: async () => false,
+    getRecommendedTimeout: async (defaultMs) => defaultMs,
+  },
+  appSwitcher: { setThumbnailHidden: async () => undefined },
   backgroundTasks: {
     registerPeriodicTask: async (task) =>
       void setInterval(() => void task(), BACKGROUND_INTERVAL_MS),

@@ -115,6 +115,23 @@ it("hides the content in the app switcher", async () => {
   expect(isContentVisible()).toBe(false);
 });
 
+it.each([
+  [true, [[true]]],
+  [false, []],
+])("hides the thumbnail only for isAppLockEnabled=%s", async (isAppLockEnabled, expectedCalls) => {
+  const phone = await renderGate({ isAppLockEnabled });
+
+  expect(phone.device.appSwitcher.setThumbnailHidden.mock.calls).toEqual(expectedCalls);
+});
+
+it("shows the thumbnail again when the lock is turned off", async () => {
+  const phone = await renderGate();
+
+  await act(() => phone.store.dispatch(savePreferences({ isAppLockEnabled: false })));
+
+  expect(phone.device.appSwitcher.setThumbnailHidden).toHaveBeenLastCalledWith(false);
+});
+
 it("stays unlocked after the app switcher", async () => {
   await renderGate();
 

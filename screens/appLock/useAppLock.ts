@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { AppState, type AppStateStatus } from "react-native";
 
 import { useDeviceAuthentication } from "./useDeviceAuthentication";
-import { showToast } from "../../components";
+import { showErrorToast, showToast } from "../../components";
 import { useAction } from "../../hooks/useAction";
-import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { useAppDispatch, useAppSelector, useServices } from "../../hooks/useStore";
 import { isExternalActivityOpen } from "../../services/externalActivity";
 import { savePreferences } from "../../store/thunks/preferenceThunks";
 
@@ -23,6 +23,7 @@ interface AppLock {
 export function useAppLock(): AppLock {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { appSwitcher } = useServices().device;
   const authenticateUser = useDeviceAuthentication();
   const isEnabled = useAppSelector(
     (state) => state.preferences.isAppLockEnabled && state.session.account !== null,
@@ -80,6 +81,15 @@ export function useAppLock(): AppLock {
     const subscription = AppState.addEventListener("change", (state) => handleAppState(state));
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    appSwitcher.setThumbnailHidden(true).catch(showErrorToast);
+    // This rejects when Android has destroyed the window, and with it the setting.
+    return () => void appSwitcher.setThumbnailHidden(false).catch(() => undefined);
+  }, [appSwitcher, isEnabled]);
 
   return { isLocked, isContentHidden: isLocked || isInactive, unlockApp };
 }

@@ -1,3 +1,5 @@
+import { accessibility } from "./accessibility";
+import { appSwitcher } from "./appSwitcher";
 import { backgroundTasks } from "./backgroundTasks";
 import { biometrics } from "./biometrics";
 import { crashReporting } from "./crashReporting";
@@ -11,6 +13,8 @@ import { sharing } from "./sharing";
 import type { DeviceServices } from "../../types/device";
 
 export const nativeDeviceServices: DeviceServices = {
+  accessibility,
+  appSwitcher,
   backgroundTasks,
   biometrics,
   crashReporting,

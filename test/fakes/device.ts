@@ -50,6 +50,11 @@ export function createFakeDevice(): DeviceServices {
       checkAvailability: jest.fn(async () => true),
       authenticateUser: jest.fn(async () => true),
     },
+    appSwitcher: { setThumbnailHidden: jest.fn(async () => {}) },
+    accessibility: {
+      checkScreenReader: jest.fn(async () => false),
+      getRecommendedTimeout: jest.fn(async (defaultMs) => defaultMs),
+    },
     notifications: {
       scheduleNotification: jest.fn(async () => {}),
       cancelNotification: jest.fn(async () => {}),
