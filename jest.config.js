@@ -8,7 +8,6 @@ const ESM_PACKAGES = [
   "immer",
   "react-redux",
   "standard-navigation",
-  "toastify-react-native",
   "uuid",
 ];
 

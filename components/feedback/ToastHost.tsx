@@ -1,21 +1,24 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ToastManager, { Toast } from "toastify-react-native";
 
-import type { ToastContent } from "./toast";
+import { type Toast, useToast } from "./useToast";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../basics/AppText";
 import { Icon } from "../basics/Icon";
+import { IconButton } from "../basics/IconButton";
 import { Touchable } from "../basics/Touchable";
 
 /** Clears the tab bar and a floating button above it. */
 const BOTTOM_OFFSET = 148;
 
-function ToastCard({ message, isError, action }: ToastContent): ReactElement {
+function ToastCard({ toast, onClose }: { toast: Toast; onClose(): void }): ReactElement {
+  const { message, isError, action, isClosable } = toast;
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={[styles.card, layout.row, { backgroundColor: colors.inverseSurface }]}>
@@ -27,7 +30,7 @@ function ToastCard({ message, isError, action }: ToastContent): ReactElement {
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            onClose();
             action.onPress();
           }}
         >
@@ -36,29 +39,40 @@ function ToastCard({ message, isError, action }: ToastContent): ReactElement {
           </AppText>
         </Touchable>
       )}
+      {isClosable && (
+        <IconButton
+          icon="close"
+          color="onInverseSurface"
+          label={t("common.close")}
+          onPress={onClose}
+        />
+      )}
     </View>
   );
 }
 
-const TOAST_CONFIG = {
-  default: ({ props }: { props: ToastContent }): ReactElement => <ToastCard {...props} />,
-};
-
-export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+export function ToastHost(): ReactElement | null {
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [toast, hideToast] = useToast();
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   return (
-    <ToastManager
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
-      useModal={false}
-      showProgressBar={false}
-    />
+    toast && (
+      <View style={[styles.host, { bottom }]}>
+        <ToastCard toast={toast} onClose={hideToast} />
+      </View>
+    )
   );
 }
 
 const styles = StyleSheet.create({
+  host: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
   card: { width: "92%", maxWidth: 480, paddingHorizontal: spacing.lg, borderRadius: radii.control },
   message: { flex: 1, paddingVertical: 14 },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: "center" },

@@ -1,12 +1,7 @@
 import { t } from "i18next";
-import { AccessibilityInfo } from "react-native";
-import { Toast } from "toastify-react-native";
 
 import { describeError } from "../../services/errorMessages";
 import type { Action } from "../basics/Button";
-
-const SHORT_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 6_000;
 
 export interface ToastContent {
   message: string;
@@ -14,10 +9,18 @@ export interface ToastContent {
   action?: Action;
 }
 
+type ToastListener = (content: ToastContent) => void;
+
+const listeners = new Set<ToastListener>();
+
+/** Returns a function that ends the subscription. */
+export function subscribeToToasts(listener: ToastListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
 export function showToast(message: string, options: Omit<ToastContent, "message"> = {}): void {
-  const visibilityTime = options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: "default", props: { message, ...options }, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(message);
+  listeners.forEach((listener) => listener({ message, ...options }));
 }
 
 export function showErrorToast(error: unknown): void {
