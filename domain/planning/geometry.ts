@@ -1,5 +1,6 @@
 /** The board's layout is computed, so that a drag finds its target without measuring any cell. */
 import type { Cell, Row } from "./board";
+import type { LabelSpace } from "./labels";
 import type { Assignment } from "../../types/records";
 
 export const MAX_BOARD_FONT_SCALE = 1.3;
@@ -11,15 +12,13 @@ export const TILE_BORDER_WIDTH = 1;
 
 const MIN_WIDE_BOARD_WIDTH = 700;
 const SIZES = {
-  narrow: { nameWidth: 64, visibleDayCount: 5, fontSize: 11 },
+  narrow: { nameWidth: 60, visibleDayCount: 5, fontSize: 11 },
   wide: { nameWidth: 148, visibleDayCount: 7, fontSize: 13 },
 };
 const MIN_DAY_WIDTH = 56;
 const MIN_ROW_HEIGHT = 56;
-/** The mean advance of a label's character, in em. */
-const CHARACTER_WIDTH = 0.595;
-/** In em. */
-const MIN_TILE_HEIGHT = 4.2;
+/** In em, for a label of three lines. */
+const MIN_TILE_HEIGHT = 4.6;
 const SCROLL_EDGE_WIDTH = 24;
 
 export interface Point {
@@ -36,10 +35,9 @@ interface BoardMetrics {
   isWide: boolean;
   nameWidth: number;
   dayWidth: number;
-  fontSize: number;
-  /** Of one of several entries in a cell. */
+  /** Of each entry in a cell. */
   minTileHeight: number;
-  maxLabelLength: number;
+  labelSpace: LabelSpace;
 }
 
 export interface PositionedRow extends Row {
@@ -79,9 +77,8 @@ export function calculateMetrics(boardWidth: number, fontScale: number): BoardMe
     isWide,
     nameWidth: nameWidth * scale,
     dayWidth,
-    fontSize,
     minTileHeight: Math.ceil(fontSize * scale * MIN_TILE_HEIGHT),
-    maxLabelLength: Math.floor(textWidth / (fontSize * scale * CHARACTER_WIDTH)),
+    labelSpace: { width: textWidth / scale, fontSize },
   };
 }
 
@@ -94,7 +91,7 @@ export function calculateGeometry(rows: readonly Row[], metrics: BoardMetrics): 
   let contentHeight = 0;
   const positionedRows = rows.map((row) => {
     const tileCount = Math.max(...row.cells.map(countTiles));
-    const height = Math.max(MIN_ROW_HEIGHT, tileCount * metrics.minTileHeight);
+    const height = Math.max(MIN_ROW_HEIGHT, Math.max(tileCount, 1) * metrics.minTileHeight);
     const top = contentHeight + (row === firstProjectRow ? SECTION_HEADER_HEIGHT : 0);
     contentHeight = top + height;
     return { ...row, top, height };

@@ -1,36 +1,53 @@
 import fc from "fast-check";
 
-import { buildProjectLabels, buildReservationLabel } from "./labels";
+import { calculateMetrics } from "./geometry";
+import { buildLabel, buildProjectLabels } from "./labels";
 
-const MAX_LENGTH = 8;
+const SMALL_PHONE = calculateMetrics(360, 1).labelSpace;
+const TABLET = calculateMetrics(1024, 1).labelSpace;
+
+function joinLines({ name, detail }) {
+  return `${name}\n${detail}`.trim().replaceAll("\n", "/");
+}
 
 /** Each project is written as "name" or "name|context". */
-function listLabels(projects) {
+function listLabels(projects, space = SMALL_PHONE) {
   const sources = projects.map((project, index) => {
     const [name, context = ""] = project.split("|");
     return { id: String(index), name, context };
   });
-  const labels = buildProjectLabels(sources, MAX_LENGTH);
-  return sources.map(({ id }) => labels.get(id).join("/"));
+  const labels = buildProjectLabels(sources, space);
+  return sources.map(({ id }) => joinLines(labels.get(id)));
 }
 
 it.each([
-  ["the customer after a single word", ["Dachausbau|Familie Weber"], ["Dachaus./Weber"]],
+  ["the whole name and the customer", ["Dachausbau|Familie Weber"], ["Dach-/ausbau/Weber"]],
+  ["the name alone if it has the customer", ["Küche Weber|Weber"], ["Küche/Weber"]],
   [
     "a later word of the name",
     ["Badsanierung Familie Weber", "Badsanierung Schmidt"],
-    ["Badsani./Weber", "Badsani./Schmidt"],
+    ["Bad-/sanierung/Weber", "Bad-/sanierung/Schmidt"],
   ],
   ["the site", ["Bad|Weber Hafenstraße 3", "Bad|Weber Hafenstraße 5"], ["Bad/3", "Bad/5"]],
   [
     "the end of a compound",
     ["Fassadenputz", "Fassadendämmung"],
-    ["Fassade./-putz", "Fassade./-dämmung"],
+    ["Fassaden-/putz", "Fassaden-/dämmung"],
   ],
   [
     "two words where one is not enough",
-    ["Wohnung EG links", "Wohnung EG rechts", "Wohnung DG links", "Wohnung DG rechts"],
-    ["EG/links", "EG/rechts", "DG/links", "DG/rechts"],
+    ["Dachausbau A links", "Dachausbau A rechts", "Dachausbau B links", "Dachausbau B rechts"],
+    [
+      "Dach-/ausbau/A links",
+      "Dach-/ausbau/A rechts",
+      "Dach-/ausbau/B links",
+      "Dach-/ausbau/B rechts",
+    ],
+  ],
+  [
+    "two lines where two words do not fit into one",
+    ["Bad|Weber vorne", "Bad|Weber hinten", "Bad|Schmidt vorne", "Bad|Schmidt hinten"],
+    ["Bad/Weber/vorne", "Bad/Weber/hinten", "Bad/Schmidt/vorne", "Bad/Schmidt/hinten"],
   ],
   [
     "a number when all else is equal",
@@ -39,6 +56,12 @@ it.each([
   ],
 ])("identifies projects by %s", (_name, projects, expectedLabels) => {
   expect(listLabels(projects)).toEqual(expectedLabels);
+});
+
+it("does not hyphenate where a tablet has the room", () => {
+  expect(listLabels(["Treppenhaus streichen|Mainblick"], TABLET)).toEqual([
+    "Treppenhaus/streichen/Mainblick",
+  ]);
 });
 
 it("never gives two projects the same label", () => {
@@ -53,11 +76,17 @@ it("never gives two projects the same label", () => {
 });
 
 it.each([
-  ["Gerüst", ["Gerüst", ""]],
-  ["Fliesenschneider", ["Fliesen-", "schneid."]],
-  ["Bautrockner", ["Bau-", "trockner"]],
-  ["Airless-Gerät", ["Airless", "Gerät"]],
-  ["Tile cutter", ["Tile", "cutter"]],
-])("breaks the reservation %s into %j", (name, expectedLabel) => {
-  expect(buildReservationLabel(name, MAX_LENGTH)).toEqual(expectedLabel);
+  ["Gerüst", "", "Gerüst"],
+  ["Fliesenschneider", "", "Fliesen-/schneider"],
+  ["Kompressor", "", "Kompres-/sor"],
+  ["Airless-Gerät", "", "Airless-/Gerät"],
+  ["Tile cutter large", "", "Tile cutter/large"],
+  ["Fugenmörtel grau", "25 kg", "Fugen-/mörtel/25 kg"],
+  ["Hubarbeitsbühne 12 m", "", "Hubarbei…/bühne/12 m"],
+])("breaks the reservation %s with the detail '%s' into %s", (name, detail, expectedLabel) => {
+  expect(joinLines(buildLabel(name, detail, SMALL_PHONE))).toBe(expectedLabel);
+});
+
+it("shrinks the font before it breaks a word", () => {
+  expect(buildLabel("Abwesend", "", SMALL_PHONE)).toMatchObject({ name: "Abwesend", fontSize: 10 });
 });

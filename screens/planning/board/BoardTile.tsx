@@ -5,14 +5,12 @@ import { AppText, Icon } from "../../../components";
 import { layout } from "../../../constants/styles";
 import { radii, type Tint } from "../../../constants/theme";
 import { MAX_BOARD_FONT_SCALE, TILE_BORDER_WIDTH } from "../../../domain/planning/geometry";
+import { type Label, LABEL_LETTER_SPACING } from "../../../domain/planning/labels";
 import { useTheme } from "../../../hooks/useTheme";
 import { useTints } from "../../../hooks/useTints";
 
 /** Has only primitive fields, so that a cell can compare its tiles cheaply. */
-export interface Tile {
-  firstLine: string;
-  secondLine?: string;
-  fontSize: number;
+export interface Tile extends Label {
   /** Omitted for an absence. */
   projectId?: string;
   isConflicting?: boolean;
@@ -31,15 +29,16 @@ function useTileTint(tile: Tile): Omit<Tint, "solid"> {
 }
 
 export function TileText({ tile }: { tile: Tile }): ReactElement[] {
-  const { firstLine, secondLine, fontSize } = tile;
+  const { name, detail, fontSize } = tile;
+  const nameLines = name.split("\n");
   const color = useTileTint(tile).text;
-  return [firstLine, secondLine].filter(Boolean).map((line, index) => (
+  return [...nameLines, detail].filter(Boolean).map((line, index) => (
     <AppText
       key={index}
-      weight={index === 0 ? "semibold" : "medium"}
+      weight={index < nameLines.length ? "semibold" : "regular"}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_BOARD_FONT_SCALE}
-      style={[styles.line, { color, fontSize, lineHeight: fontSize + 3 }]}
+      style={[styles.line, { color, fontSize, lineHeight: fontSize + 2 }]}
     >
       {line}
     </AppText>
@@ -64,7 +63,7 @@ export function BoardTile({ tile }: { tile: Tile }): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, borderWidth: TILE_BORDER_WIDTH, borderRadius: radii.chip },
-  line: { letterSpacing: -0.2 },
+  line: { letterSpacing: LABEL_LETTER_SPACING },
   noteMark: {
     position: "absolute",
     top: 3,

@@ -4,12 +4,12 @@ import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { BoardTile, type Tile } from "./BoardTile";
-import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../constants/theme";
+import { radii, spacing } from "../../../constants/theme";
 import type { Point, Rectangle } from "../../../domain/planning/geometry";
 import { useTheme } from "../../../hooks/useTheme";
 
 /** Keeps the dragged tile visible above the finger. */
-const PREVIEW_OFFSET_Y = TOUCH_TARGET_SIZE + spacing.sm;
+const FINGER_CLEARANCE = spacing.sm;
 
 export function DropHighlight({ frame }: { frame: SharedValue<Rectangle | null> }): ReactElement {
   const { colors } = useTheme();
@@ -23,15 +23,16 @@ export function DropHighlight({ frame }: { frame: SharedValue<Rectangle | null> 
 interface DragPreviewProps {
   tile: Tile;
   width: number;
+  height: number;
   pointer: SharedValue<Point>;
 }
 
-export function DragPreview({ tile, width, pointer }: DragPreviewProps): ReactElement {
+export function DragPreview({ tile, width, height, pointer }: DragPreviewProps): ReactElement {
   const boxShadow = `0 6px 14px ${useTheme().colors.shadow}`;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.get().x - width / 2 },
-      { translateY: pointer.get().y - PREVIEW_OFFSET_Y },
+      { translateY: pointer.get().y - height - FINGER_CLEARANCE },
       { rotate: "-4deg" },
     ],
   }));
@@ -39,7 +40,7 @@ export function DragPreview({ tile, width, pointer }: DragPreviewProps): ReactEl
     <Animated.View
       aria-hidden
       testID="drag-preview"
-      style={[styles.preview, { width, boxShadow }, positionStyle]}
+      style={[styles.preview, { width, height, boxShadow }, positionStyle]}
     >
       <BoardTile tile={tile} />
     </Animated.View>
@@ -57,7 +58,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     left: 0,
-    height: TOUCH_TARGET_SIZE,
     borderRadius: radii.chip,
     pointerEvents: "none",
   },

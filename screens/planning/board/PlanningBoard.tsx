@@ -97,7 +97,12 @@ function InteractiveBoard({ board, weekStart }: { board: Board; weekStart: strin
         <ProjectTray board={board} drag={drag} onPress={planProject} />
       )}
       {drag.item && (
-        <DragPreview tile={buildTile(drag.item)} width={geometry.dayWidth} pointer={drag.pointer} />
+        <DragPreview
+          tile={buildTile(drag.item)}
+          width={geometry.dayWidth}
+          height={geometry.minTileHeight}
+          pointer={drag.pointer}
+        />
       )}
       {openedCell && (
         <CellSheet board={board} address={openedCell} onClose={() => setOpenedCell(null)} />

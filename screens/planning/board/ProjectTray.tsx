@@ -15,7 +15,7 @@ import type { Project } from "../../../types/records";
 
 /** Moving up by this distance starts a drag, while moving sideways scrolls the tray. */
 const DRAG_ACTIVATION_DISTANCE = 6;
-/** A longer name is cut off, so its chip adds the word that tells it apart on the board. */
+/** A longer name is cut off, so its chip adds what tells it apart on the board. */
 const MAX_VISIBLE_NAME_LENGTH = 22;
 
 interface ProjectTrayProps {
@@ -33,7 +33,8 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
   function renderProject({ id, name, contactId }: Project): ReactElement {
     const { container: backgroundColor, text: color } = getTint(id);
     const contact = contactsById[contactId];
-    const labelWord = name.length > MAX_VISIBLE_NAME_LENGTH && board.projectLabels.get(id)?.[1];
+    const distinction =
+      name.length > MAX_VISIBLE_NAME_LENGTH && board.projectLabels.get(id)?.distinction;
     const isDragged = drag.item?.projectId === id && !drag.item.assignment;
     const gesture = drag
       .createGesture(() => ({ projectId: id }))
@@ -52,7 +53,7 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
                 {name}
               </AppText>
               <AppText variant="caption" numberOfLines={1} style={{ color }}>
-                {[labelWord, contact?.company || contact?.name].filter(Boolean).join(" · ")}
+                {[distinction, contact?.company || contact?.name].filter(Boolean).join(" · ")}
               </AppText>
             </View>
           </Touchable>

@@ -10,14 +10,14 @@ import type { Row } from "../../../domain/planning/board";
 import { CELL_PADDING, MAX_BOARD_FONT_SCALE } from "../../../domain/planning/geometry";
 
 export function RowHeader({ row, board }: { row: Row; board: Board }): ReactElement {
-  const { isWide, fontSize } = board.geometry;
+  const { isWide } = board.geometry;
   const headerStyle = isWide ? styles.wide : styles.narrow;
 
   if (row.kind === "project") {
-    const [firstLine = "", secondLine] = board.projectLabels.get(row.id) ?? [];
+    const label = board.projectLabels.get(row.id);
     return (
       <View style={[headerStyle, styles.project]}>
-        <TileText tile={{ firstLine, secondLine, fontSize, projectId: row.id }} />
+        {label && <TileText tile={{ ...label, projectId: row.id }} />}
       </View>
     );
   }
@@ -31,7 +31,7 @@ export function RowHeader({ row, board }: { row: Row; board: Board }): ReactElem
         maxFontSizeMultiplier={MAX_BOARD_FONT_SCALE}
         style={layout.shrink}
       >
-        {isWide ? row.name : row.name.split(" ")[0]}
+        {isWide ? row.name : row.name.split(/[ -]/)[0]}
       </AppText>
     </View>
   );

@@ -8,7 +8,7 @@ import {
   calculateGeometry,
   calculateMetrics,
 } from "../../../domain/planning/geometry";
-import { buildProjectLabels, type Label } from "../../../domain/planning/labels";
+import { buildProjectLabels, type ProjectLabel } from "../../../domain/planning/labels";
 import type { WeekPlan } from "../../../domain/planning/weekPlan";
 import { isProjectClosed } from "../../../domain/projects";
 import { useCompanyRecords, useCompanyTable } from "../../../hooks/useRecords";
@@ -19,7 +19,7 @@ export interface Board {
   plan: WeekPlan;
   geometry: BoardGeometry;
   openProjects: readonly Project[];
-  projectLabels: ReadonlyMap<string, Label>;
+  projectLabels: ReadonlyMap<string, ProjectLabel>;
 }
 
 export function useBoard(weekStart: string): Board {
@@ -44,7 +44,7 @@ export function useBoard(weekStart: string): Board {
       plan,
       geometry: calculateGeometry(rows, metrics),
       openProjects: projects.filter((project) => !isProjectClosed(project)),
-      projectLabels: buildProjectLabels(labelSources, metrics.maxLabelLength),
+      projectLabels: buildProjectLabels(labelSources, metrics.labelSpace),
     };
   }, [boardWidth, fontScale, plan, allMembers, allProjects, contactsById]);
 }

@@ -4,7 +4,7 @@ import type { Tile } from "./BoardTile";
 import type { Board } from "./useBoard";
 import { getReservationName } from "../../../domain/planning/assignments";
 import type { Cell, DragItem } from "../../../domain/planning/board";
-import { abbreviateText, buildReservationLabel, type Label } from "../../../domain/planning/labels";
+import { buildLabel, type Label } from "../../../domain/planning/labels";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { Absence } from "../../../types/records";
 import { useAssignmentName } from "../useAssignmentName";
@@ -20,30 +20,26 @@ export function useCellPresenter({ plan, geometry, projectLabels }: Board): Cell
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const getAssignmentName = useAssignmentName();
-  const { maxLabelLength, fontSize } = geometry;
+  const { labelSpace } = geometry;
 
-  function getLabel({ projectId, assignment }: DragItem): Label | undefined {
+  function getLabel({ projectId, assignment }: DragItem): Label {
     if (!assignment || assignment.memberId) {
-      return projectLabels.get(projectId);
+      return projectLabels.get(projectId) ?? buildLabel("", "", labelSpace);
     }
     const { qty, unit } = assignment;
-    const name = getReservationName(assignment);
-    return qty && unit
-      ? [abbreviateText(name, maxLabelLength), `${formatNumber(qty)} ${t(`common.units.${unit}`)}`]
-      : buildReservationLabel(name, maxLabelLength);
+    const quantity = qty && unit ? `${formatNumber(qty)} ${t(`common.units.${unit}`)}` : "";
+    return buildLabel(getReservationName(assignment), quantity, labelSpace);
   }
 
   function buildTile(item: DragItem): Tile {
     const { projectId, assignment } = item;
-    const [firstLine = "", secondLine] = getLabel(item) ?? [];
     const isConflicting = assignment !== undefined && plan.conflictingIds.has(assignment.id);
     const hasNote = Boolean(assignment?.note);
-    return { firstLine, secondLine, fontSize, projectId, isConflicting, hasNote };
+    return { ...getLabel(item), projectId, isConflicting, hasNote };
   }
 
   function buildAbsenceTile({ kind }: Absence): Tile {
-    const name = t(`planning.absence.kinds.${kind}`);
-    return { firstLine: abbreviateText(name, maxLabelLength), fontSize };
+    return buildLabel(t(`planning.absence.kinds.${kind}`), "", labelSpace);
   }
 
   return {
