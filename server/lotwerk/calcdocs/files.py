@@ -1,6 +1,5 @@
 """Renders the preview of a draft, and renders and stores the files of a final document."""
 
-import asyncio
 import logging
 from uuid import UUID, uuid4
 
@@ -10,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lotwerk.auth.tokens import TokenClaims
 from lotwerk.calcdocs.content import CalcDocContent, resolve_draft_content
 from lotwerk.calcdocs.drafts import require_draft
-from lotwerk.calcdocs.models import CalcDoc, CalcDocKind
+from lotwerk.calcdocs.final_outputs import render_outputs
+from lotwerk.calcdocs.models import CalcDoc
 from lotwerk.companies.models import Company
 from lotwerk.documents.models import Document
-from lotwerk.einvoices.formats import build_xrechnung_xml, build_zugferd_pdf
 from lotwerk.files.models import DiscardedObject, StoredFile
 from lotwerk.files.store import purge_discarded_objects, put_object
 from lotwerk.letters.renderer import render_letter
@@ -64,11 +63,7 @@ async def render_final_files(resources: Resources, calcdoc: CalcDoc) -> dict[str
     """Put the PDF and any XRechnung in the file store, and return their rows by extension."""
     content = CalcDocContent.model_validate(calcdoc)
     logo = await load_logo(resources, content, company_id=calcdoc.company_id)
-    outputs = {"pdf": await render_letter(content, logo=logo)}
-    if content.kind is CalcDocKind.INVOICE:
-        outputs["pdf"] = await asyncio.to_thread(build_zugferd_pdf, content, outputs["pdf"])
-        if content.snapshot.buyer.buyer_reference:
-            outputs["xml"] = await asyncio.to_thread(build_xrechnung_xml, content)
+    outputs = await render_outputs(content, logo=logo)
 
     stored_files = {}
     for extension, output in outputs.items():

@@ -27,7 +27,7 @@ def read_missing_keys(response):
 
 @pytest.fixture(name="unrendered_invoice")
 def issue_invoice_while_rendering_fails(owner_client, project):
-    with patch.object(files, "build_zugferd_pdf", Mock(side_effect=OSError("disk full"))):
+    with patch.object(files, "render_outputs", Mock(side_effect=OSError("disk full"))):
         return issue_invoice(owner_client, project)
 
 

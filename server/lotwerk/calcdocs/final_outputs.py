@@ -1,0 +1,29 @@
+"""Renders the files of a final document in a worker process.
+
+The payment code and the e-invoice are built in pure Python, so a thread would stall requests.
+"""
+
+from anyio import CapacityLimiter, to_process
+
+from lotwerk.calcdocs.content import CalcDocContent
+from lotwerk.calcdocs.models import CalcDocKind
+from lotwerk.einvoices.formats import build_xrechnung_xml, build_zugferd_pdf
+from lotwerk.letters.renderer import compile_letter
+
+# With two, one long document does not delay the others.
+WORKER_PROCESS_LIMITER = CapacityLimiter(2)
+
+
+def build_outputs(content: CalcDocContent, logo: bytes | None) -> dict[str, bytes]:
+    letter_pdf = compile_letter(content, logo)
+    if content.kind is CalcDocKind.QUOTE:
+        return {"pdf": letter_pdf}
+    outputs = {"pdf": build_zugferd_pdf(content, letter_pdf)}
+    if content.snapshot.buyer.buyer_reference:
+        outputs["xml"] = build_xrechnung_xml(content)
+    return outputs
+
+
+async def render_outputs(content: CalcDocContent, *, logo: bytes | None) -> dict[str, bytes]:
+    """Return the PDF and any XRechnung, by file extension."""
+    return await to_process.run_sync(build_outputs, content, logo, limiter=WORKER_PROCESS_LIMITER)
