@@ -1,5 +1,6 @@
 from datetime import date
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
@@ -28,3 +29,6 @@ class Absence(Record):
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_id == member_id
+
+    def list_worker_ids(self) -> list[UUID]:
+        return [self.member_id]

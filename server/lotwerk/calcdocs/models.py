@@ -113,6 +113,9 @@ class CalcDoc(ProjectRecord):
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return false()
 
+    def list_worker_ids(self) -> list[UUID]:
+        return []
+
     def list_file_refs(self) -> list[UUID | None]:
         """Own the logo until the PDF exists, so that a later change of logo cannot delete it."""
         return [self.pdf_ref, self.xrechnung_ref] if self.pdf_ref else [self.logo_ref]

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Mapped
@@ -38,3 +39,7 @@ class Contact(AddressMixin, Record):
             Project.contact_id == cls.id, Project.build_worker_condition(member_id)
         )
         return assigned_project.exists()
+
+    def list_worker_ids(self) -> list[UUID]:
+        # Asked only of a deleted contact, which has no project.
+        return []

@@ -41,6 +41,9 @@ class DailyReport(ProjectRecord):
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_id == member_id
 
+    def list_worker_ids(self) -> list[UUID]:
+        return [self.member_id]
+
     def list_file_refs(self) -> list[UUID | None]:
         photos = self.content["photos"] if self.content else []
         return [UUID(str(photo["file_ref"])) for photo in photos]

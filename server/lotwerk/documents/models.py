@@ -26,5 +26,8 @@ class Document(UploadStateMixin, ProjectRecord):
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return ~cls.is_office_only
 
+    def list_worker_ids(self) -> list[UUID] | None:
+        return [] if self.is_office_only else None
+
     def list_file_refs(self) -> list[UUID | None]:
         return [self.file_ref]

@@ -22,3 +22,6 @@ class Payment(ProjectRecord):
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return false()
+
+    def list_worker_ids(self) -> list[UUID]:
+        return []

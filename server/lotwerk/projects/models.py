@@ -50,3 +50,6 @@ class Project(AddressMixin, Record):
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_ids.any_() == member_id
+
+    def list_worker_ids(self) -> list[UUID]:
+        return self.member_ids

@@ -39,8 +39,8 @@ class Record(Base):
         """Return which rows a worker may see. Project membership is checked in addition."""
         return true()
 
-    def get_sole_worker_id(self) -> UUID | None:
-        """Return the only worker who may see this record, or None if there can be several."""
+    def list_worker_ids(self) -> list[UUID] | None:
+        """Return the workers for whom `build_worker_condition` holds, or None for all of them."""
         return None
 
     def list_file_refs(self) -> list[UUID | None]:
@@ -87,6 +87,8 @@ class Tombstone(Base):
     table_name: Mapped[str] = mapped_column(primary_key=True)
     # The project id of a `ProjectRecord`, otherwise the company id.
     scope_id: Mapped[UUID]
+    # The workers who could see the record, or None for all who read the feed.
+    worker_ids: Mapped[list[UUID] | None]
 
 
 class StoredResponse(Base):

@@ -84,7 +84,8 @@ class WriteTransaction(Transaction):
     # The columns of the `StoredResponse` to this write, if it has an idempotency key.
     response_values: dict[str, object] = field(default_factory=dict)
     changed_project_ids: set[UUID] = field(default_factory=set)
-    sole_worker_ids: set[UUID | None] = field(default_factory=set)
+    # None stands for all workers of the changed projects.
+    notified_worker_ids: set[UUID | None] = field(default_factory=set)
     has_company_changes: bool = False
     # A message concerns only its project's members, but its sequence is in the company feed.
     has_chat_message: bool = False
@@ -164,7 +165,7 @@ def build_changed_event(transaction: WriteTransaction) -> Event:
     project_ids = list(transaction.changed_project_ids)
     concerns_one_project = len(project_ids) == 1 and not transaction.has_company_changes
     project_id = project_ids[0] if concerns_one_project else None
-    worker_ids = list(transaction.sole_worker_ids)
+    worker_ids = list(transaction.notified_worker_ids)
     return Event(
         name=EventName.CHANGED,
         company_id=transaction.company.id,

@@ -20,7 +20,8 @@ def mark_scope_changed(transaction: WriteTransaction, record: Record) -> UUID:
     """Note that the feed which carries `record` has news, and return that feed's scope id."""
     if isinstance(record, ProjectRecord):
         transaction.changed_project_ids.add(record.project_id)
-        transaction.sole_worker_ids.add(record.get_sole_worker_id())
+        # Without a worker, all are notified: one may have to drop a record that became hidden.
+        transaction.notified_worker_ids.update(record.list_worker_ids() or [None])
         return record.project_id
     transaction.has_company_changes = True
     return transaction.company.id
@@ -86,6 +87,7 @@ async def delete_records(transaction: WriteTransaction, records: Sequence[Record
             revision=transaction.revision,
             record_id=record.id,
             table_name=model.__tablename__,
+            worker_ids=record.list_worker_ids(),
             scope_id=mark_scope_changed(transaction, record),
         )
         for record in records

@@ -50,12 +50,12 @@ VIEWER = SELECT_MEMBER_AND_COMPANY.with_only_columns(
     Company.latest_revision,
     maintain_column_froms=True,
 ).cte("viewer")
+IS_WORKER = select(VIEWER.c.is_worker).correlate(None).scalar_subquery()
+MEMBER_ID = select(VIEWER.c.id).correlate(None).scalar_subquery()
 
 
 def build_role_condition(model: type[Record]) -> ColumnElement[bool]:
-    is_worker = select(VIEWER.c.is_worker).correlate(None).scalar_subquery()
-    member_id = select(VIEWER.c.id).correlate(None).scalar_subquery()
-    return ~is_worker | model.build_worker_condition(member_id)
+    return ~IS_WORKER | model.build_worker_condition(MEMBER_ID)
 
 
 def select_records(model: type[Record]) -> Select[*tuple[Any, ...]]:
@@ -77,6 +77,9 @@ def select_deletions() -> Select[*tuple[Any, ...]]:
     return (
         select(Tombstone.revision, Tombstone.record_id, Tombstone.table_name, row_json)
         .where(Tombstone.company_id == bindparam("company_id"), Tombstone.scope_id == SCOPE_ID)
+        .where(
+            ~IS_WORKER | Tombstone.worker_ids.is_(None) | (Tombstone.worker_ids.any_() == MEMBER_ID)
+        )
         .where(tuple_(Tombstone.revision, Tombstone.record_id) > CURSOR_POSITION)
         .order_by(Tombstone.revision, Tombstone.record_id)
         .limit(ROW_LIMIT)

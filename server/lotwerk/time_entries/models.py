@@ -66,5 +66,5 @@ class TimeEntry(ProjectRecord):
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:
         return cls.member_id == member_id
 
-    def get_sole_worker_id(self) -> UUID:
-        return self.member_id
+    def list_worker_ids(self) -> list[UUID]:
+        return [self.member_id]

@@ -114,6 +114,14 @@ class TestEveryCollection:
 
         assert is_in_feed == (case.worker_access is not WorkerAccess.NONE)
 
+    def test_worker_feed_carries_deletion_of_visible_record_only(
+        self, model, case, owner_client, worker_client, project, record
+    ):
+        read_success(owner_client.delete(f"{case.path}/{record['id']}"))
+
+        deleted_ids = [item["id"] for item in read_feed(worker_client, model, project)["deletions"]]
+        assert (record["id"] in deleted_ids) == (case.worker_access is not WorkerAccess.NONE)
+
     def test_worker_write_follows_access(self, case, worker_client, record):
         url = f"{case.path}/{record['id']}"
 

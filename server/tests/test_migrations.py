@@ -1,0 +1,52 @@
+"""Data that an earlier release stored, after an upgrade to the current schema."""
+
+import asyncio
+import secrets
+from uuid import uuid4
+
+import asyncpg
+import pytest
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url
+
+from lotwerk.provisioning import ALEMBIC_CONFIG_PATH, drop_database, provision_database
+from lotwerk.settings import DatabaseSettings
+
+INSERT_TOMBSTONE = """
+    INSERT INTO tombstones (company_id, revision, record_id, table_name, scope_id)
+    VALUES ($1, 1, $1, $2, $1)
+"""
+DROP_FOREIGN_KEY = "ALTER TABLE tombstones DROP CONSTRAINT fk_tombstones_company_id"
+
+
+def execute_statement(database, statement, *arguments):
+    async def fetch_rows():
+        connection = await asyncpg.connect(str(database.database_url))
+        try:
+            return await connection.fetch(statement, *arguments)
+        finally:
+            await connection.close()
+
+    return asyncio.run(fetch_rows())
+
+
+@pytest.fixture(name="database")
+def create_database_at_revision_0003(settings):
+    url = make_url(str(settings.database_url)).set(database=f"lotwerk_test_{secrets.token_hex(4)}")
+    database = DatabaseSettings(database_url=url.render_as_string(hide_password=False))
+    provision_database(database)
+    command.downgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"settings": database}), "0003")
+    yield database
+    drop_database(database)
+
+
+def test_upgrade_restricts_only_tombstones_that_no_worker_needs(database):
+    execute_statement(database, DROP_FOREIGN_KEY)
+    for table_name in ("calcdocs", "time_entries"):
+        execute_statement(database, INSERT_TOMBSTONE, uuid4(), table_name)
+
+    provision_database(database)
+
+    rows = execute_statement(database, "SELECT table_name, worker_ids FROM tombstones")
+    assert dict(rows) == {"calcdocs": [], "time_entries": None}
