@@ -125,12 +125,15 @@ async def store_final_files(resources: Resources, calcdoc_id: UUID) -> None:
         if company is None or calcdoc is None:
             object_keys = [stored_file.object_key for stored_file in stored_files.values()]
             session.add_all(DiscardedObject(object_key=key) for key in object_keys)
+            has_discarded_files = True
         else:
             transaction = await create_owner_transaction(resources, session, company)
             await attach_files(transaction, calcdoc, stored_files)
             await publish_changes(transaction)
+            has_discarded_files = transaction.has_discarded_files
     # Removes this call's objects if another call won, or a logo that only this document owned.
-    await purge_discarded_objects(resources)
+    if has_discarded_files:
+        await purge_discarded_objects(resources)
 
 
 async def try_store_final_files(resources: Resources, calcdoc_id: UUID) -> None:

@@ -55,6 +55,8 @@ async def check_new_references(
 
 
 async def reject_billed_sources(transaction: Transaction, draft: CalcDocRead) -> None:
+    if not any(line.sources for line in draft.lines):
+        return
     conditions = [HAS_SOURCES, IS_UNCANCELLED]
     if draft.invoice_type is InvoiceType.FINAL:
         # A final invoice repeats the work of the progress invoices and deducts their payments.

@@ -4,7 +4,7 @@ from datetime import date, datetime, time, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, Date, Label, Result, Select, and_, bindparam, cast, func
+from sqlalchemy import BigInteger, Date, Label, Result, Select, Uuid, and_, bindparam, cast, func
 
 from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
@@ -18,12 +18,16 @@ WORKED_SECONDS = (
     - TimeEntry.break_min * 60
 )
 TOTAL_SECONDS = cast(func.sum(WORKED_SECONDS), BigInteger)
+MEMBER_ID = bindparam("member_id", type_=Uuid())
+PROJECT_ID = bindparam("project_id", type_=Uuid())
 # Only the office evaluates, so the condition has no variant for workers.
 IS_EVALUATED = and_(
     build_role_visibility(TimeEntry, is_worker=False),
     TimeEntry.start >= bindparam("period_start"),
     TimeEntry.start < bindparam("period_end"),
     TimeEntry.end.is_not(None),
+    MEMBER_ID.is_(None) | (TimeEntry.member_id == MEMBER_ID),
+    PROJECT_ID.is_(None) | (TimeEntry.project_id == PROJECT_ID),
 )
 
 
@@ -43,6 +47,8 @@ def build_filter_parameters(
     return build_viewer_parameters(transaction.member) | {
         "period_start": datetime.combine(start, midnight),
         "period_end": datetime.combine(end + timedelta(days=1), midnight),
+        "member_id": entry_filter.member_id,
+        "project_id": entry_filter.project_id,
     }
 
 
@@ -50,9 +56,5 @@ async def query_entries(
     transaction: Transaction, statement: Select[*tuple[Any, ...]], entry_filter: EvaluationFilter
 ) -> Result[*tuple[Any, ...]]:
     """Run a `statement` that has the condition `IS_EVALUATED` on the entries of `entry_filter`."""
-    if entry_filter.member_id is not None:
-        statement = statement.where(TimeEntry.member_id == entry_filter.member_id)
-    if entry_filter.project_id is not None:
-        statement = statement.where(TimeEntry.project_id == entry_filter.project_id)
     parameters = build_filter_parameters(transaction, entry_filter)
     return await transaction.session.execute(statement, parameters)

@@ -2,7 +2,7 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import JSON, func, select
 
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.transactions import Transaction
@@ -32,18 +32,24 @@ MAX_LISTED_ENTRIES = 2_000
 
 IntervalsByDate = dict[date, list[WorkInterval]]
 
-# The ids are JSON keys, so selecting them as text saves a conversion to UUID and back.
-SELECT_TOTALS = (
-    select(cast(TimeEntry.member_id, Text), cast(TimeEntry.project_id, Text), TOTAL_SECONDS)
+# Each row has either a member or a project.
+SUMS = (
+    select(TimeEntry.member_id, TimeEntry.project_id, TOTAL_SECONDS.label("seconds"))
     .where(IS_EVALUATED)
     .group_by(func.grouping_sets(TimeEntry.member_id, TimeEntry.project_id))
+    .subquery()
+)
+SELECT_TOTALS = select(
+    *(
+        func.json_object_agg(key, SUMS.c.seconds, type_=JSON).filter(key.is_not(None))
+        for key in (SUMS.c.member_id, SUMS.c.project_id)
+    )
 )
 
 
 async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeTotals:
-    rows = (await query_entries(transaction, SELECT_TOTALS, entry_filter)).all()
-    by_member_id = {member_id: seconds for member_id, _, seconds in rows if member_id}
-    by_project_id = {project_id: seconds for _, project_id, seconds in rows if project_id}
+    row = (await query_entries(transaction, SELECT_TOTALS, entry_filter)).one()
+    by_member_id, by_project_id = (seconds_by_id or {} for seconds_by_id in row)
     return TimeTotals(
         total_seconds=sum(by_member_id.values()),
         seconds_by_member_id=by_member_id,
