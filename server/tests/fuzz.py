@@ -3,9 +3,10 @@
 Further arguments go to `schemathesis run`, for example `--seed 1 --include-tag calcdocs`.
 """
 
+import re
 import socket
 import sys
-from collections import Counter
+from collections import Counter, defaultdict
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import cache
@@ -20,6 +21,7 @@ from benchmarks.harness import run_servers
 from tests.clients import MemberClient, join_company, read_success, sign_up_company
 from tests.company_data import DATANORM_FILE, populate_company
 from tests.factories import create_record, upload_file
+from tests.fuzz_preconditions import VALUE_BUILDERS
 from tests.imports.requests import run_import
 
 BASE_ARGUMENTS = [
@@ -36,22 +38,28 @@ COLLECTION_ALIASES = {
     "node": "structure_nodes",
     "parent": "structure_nodes",
     "quote": "calcdocs",
+    "sketch": "sketches",
     "survey_entry": "survey_entries",
     "time_entry": "time_entries",
 }
-# One reference in this many keeps its generated id, which no record has.
-UNKNOWN_ID_INTERVAL = 16
+YEAR_PATTERN = re.compile(r"^\d{4}(?=-\d\d-\d\d)")
+# One request in this many is sent as generated: with unknown ids, any year and a repeated key.
+UNCHANGED_REQUEST_INTERVAL = 7
+# One request in this many gets the values that its operation needs to succeed.
+VALID_VALUES_INTERVAL = 3
 
 
 @dataclass(frozen=True)
 class SeededCompany:
     owner_client: MemberClient
+    project: dict
     ids_by_collection: dict
 
 
 def seed_company(http_client):
     owner_client = sign_up_company(http_client)
-    populate_company(owner_client, member_ids=[join_company(owner_client, role="worker").member_id])
+    worker_client = join_company(owner_client, role="worker")
+    project = populate_company(owner_client, member_ids=[worker_client.member_id])
     run_import(owner_client, "supplier-articles", DATANORM_FILE)
     ids_by_collection = {
         "files": [upload_file(owner_client)["fileRef"]],
@@ -64,9 +72,10 @@ def seed_company(http_client):
             record_ids += [record["id"] for record in records]
 
     add_feed_ids("/sync")
-    for project_id in list(ids_by_collection["projects"]):
-        add_feed_ids(f"/projects/{project_id}/sync")
-    return SeededCompany(owner_client, ids_by_collection)
+    add_feed_ids(f"/projects/{project['id']}/sync")
+    # A reference to a record of another project would get a 404.
+    ids_by_collection["projects"] = [project["id"]]
+    return SeededCompany(owner_client, project, ids_by_collection)
 
 
 def get_referenced_collection(field_name):
@@ -74,27 +83,46 @@ def get_referenced_collection(field_name):
     return "files" if suffix == "ref" else COLLECTION_ALIASES.get(subject, f"{subject}s")
 
 
-def replace_references(value, company, *, field_name=""):
-    """Point generated ids at seeded records, so that a request gets past the 404."""
+def adapt_value(value, company, *, field_name=""):
+    """Point ids at seeded records and move dates into range, to get past the 404 and the 422."""
     if isinstance(value, dict):
         return {
-            name: replace_references(item, company, field_name=str(name))
-            for name, item in value.items()
+            name: adapt_value(item, company, field_name=str(name)) for name, item in value.items()
         }
     if isinstance(value, list):
-        return [replace_references(item, company, field_name=field_name) for item in value]
+        return [adapt_value(item, company, field_name=field_name) for item in value]
+    if not isinstance(value, str):
+        return value
     record_ids = company.ids_by_collection.get(get_referenced_collection(field_name))
     if field_name == "id":
         # Generated ids repeat, which would end most creations in a 409.
         record_ids = [str(uuid4())]
-    if record_ids and isinstance(value, str):
+    if record_ids:
         with suppress(ValueError):
-            index, remainder = divmod(UUID(value).int, UNKNOWN_ID_INTERVAL)
-            return value if remainder == 1 else record_ids[index % len(record_ids)]
-    return value
+            return record_ids[UUID(value).int % len(record_ids)]
+    return YEAR_PATTERN.sub("2024", value)
 
 
-def register_hooks(http_client, success_counts):
+def adapt_request(case, company):
+    case.path_parameters = adapt_value(case.path_parameters, company)
+    case.query = adapt_value(case.query, company)
+    case.body = adapt_value(case.body, company)
+    if "idempotency-key" in case.headers:
+        # A repeated key would get the stored response without running the endpoint.
+        case.headers["idempotency-key"] = str(uuid4())
+
+
+def apply_valid_values(case, company):
+    """Replace only the generated values that keep the request from its endpoint's main path."""
+    values = VALUE_BUILDERS[case.operation.label](company.owner_client, company.project)
+    case.headers.update(values.get("headers", {}))
+    case.path_parameters |= values.get("path", {})
+    case.query |= values.get("query", {})
+    if isinstance(case.body, dict):
+        case.body |= values.get("body", {})
+
+
+def register_hooks(http_client, status_counts):
     @cache
     def get_company(operation_label):
         return seed_company(http_client)
@@ -105,13 +133,16 @@ def register_hooks(http_client, success_counts):
         is_read = case.operation.method == "get"
         company = get_company(None if is_read else case.operation.label)
         case.headers["Authorization"] = f"Bearer {company.owner_client.access_token}"
-        case.path_parameters = replace_references(case.path_parameters, company)
-        case.query = replace_references(case.query, company)
-        case.body = replace_references(case.body, company)
+        request_count = status_counts[case.operation.label].total()
+        if (request_count + 1) % UNCHANGED_REQUEST_INTERVAL == 0:
+            return
+        adapt_request(case, company)
+        if case.operation.label in VALUE_BUILDERS and request_count % VALID_VALUES_INTERVAL == 0:
+            apply_valid_values(case, company)
 
     @schemathesis.hook("after_call")
     def record_response(context, case, response):
-        success_counts[case.operation.label] += response.status_code < 300
+        status_counts[case.operation.label][response.status_code] += 1
         if response.status_code == 401 and not case.operation.path.startswith("/auth/"):
             # The token has expired or its session has ended.
             get_company.cache_clear()
@@ -126,19 +157,27 @@ def run_server_with_mail():
             yield server
 
 
+def print_unreached_operations(status_counts):
+    labels = sorted(
+        label for label, counts in status_counts.items() if all(status >= 300 for status in counts)
+    )
+    print(f"{len(labels)} of {len(status_counts)} operations never answered 2xx")
+    for label in labels:
+        print(f"{label}: {dict(status_counts[label])}")
+
+
 def main():
-    success_counts = Counter()
+    status_counts = defaultdict(Counter)
     with (
         run_server_with_mail() as server,
         httpx2.Client(base_url=server.url, timeout=60) as http_client,
     ):
-        register_hooks(http_client, success_counts)
+        register_hooks(http_client, status_counts)
         arguments = [*BASE_ARGUMENTS, f"--url={server.url}", *sys.argv[1:]]
         try:
             schemathesis.cli.schemathesis(arguments)
         finally:
-            labels = sorted(label for label, count in success_counts.items() if count == 0)
-            print(f"{len(labels)} of {len(success_counts)} operations never answered 2xx: {labels}")
+            print_unreached_operations(status_counts)
 
 
 if __name__ == "__main__":
