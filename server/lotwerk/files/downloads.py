@@ -7,6 +7,7 @@ from urllib.parse import quote
 from fastapi import HTTPException
 from fastapi.responses import StreamingResponse
 
+from lotwerk.errors import ErrorCode, NotFoundError
 from lotwerk.resources import FileStore
 
 # obstore's default of 10 MB would hold that much in memory for each download.
@@ -54,13 +55,18 @@ async def stream_object(
     file_store: FileStore, object_key: str, *, name: str, mime: str, byte_range: range | None = None
 ) -> StreamingResponse:
     headers = PASSIVE_CONTENT_HEADERS | {"Content-Disposition": build_content_disposition(name)}
+    try:
+        result = await file_store.get_async(
+            object_key, options={"range": (byte_range.start, byte_range.stop)} if byte_range else {}
+        )
+    except FileNotFoundError:
+        # A restored database can name a file that was deleted while the backup ran.
+        raise NotFoundError(ErrorCode.NOT_FOUND, "file store has no object for the file") from None
     if byte_range is None:
-        result = await file_store.get_async(object_key)
         status = HTTPStatus.OK
         headers["Content-Length"] = str(result.meta["size"])
     else:
         start, stop = byte_range.start, byte_range.stop
-        result = await file_store.get_async(object_key, options={"range": (start, stop)})
         status = HTTPStatus.PARTIAL_CONTENT
         headers["Content-Length"] = str(len(byte_range))
         headers["Content-Range"] = f"bytes {start}-{stop - 1}/{result.meta['size']}"

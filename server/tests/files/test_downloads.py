@@ -2,7 +2,7 @@ from random import Random
 
 import pytest
 
-from tests.factories import upload_file
+from tests.factories import read_error, upload_file
 from tests.files.factories import build_image
 
 DIGITS = b"0123456789"
@@ -100,3 +100,12 @@ def test_image_is_not_compressed_again(owner_client, image_format):
     response = download_file(owner_client, content=build_image(image_format))
 
     assert "Content-Encoding" not in response.headers
+
+
+def test_file_whose_object_is_missing_is_not_found(owner_client, file_store, execute_sql):
+    upload = upload_file(owner_client)
+    statement = "SELECT object_key FROM stored_files WHERE file_ref = :file_ref"
+    [(object_key,)] = execute_sql(statement, file_ref=upload["fileRef"])
+    file_store.delete(object_key)
+
+    assert read_error(owner_client.get(upload["url"])) == (404, "not_found")
