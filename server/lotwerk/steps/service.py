@@ -17,7 +17,6 @@ def align_step_completion(transaction: Transaction, step: Step) -> None:
 
 
 async def insert_step(transaction: WriteTransaction, *, payload: StepCreate) -> Step:
-    # A loaded step with the payload's id would conflict with the new one in the identity map.
     statement = select(Step.order).filter_by(project_id=payload.project_id)
     orders = (await transaction.session.scalars(statement)).all()
     require_count_within_limit("step_count", len(orders) + 1, limit=MAX_LIST_LENGTH)
