@@ -1,4 +1,4 @@
-import type { CalcDoc, Contact, Project, StepTemplate } from "../types/records";
+import type { Contact, Project, StepTemplate } from "../types/records";
 import { groupBy, sortBy } from "../utils/collections";
 
 export const PROJECT_STATUSES = ["active", "planned", "draft", "done", "cancelled"] as const;
@@ -8,7 +8,7 @@ export function isProjectClosed(project: Pick<Project, "status">): boolean {
   return project.status === "done" || project.status === "cancelled";
 }
 
-function hasBegun(status: Project["status"]): boolean {
+export function hasBegun(status: Project["status"]): boolean {
   return status !== "draft" && status !== "planned";
 }
 
@@ -53,30 +53,4 @@ export function listProjectSearchTexts(
     contact?.name,
     contact?.company,
   ];
-}
-
-export type PreparationStep = "rooms" | "measurements" | "quote" | "schedule";
-
-interface ProjectContents {
-  nodeCount: number;
-  measurementCount: number;
-  calcDocs: readonly Pick<CalcDoc, "quoteDecision">[];
-}
-
-/** Returns undefined once work has begun, and while a quote awaits the customer's answer. */
-export function findNextPreparationStep(
-  { status, start, memberIds }: Project,
-  { nodeCount, measurementCount, calcDocs }: ProjectContents,
-): PreparationStep | undefined {
-  if (hasBegun(status)) {
-    return undefined;
-  }
-  if (calcDocs.length > 0) {
-    const isAccepted = calcDocs.some(({ quoteDecision }) => quoteDecision === "accepted");
-    return isAccepted && (!start || memberIds.length === 0) ? "schedule" : undefined;
-  }
-  if (measurementCount > 0) {
-    return "quote";
-  }
-  return nodeCount > 0 ? "measurements" : "rooms";
 }

@@ -40,7 +40,12 @@ export const projects = {
     rooms: { title: "Start with the rooms", hint: "Measurements and photos are filed by room" },
     measurements: { title: "Next, measure up", hint: "Enter dimensions and get the quantities" },
     quote: { title: "Next, write the quote", hint: "Your measurements become its lines" },
+    draft: { title: "Finish the draft", hint: "It gets its number when you finalise it" },
+    answer: { title: "Record the customer's answer", hint: "The quote is still undecided" },
     schedule: { title: "Next, set dates and team", hint: "The customer has accepted the quote" },
+    invoice: { title: "Next, write the invoice", hint: "All steps are done" },
+    payment: { title: "Record the payment", hint: "An invoice is waiting to be paid" },
+    close: { title: "Wrap up the job", hint: "All invoices are paid" },
   },
   tabs: {
     overview: "Overview",

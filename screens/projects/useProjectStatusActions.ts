@@ -10,15 +10,11 @@ import { enqueueWrite } from "../../store/thunks/writeThunks";
 import type { Project } from "../../types/records";
 import { selectUnbilledCount } from "../calcdocs/billingSelectors";
 
-/** Returns the status changes that the project's current status allows. */
-export function useProjectStatusActions(project: Project): MenuAction[] {
+/** Returns a function that closes the project, after a question that names what is left open. */
+export function useCloseProject(project: Project): (status: "done" | "cancelled") => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
-  const [changeStatus] = useAction((status: Project["status"]) =>
-    store.dispatch(enqueueWrite(buildProjectUpdate(project, { status }))),
-  );
-
   const [closeProject] = useAction(async (status: "done" | "cancelled") => {
     const unbilledCount = selectUnbilledCount(store.getState(), project.id);
     const timeEntries = selectProjectRecords(store.getState(), "timeEntries", project.id);
@@ -34,9 +30,20 @@ export function useProjectStatusActions(project: Project): MenuAction[] {
       cancelLabel: t("projects.closing.keepOpen"),
     });
     if (isConfirmed) {
-      changeStatus(status);
+      await store.dispatch(enqueueWrite(buildProjectUpdate(project, { status })));
     }
   });
+  return closeProject;
+}
+
+/** Returns the status changes that the project's current status allows. */
+export function useProjectStatusActions(project: Project): MenuAction[] {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const closeProject = useCloseProject(project);
+  const [changeStatus] = useAction((status: Project["status"]) =>
+    store.dispatch(enqueueWrite(buildProjectUpdate(project, { status }))),
+  );
 
   if (isProjectClosed(project)) {
     return [
