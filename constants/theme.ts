@@ -136,3 +136,5 @@ export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
 /** Text follows the system's size setting up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
+/** The limit for text that is large already, which iOS and Android also enlarge less. */
+export const MAX_LARGE_FONT_SCALE = 1.15;

@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { type ColorName, fontFamilies, MAX_FONT_SCALE, typography } from "../../constants/theme";
+import {
+  type ColorName,
+  fontFamilies,
+  MAX_FONT_SCALE,
+  MAX_LARGE_FONT_SCALE,
+  typography,
+} from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 interface AppTextProps extends TextProps {
@@ -23,9 +29,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const isLarge = typography[variant].fontSize > typography.heading.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles.text,
         typography[variant],

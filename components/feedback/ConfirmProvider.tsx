@@ -19,7 +19,7 @@ import { SheetHost } from "../sheets/SheetHost";
 
 const MAX_DIALOG_WIDTH = 420;
 /** Of the window's height. Larger text scrolls, so that the buttons stay visible. */
-const MAX_TEXT_HEIGHT_FRACTION = 0.55;
+const MAX_TEXT_HEIGHT_FRACTION = 0.62;
 
 interface Question {
   title: string;

@@ -8,6 +8,7 @@ import { AppText } from "../basics/AppText";
 import type { Action } from "../basics/Button";
 import { Icon, type IconName } from "../basics/Icon";
 import { Touchable } from "../basics/Touchable";
+import { AsideRow } from "../layout/AsideRow";
 
 interface NoticeProps {
   message: string;
@@ -27,6 +28,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { color, container } = tones[tone];
+  const link = action && (
+    <Touchable onPress={action.onPress} style={styles.action}>
+      <AppText variant="small" weight="semibold" color="primary">
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View
       role={tone === "error" ? "alert" : "status"}
@@ -37,21 +45,16 @@ export function Notice({
       ]}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText
-        variant="small"
-        weight={isStrip ? "semibold" : "medium"}
-        color={color}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="small" weight="semibold" color="primary">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <AsideRow aside={link} style={styles.content}>
+        <AppText
+          variant="small"
+          weight={isStrip ? "semibold" : "medium"}
+          color={color}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </AsideRow>
     </View>
   );
 }
@@ -59,6 +62,7 @@ export function Notice({
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.lg },
   box: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.control },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { flex: 1, rowGap: 0 },
+  message: { paddingVertical: spacing.sm },
   action: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
 });

@@ -16,6 +16,7 @@ export interface DateTimeFieldProps extends FieldProps {
   /** The value is `YYYY-MM-DD` for a date and `HH:mm` for a time. */
   mode: "date" | "time";
   value: string | null;
+  placeholder?: string;
   isOptional?: boolean;
   onChange(value: string | null): void;
 }

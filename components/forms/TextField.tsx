@@ -5,9 +5,11 @@ import { Pressable, StyleSheet, type TextInput, type TextInputProps, View } from
 import { FieldContent, FieldFrame, type FieldProps } from "./FieldFrame";
 import { useFocusChain } from "./FocusChain";
 import { layout } from "../../constants/styles";
+import { typography } from "../../constants/theme";
 import { AppText } from "../basics/AppText";
 import { IconButton } from "../basics/IconButton";
 import { AppTextInput } from "../controls/AppTextInput";
+import { useFontScale } from "../layout/useTextSize";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
@@ -45,6 +47,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
+  // Matches the height of a picker field in the same row.
+  const lineHeight = typography.body.lineHeight * useFontScale();
   const inputRef = useRef<TextInput>(null);
   const focusNextField = useFocusChain(inputRef);
   const [isFocused, setIsFocused] = useState(false);
@@ -74,7 +78,7 @@ export function TextField({
               ref={inputRef}
               aria-label={label}
               secureTextEntry={isMasked}
-              style={inputProps.multiline ? styles.multiline : styles.singleLine}
+              style={inputProps.multiline ? styles.multiline : { minHeight: lineHeight }}
               onFocus={(event) => {
                 setIsFocused(true);
                 onFocus?.(event);
@@ -105,6 +109,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   valueRow: { flexDirection: "row", alignItems: "center", gap: 2 },
-  singleLine: { minHeight: 22 },
   multiline: { minHeight: 72, textAlignVertical: "top" },
 });

@@ -13,7 +13,7 @@ export function TitleBar({
   title,
   actions,
   children,
-}: Omit<TopBarProps, "subtitle">): ReactElement {
+}: Omit<TopBarProps, "subtitle" | "status">): ReactElement {
   return (
     <BarSurface>
       <View style={[styles.row, layout.readableWidth]}>

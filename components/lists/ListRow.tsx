@@ -7,6 +7,7 @@ import { AppText } from "../basics/AppText";
 import { Icon, type IconName } from "../basics/Icon";
 import { IconTile } from "../basics/IconTile";
 import { Touchable } from "../basics/Touchable";
+import { AsideRow } from "../layout/AsideRow";
 
 interface ListRowProps {
   title: string;
@@ -21,6 +22,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** An amount or a quantity at the right edge. */
   value?: string;
+  /** A chip or figures at the right edge, in place of `value` and the chevron. */
+  aside?: ReactNode;
   /** Decoration at the right edge. A row that can be pressed defaults to a chevron. */
   trailing?: ReactNode;
   /** A control of its own, outside the row's touch target. */
@@ -40,28 +43,38 @@ export function ListRow({
   tone,
   leading = icon && <IconTile icon={icon} tone={tone} />,
   value,
+  aside,
   accessory,
   onPress,
-  trailing = onPress && !accessory && <Icon name="chevron-right" />,
+  trailing = onPress && !accessory && !aside && <Icon name="chevron-right" />,
   choice,
 }: ListRowProps): ReactElement {
+  const texts = (
+    <>
+      <AppText weight="medium" color={titleColor} numberOfLines={maxTitleLineCount}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="small" color={subtitleColor}>
+          {subtitle}
+        </AppText>
+      )}
+    </>
+  );
+  const valueText = value !== undefined && (
+    <AppText weight="semibold" isNumeric style={layout.rightAligned}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
-      <View style={layout.fill}>
-        <AppText weight="medium" color={titleColor} numberOfLines={maxTitleLineCount}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="small" color={subtitleColor}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      {value !== undefined && (
-        <AppText weight="semibold" isNumeric>
-          {value}
-        </AppText>
+      {aside || valueText ? (
+        <AsideRow aside={aside ?? valueText} style={layout.fill}>
+          {texts}
+        </AsideRow>
+      ) : (
+        <View style={layout.fill}>{texts}</View>
       )}
       {trailing}
     </>

@@ -11,7 +11,7 @@ export const calcdocs = {
   emptyInvoice: "Leere Rechnung",
   newQuote: "Neues Angebot",
   newInvoice: "Neue Rechnung",
-  search: "Nummer, Kunde oder Projekt",
+  search: "Nummer, Kunde, Projekt",
   outstanding: "Offene Forderungen",
   overdueAmount: "{{amount}} überfällig",
   possiblyOutdated: "Ältere abgeschlossene Projekte können fehlen oder veraltet sein.",

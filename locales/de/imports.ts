@@ -113,7 +113,7 @@ export const imports = {
   },
   articles: {
     title: "Großhandelsartikel",
-    search: "Bezeichnung oder Artikelnummer",
+    search: "Name, Artikelnummer",
     emptyTitle: "Noch keine Preisliste",
     searchTitle: "Artikel finden",
     searchMessage: "Geben Sie mindestens drei Zeichen ein, um bei {{suppliers}} zu suchen.",

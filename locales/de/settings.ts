@@ -36,7 +36,7 @@ export const settings = {
     vatIdHint: "Für Rechnungen genügt Steuernummer oder USt-IdNr.",
     taxRate: "Umsatzsteuersatz",
     smallBusiness: "Kleinunternehmer",
-    smallBusinessHint: "Keine Umsatzsteuer nach § 19 UStG",
+    smallBusinessHint: "Keine Umsatzsteuer nach §\u00A019 UStG",
     bankAccount: "Bankverbindung",
     bankName: "Bank",
     ibanHint: "Steht auf Ihren Rechnungen",

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { formatSourceCounts } from "./labels";
 import { SourcePickerSheet } from "./SourcePickerSheet";
@@ -39,20 +39,20 @@ export function AddLineControls({ draft, sources, onAdd }: AddLineControlsProps)
 
   return (
     <View style={layout.stack}>
-      <View style={[layout.row, styles.buttons]}>
+      <View style={layout.wrappingRow}>
         <Button
           variant="tonal"
           icon="plus"
           label={t("calcdocs.fromCatalog")}
           onPress={() => setOpenSheet("catalog")}
-          style={styles.button}
+          style={layout.grow}
         />
         <Button
           variant="tonal"
           icon="plus"
           label={t("calcdocs.freeLine")}
           onPress={() => openLineForm({})}
-          style={styles.button}
+          style={layout.grow}
         />
       </View>
       <RowGroup>
@@ -62,7 +62,7 @@ export function AddLineControls({ draft, sources, onAdd }: AddLineControlsProps)
             tone="warning"
             title={availableTitle}
             subtitle={formatSourceCounts(availableSources, t)}
-            trailing={
+            aside={
               <AppText variant="small" weight="semibold" color="primary">
                 {t("calcdocs.available.add")}
               </AppText>
@@ -90,8 +90,3 @@ export function AddLineControls({ draft, sources, onAdd }: AddLineControlsProps)
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexWrap: "wrap" },
-  button: { flexGrow: 1 },
-});

@@ -40,12 +40,8 @@ export function CalcDocScreen({ route }: StaticScreenProps<CalcDocParams>): Reac
     <TopBar
       title={calcDoc.number ?? typeLabel}
       subtitle={calcDoc.number ? `${typeLabel} · ${project.name}` : project.name}
-      actions={
-        <>
-          <CalcDocStateChip summary={summary} />
-          <CalcDocMenu calcDoc={calcDoc} />
-        </>
-      }
+      status={<CalcDocStateChip summary={summary} />}
+      actions={<CalcDocMenu calcDoc={calcDoc} />}
     />
   );
   return (

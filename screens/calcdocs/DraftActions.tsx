@@ -2,14 +2,12 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useDraftWarnings } from "./DraftWarnings";
 import { getTypeLabel } from "./labels";
 import { MissingDataSheet } from "./MissingDataSheet";
 import { useAmountDue } from "./Totals";
-import { AppText, Button, useConfirm } from "../../components";
-import { layout } from "../../constants/styles";
+import { AppText, ButtonRow, useConfirm } from "../../components";
 import { useAction } from "../../hooks/useAction";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
@@ -102,24 +100,25 @@ export function DraftActions({ draft, isWritable }: DraftActionsProps): ReactEle
           {t("calcdocs.finalising.offline")}
         </AppText>
       )}
-      <View style={layout.row}>
-        <Button
-          variant="tonal"
-          icon="eye-outline"
-          label={t("calcdocs.preview")}
-          isDisabled={isDisabled}
-          isBusy={isPreviewLoading}
-          onPress={openPreview}
-        />
-        <Button
-          icon="lock-outline"
-          label={t("calcdocs.finalise")}
-          isDisabled={isDisabled || !isWritable}
-          isBusy={isFinalising}
-          onPress={confirmFinalising}
-          style={layout.fill}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: "tonal",
+            icon: "eye-outline",
+            label: t("calcdocs.preview"),
+            isDisabled,
+            isBusy: isPreviewLoading,
+            onPress: openPreview,
+          },
+          {
+            icon: "lock-outline",
+            label: t("calcdocs.finalise"),
+            isDisabled: isDisabled || !isWritable,
+            isBusy: isFinalising,
+            onPress: confirmFinalising,
+          },
+        ]}
+      />
       {isFocused && missingKeys.length > 0 && (
         <MissingDataSheet
           draft={draft}

@@ -9,15 +9,17 @@ import { CustomerRow } from "./CustomerRow";
 import { DraftActions } from "./DraftActions";
 import { DraftWarnings } from "./DraftWarnings";
 import { LineRow } from "./LineRow";
-import { Totals } from "./Totals";
+import { Totals, TotalsBreakdown, TotalsResult } from "./Totals";
 import {
   AppText,
   BottomBar,
+  Card,
   ListRow,
   Notice,
   ReorderableList,
   RowGroup,
   SectionHeader,
+  useIsShortLayout,
 } from "../../components";
 import { layout } from "../../constants/styles";
 import { hasChangedSource, mergeLines, refreshLines } from "../../domain/billing/lines";
@@ -36,6 +38,8 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
   const dispatch = useAppDispatch();
   const { projectId, id: recordId, lines } = draft;
   const isWritable = useIsProjectWritable(projectId);
+  // The whole breakdown in the bottom bar would leave no height for the lines.
+  const isShort = useIsShortLayout();
   const [isReordering, setIsReordering] = useState(false);
   const sources = useAppSelector((state) => selectSources(state, projectId));
   const outdatedLines = useMemo(
@@ -89,14 +93,23 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
       {lines.length === 0 && <AppText color="textSecondary">{t("calcdocs.noLines")}</AppText>}
     </View>
   );
-  const footer = isWritable && !isReordering && (
+  const footer = !isReordering && (
     <View style={layout.stack}>
-      <AddLineControls
-        draft={draft}
-        sources={sources}
-        onAdd={(addedLines) => saveLines(mergeLines(lines, addedLines, sources))}
-      />
-      <DraftWarnings draft={draft} />
+      {isWritable && (
+        <>
+          <AddLineControls
+            draft={draft}
+            sources={sources}
+            onAdd={(addedLines) => saveLines(mergeLines(lines, addedLines, sources))}
+          />
+          <DraftWarnings draft={draft} />
+        </>
+      )}
+      {isShort && lines.length > 0 && (
+        <Card>
+          <TotalsBreakdown calcDoc={draft} />
+        </Card>
+      )}
     </View>
   );
   return (
@@ -113,7 +126,7 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
       />
       {!isReordering && (
         <BottomBar>
-          <Totals calcDoc={draft} />
+          {isShort ? <TotalsResult calcDoc={draft} /> : <Totals calcDoc={draft} />}
           <DraftActions draft={draft} isWritable={isWritable} />
         </BottomBar>
       )}

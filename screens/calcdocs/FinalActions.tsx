@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useStartDraft } from "./useStartDraft";
-import { type Action, Button } from "../../components";
-import { layout } from "../../constants/styles";
+import { type Action, ButtonRow } from "../../components";
 import { buildInvoiceFromQuote } from "../../domain/billing/drafts";
 import { isUnsettledProgressInvoice } from "../../domain/billing/summaries";
 import { useProjectRecords } from "../../hooks/useRecords";
@@ -38,21 +36,20 @@ export function FinalActions({ calcDoc, canInvoice, canPay }: FinalActionsProps)
   };
   const hasNextStep = canInvoice || canPay;
   return (
-    <View style={layout.row}>
-      <Button
-        variant={hasNextStep ? "tonal" : "primary"}
-        icon="file-document-outline"
-        label={t(hasNextStep ? "calcdocs.pdf" : "calcdocs.openPdf")}
-        isDisabled={!pdf}
-        isBusy={!pdf}
-        onPress={() =>
-          pdf && navigation.navigate("DocumentViewer", { projectId, documentId: pdf.id })
-        }
-        style={!hasNextStep && layout.fill}
-      />
-      {hasNextStep && (
-        <Button {...(canInvoice ? invoiceAction : paymentAction)} style={layout.fill} />
-      )}
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          variant: hasNextStep ? "tonal" : "primary",
+          icon: "file-document-outline",
+          label: t(hasNextStep ? "calcdocs.pdf" : "calcdocs.openPdf"),
+          isDisabled: !pdf,
+          isBusy: !pdf,
+          onPress: () =>
+            pdf && navigation.navigate("DocumentViewer", { projectId, documentId: pdf.id }),
+        },
+        canInvoice && invoiceAction,
+        canPay && paymentAction,
+      ]}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatLineFactors, formatSourceCounts, SOURCE_ICONS } from "./labels";
 import { useSourceRows } from "./useSourceRows";
-import { AppText, StatusChip, Touchable } from "../../components";
+import { AppText, AsideRow, StatusChip, Touchable } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import type { CalcLine } from "../../domain/billing/sources";
@@ -35,28 +35,28 @@ function SourceChip({ calcDoc, line }: LineRowProps): ReactElement | null {
 
 export function LineRow({ calcDoc, line, warning, onPress }: LineRowProps): ReactElement {
   const formatter = useFormatter();
+  const total = (
+    <AppText weight="semibold" isNumeric style={[styles.total, layout.rightAligned]}>
+      {formatter.formatMoney(line.total)}
+    </AppText>
+  );
   const content = (
     <>
       <AppText color="textSecondary" isNumeric>
         {calcDoc.lines.indexOf(line) + 1}
       </AppText>
       <View style={layout.fill}>
-        <View style={layout.fieldRow}>
-          <View style={layout.fill}>
-            <AppText weight="medium">{line.name}</AppText>
-          </View>
-          <AppText weight="semibold" isNumeric>
-            {formatter.formatMoney(line.total)}
+        <AsideRow aside={total}>
+          <AppText weight="medium">{line.name}</AppText>
+          {line.description !== "" && (
+            <AppText variant="small" color="textSecondary" numberOfLines={1}>
+              {line.description}
+            </AppText>
+          )}
+          <AppText variant="small" color="textSecondary">
+            {formatLineFactors(line, formatter)}
           </AppText>
-        </View>
-        {line.description !== "" && (
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {line.description}
-          </AppText>
-        )}
-        <AppText variant="small" color="textSecondary">
-          {formatLineFactors(line, formatter)}
-        </AppText>
+        </AsideRow>
         {(line.sources.length > 0 || warning !== undefined) && (
           <View style={styles.chips}>
             <SourceChip calcDoc={calcDoc} line={line} />
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  total: { alignSelf: "flex-start" },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -43,12 +43,11 @@ export function useAmountDue(calcDoc: CalcDoc): string {
   return calcDoc.amountDue ?? subtractAmount(calcDoc.gross, prepaid);
 }
 
-export function Totals({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
+/** The rows that lead to `TotalsResult`. */
+export function TotalsBreakdown({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
-  const amountDue = useAmountDue(calcDoc);
-  const deduction = subtractAmount(amountDue, calcDoc.gross);
-  const hasDeduction = Number(deduction) !== 0;
+  const deduction = subtractAmount(useAmountDue(calcDoc), calcDoc.gross);
   return (
     <View style={styles.totals}>
       {Number(calcDoc.discount) !== 0 && (
@@ -67,17 +66,29 @@ export function Totals({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
         })}
         amount={calcDoc.tax}
       />
-      <AmountRow
-        label={t("calcdocs.totals.gross")}
-        amount={calcDoc.gross}
-        isResult={!hasDeduction}
-      />
-      {hasDeduction && (
+      {Number(deduction) !== 0 && (
         <>
+          <AmountRow label={t("calcdocs.totals.gross")} amount={calcDoc.gross} />
           <AmountRow label={t("calcdocs.totals.prepaid")} amount={deduction} />
-          <AmountRow label={t("calcdocs.totals.amountDue")} amount={amountDue} isResult />
         </>
       )}
+    </View>
+  );
+}
+
+export function TotalsResult({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
+  const { t } = useTranslation();
+  const amountDue = useAmountDue(calcDoc);
+  const hasDeduction = Number(amountDue) !== Number(calcDoc.gross);
+  const label = t(hasDeduction ? "calcdocs.totals.amountDue" : "calcdocs.totals.gross");
+  return <AmountRow label={label} amount={amountDue} isResult />;
+}
+
+export function Totals({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
+  return (
+    <View style={styles.totals}>
+      <TotalsBreakdown calcDoc={calcDoc} />
+      <TotalsResult calcDoc={calcDoc} />
     </View>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppTextInput } from "../../components";
-import { spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
+import { AppTextInput, useFontScale } from "../../components";
+import { spacing, TOUCH_TARGET_SIZE, typography } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 interface MessageInputProps {
@@ -15,6 +15,7 @@ interface MessageInputProps {
 export function MessageInput({ text, onChange }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const addedLineHeight = typography.body.lineHeight * (useFontScale() - 1);
   return (
     <AppTextInput
       multiline
@@ -24,7 +25,7 @@ export function MessageInput({ text, onChange }: MessageInputProps): ReactElemen
       onChangeText={onChange}
       style={[
         styles.input,
-        text === "" && styles.empty,
+        text === "" && { height: TOUCH_TARGET_SIZE + addedLineHeight },
         { backgroundColor: colors.surfaceVariant },
       ]}
     />
@@ -41,5 +42,4 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET_SIZE / 2,
     textAlignVertical: "top",
   },
-  empty: { height: TOUCH_TARGET_SIZE },
 });

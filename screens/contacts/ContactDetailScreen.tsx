@@ -104,7 +104,7 @@ export function ContactDetailScreen({
           <ListRow
             title={project.name}
             subtitle={formatShortAddress(project)}
-            trailing={<ProjectStatusChip status={project.status} />}
+            aside={<ProjectStatusChip status={project.status} />}
             onPress={() => navigation.navigate("ProjectDetail", { projectId: project.id })}
           />
         )}

@@ -38,7 +38,7 @@ function ContactRow({ contact }: { contact: Contact }): ReactElement {
       title={contact.name}
       subtitle={[getEmployerName(contact), contact.city].filter(Boolean).join(" · ")}
       leading={<Avatar person={contact} />}
-      trailing={contact.type === "customer" ? undefined : <ContactTypeChip type={contact.type} />}
+      aside={contact.type === "customer" ? undefined : <ContactTypeChip type={contact.type} />}
       onPress={() => navigation.navigate("ContactDetail", { contactId: contact.id })}
     />
   );

@@ -39,7 +39,7 @@ export function ColumnList({ target, columns, onChange }: ColumnListProps): Reac
             key={index}
             title={header}
             subtitle={example}
-            trailing={
+            aside={
               <StatusChip
                 label={fieldLabels[field ?? IGNORED] ?? ""}
                 tone={field ? "primary" : "neutral"}

@@ -22,9 +22,9 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
   );
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={layout.wrappingRow}>
         {MAIN_COUNTS.map(({ name, color }) => (
-          <View key={name} accessible style={[layout.fill, layout.centered]}>
+          <View key={name} accessible style={[layout.grow, layout.centered]}>
             <AppText
               variant="headline"
               color={report[name] > 0 ? color : "textSecondary"}
@@ -32,7 +32,7 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
             >
               {formatNumber(report[name])}
             </AppText>
-            <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            <AppText variant="small" color="textSecondary">
               {t(`imports.counts.${name}`)}
             </AppText>
           </View>

@@ -42,7 +42,7 @@ export function LastShotCard({ projectId, photoIds }: LastShotCardProps): ReactE
           style={styles.thumbnail}
         />
         <View aria-live="polite" style={layout.fill}>
-          <AppText variant="small" weight="semibold" numberOfLines={1}>
+          <AppText variant="small" weight="semibold">
             {t("photos.camera.saved", { count: photoIds.length })}
           </AppText>
           {photo.note !== "" && (

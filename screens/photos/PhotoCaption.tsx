@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText, BottomBar, Button, UploadStatusChip } from "../../components";
+import { AppText, BottomBar, ButtonRow, UploadStatusChip } from "../../components";
 import { layout } from "../../constants/styles";
 import { getNodePath } from "../../domain/structure";
 import { useCompanyRecord, useProjectRecords } from "../../hooks/useRecords";
@@ -22,16 +22,16 @@ export function PhotoCaption({ photo, isWritable }: PhotoCaptionProps): ReactEle
   const author = useCompanyRecord("members", photo.createdBy);
   return (
     <BottomBar>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <AppText weight="semibold" numberOfLines={1}>
-            {getNodePath(nodes, photo.nodeId) || t("structure.noRoom")}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <View>
+        <AppText weight="semibold" numberOfLines={1}>
+          {getNodePath(nodes, photo.nodeId) || t("structure.noRoom")}
+        </AppText>
+        <View style={layout.row}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={layout.fill}>
             {author?.name}
           </AppText>
+          <UploadStatusChip owner={photo} />
         </View>
-        <UploadStatusChip owner={photo} />
       </View>
       <ScrollView key={photoId} style={styles.note}>
         <AppText variant="small" color={photo.note ? "text" : "textSecondary"}>
@@ -39,21 +39,21 @@ export function PhotoCaption({ photo, isWritable }: PhotoCaptionProps): ReactEle
         </AppText>
       </ScrollView>
       {isWritable && (
-        <View style={layout.row}>
-          <Button
-            variant="tonal"
-            icon="pencil-outline"
-            label={t("common.edit")}
-            onPress={() => navigation.navigate("PhotoForm", { projectId, recordId: photoId })}
-            style={styles.button}
-          />
-          <Button
-            icon="draw"
-            label={t("photos.drawOnThis")}
-            onPress={() => navigation.navigate("SketchEditor", { projectId, photoId })}
-            style={styles.button}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: "tonal",
+              icon: "pencil-outline",
+              label: t("common.edit"),
+              onPress: () => navigation.navigate("PhotoForm", { projectId, recordId: photoId }),
+            },
+            {
+              icon: "draw",
+              label: t("photos.drawOnThis"),
+              onPress: () => navigation.navigate("SketchEditor", { projectId, photoId }),
+            },
+          ]}
+        />
       )}
     </BottomBar>
   );
@@ -62,5 +62,4 @@ export function PhotoCaption({ photo, isWritable }: PhotoCaptionProps): ReactEle
 const styles = StyleSheet.create({
   // A fixed height keeps the picture in place from one photo to the next.
   note: { flexGrow: 0, height: 50 },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

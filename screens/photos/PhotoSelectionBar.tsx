@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useDeletePhotos } from "./useDeletePhotos";
 import { AppText, BottomBar, Button, IconButton } from "../../components";
 import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";
 import { updateRecord } from "../../store/thunks/writeThunks";
@@ -36,7 +37,7 @@ export function PhotoSelectionBar({
 
   return (
     <BottomBar>
-      <View style={layout.row}>
+      <View style={styles.header}>
         <IconButton icon="close" label={t("photos.endSelection")} onPress={onClose} />
         <AppText aria-live="polite" weight="semibold" style={layout.fill}>
           {t("photos.selectedCount", { count: photos.length })}
@@ -60,3 +61,8 @@ export function PhotoSelectionBar({
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels the padding of the two buttons, which aligns them with the field below.
+  header: { flexDirection: "row", alignItems: "center", marginHorizontal: -spacing.md },
+});

@@ -4,7 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ProjectStatusChip } from "./ProjectStatusChip";
-import { AppText, AvatarStack, Card, Icon, ProgressTrack } from "../../components";
+import {
+  AppText,
+  AvatarStack,
+  Card,
+  Icon,
+  ProgressTrack,
+  useIsNarrowLayout,
+} from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { formatShortAddress } from "../../domain/address";
@@ -38,6 +45,13 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   const navigation = useNavigation();
   const contact = useCompanyRecord("contacts", project.contactId);
   const address = formatShortAddress(project);
+  const isNarrow = useIsNarrowLayout();
+  const badges = (
+    <>
+      <UnreadBadge projectId={project.id} />
+      <ProjectStatusChip status={project.status} />
+    </>
+  );
 
   return (
     <Card
@@ -48,12 +62,14 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         <AppText variant="heading" numberOfLines={2} style={layout.fill}>
           {project.name}
         </AppText>
-        <UnreadBadge projectId={project.id} />
-        <ProjectStatusChip status={project.status} />
+        {!isNarrow && badges}
       </View>
-      <AppText variant="small" numberOfLines={1}>
-        {contact && getLegalName(contact)}
-      </AppText>
+      <View style={layout.row}>
+        <AppText variant="small" numberOfLines={1} style={layout.fill}>
+          {contact && getLegalName(contact)}
+        </AppText>
+        {isNarrow && badges}
+      </View>
       {address !== "" && (
         <View style={styles.address}>
           <Icon name="map-marker-outline" size={16} />

@@ -59,14 +59,13 @@ export function ProjectDetailScreen({
     return <MissingRecordScreen title={t("common.project")} />;
   }
   const SelectedTab = TAB_COMPONENTS[tab];
-  const actions = (
-    <>
-      <ProjectStatusChip status={project.status} />
-      <ProjectMenu project={project} />
-    </>
-  );
   const topBar = (
-    <TopBar title={project.name} subtitle={contact && getLegalName(contact)} actions={actions}>
+    <TopBar
+      title={project.name}
+      subtitle={contact && getLegalName(contact)}
+      status={<ProjectStatusChip status={project.status} />}
+      actions={<ProjectMenu project={project} />}
+    >
       <ProjectTabRow
         projectId={projectId}
         tabNames={TAB_NAMES}

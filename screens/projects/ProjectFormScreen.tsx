@@ -1,20 +1,19 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { CustomerField } from "./CustomerField";
 import { EMPTY_PROJECT, type ProjectInput, projectSchema } from "./projectSchema";
 import { TradesField } from "./TradesField";
 import {
   AddressFields,
+  FieldColumns,
   FormDateTimeField,
   FormMultiSelectField,
   FormScreen,
   FormTextField,
   SectionHeader,
 } from "../../components";
-import { layout } from "../../constants/styles";
 import { buildProjectCreation, buildProjectUpdate } from "../../domain/projectWrites";
 import { useMemberOptions } from "../../hooks/useMemberOptions";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
@@ -66,7 +65,7 @@ export function ProjectFormScreen({ route }: StaticScreenProps<ProjectFormParams
       <SectionHeader title={t("projects.site")} />
       <AddressFields />
       <SectionHeader title={t("projects.schedule")} />
-      <View style={layout.fieldRow}>
+      <FieldColumns>
         {(["start", "end"] as const).map((name) => (
           <FormDateTimeField
             key={name}
@@ -75,10 +74,9 @@ export function ProjectFormScreen({ route }: StaticScreenProps<ProjectFormParams
             mode="date"
             label={t(`common.${name}`)}
             isOptional
-            style={layout.fill}
           />
         ))}
-      </View>
+      </FieldColumns>
       <FormMultiSelectField
         control={control}
         name="memberIds"

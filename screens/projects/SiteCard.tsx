@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, AvatarStack, Button, Card } from "../../components";
+import { AppText, AvatarStack, Button, ButtonRow, Card } from "../../components";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
 import { formatAddress, formatLocality } from "../../domain/address";
@@ -64,26 +64,22 @@ export function SiteCard({ project, onEdit }: SiteCardProps): ReactElement {
         />
       )}
       {(hasDestination || phoneNumber !== undefined) && (
-        <View style={layout.row}>
-          {hasDestination && (
-            <Button
-              icon="navigation-variant-outline"
-              label={t("projects.navigate")}
-              isBusy={isLocating}
-              onPress={() => navigateToAddress(project)}
-              style={layout.fill}
-            />
-          )}
-          {phoneNumber !== undefined && (
-            <Button
-              variant="tonal"
-              icon="phone-outline"
-              label={t("projects.call")}
-              onPress={() => openLink(buildPhoneUrl(phoneNumber))}
-              style={styles.callButton}
-            />
-          )}
-        </View>
+        <ButtonRow
+          buttons={[
+            hasDestination && {
+              icon: "navigation-variant-outline",
+              label: t("projects.navigate"),
+              isBusy: isLocating,
+              onPress: () => navigateToAddress(project),
+            },
+            phoneNumber !== undefined && {
+              variant: "tonal",
+              icon: "phone-outline",
+              label: t("projects.call"),
+              onPress: () => openLink(buildPhoneUrl(phoneNumber)),
+            },
+          ]}
+        />
       )}
     </Card>
   );
@@ -91,5 +87,4 @@ export function SiteCard({ project, onEdit }: SiteCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
-  callButton: { paddingHorizontal: spacing.lg },
 });

@@ -27,7 +27,7 @@ export function ProtocolButton({ projectId, items, isPrimary }: ProtocolButtonPr
         label={t(isPrimary ? "survey.protocol.create" : "survey.protocol.shortTitle")}
         isBusy={isCreating}
         onPress={hasEstimates ? (): void => setIsSheetOpen(true) : createWithoutEstimates}
-        style={layout.fill}
+        style={layout.grow}
       />
       {isSheetOpen && (
         <ActionSheet

@@ -26,7 +26,7 @@ function ReadOnlyEntry({ entry }: { entry: SurveyEntry }): ReactElement {
         <RowGroup>
           <ListRow
             title={t("survey.condition")}
-            trailing={<ConditionChip condition={entry.condition} />}
+            aside={<ConditionChip condition={entry.condition} />}
           />
           <ListRow title={t("common.notes")} subtitle={entry.notes || t("survey.noNotes")} />
           {entry.estimate !== null && (

@@ -40,7 +40,7 @@ export function SurveyItemRow({ item, onPress }: SurveyItemRowProps): ReactEleme
     <ListRow
       title={item.label}
       subtitle={item.entry ? describeEntry(item.entry) : t("survey.notAssessed")}
-      trailing={item.entry && <ConditionChip condition={item.entry.condition} />}
+      aside={item.entry && <ConditionChip condition={item.entry.condition} />}
       onPress={onPress}
     />
   );

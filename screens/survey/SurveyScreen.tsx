@@ -67,7 +67,7 @@ function SurveyList({ projectId, items, onOpenNode }: SurveyListProps): ReactEle
       />
       {(hasEntries || nextItem) && (
         <BottomBar>
-          <View style={layout.row}>
+          <View style={layout.wrappingRow}>
             {hasEntries && (
               <ProtocolButton projectId={projectId} items={items} isPrimary={!nextItem} />
             )}
@@ -75,7 +75,7 @@ function SurveyList({ projectId, items, onOpenNode }: SurveyListProps): ReactEle
               <Button
                 label={t(hasEntries ? "survey.nextRoom" : "survey.start")}
                 onPress={() => onOpenNode(nextItem.id)}
-                style={layout.fill}
+                style={layout.grow}
               />
             )}
           </View>

@@ -28,7 +28,7 @@ export function SurveySummaryCard({
       <AppText variant="heading">{progressText}</AppText>
       <ProgressTrack label={progressText} value={assessedCount} total={itemCount} />
       {assessedCount > 0 && (
-        <View style={[layout.row, styles.wrapping]}>
+        <View style={layout.wrappingRow}>
           {conditionCounts.map(({ condition, count }) => (
             <StatusChip
               key={condition}
@@ -39,7 +39,7 @@ export function SurveySummaryCard({
         </View>
       )}
       {estimateTotal !== null && (
-        <View style={[layout.row, styles.wrapping, styles.total, { borderColor: colors.outline }]}>
+        <View style={[layout.wrappingRow, styles.total, { borderColor: colors.outline }]}>
           <View>
             <AppText variant="caption" color="textSecondary">
               {t("survey.estimateTotal")}
@@ -62,6 +62,5 @@ export function SurveySummaryCard({
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexWrap: "wrap" },
   total: { justifyContent: "space-between", paddingTop: spacing.md, borderTopWidth: 1 },
 });

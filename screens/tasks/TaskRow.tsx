@@ -55,7 +55,7 @@ export function TaskRow({ task, today, detail }: TaskRowProps): ReactElement {
       title={task.title}
       subtitle={detail === "project" ? project?.name : (assignee?.name ?? t("tasks.unassigned"))}
       isChecked={isDone}
-      trailing={<DueChip task={task} today={today} />}
+      aside={<DueChip task={task} today={today} />}
       {...(isWritable && handlers)}
     />
   );

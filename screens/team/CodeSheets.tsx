@@ -103,5 +103,5 @@ export function ResetCodeSheet({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: "hidden" },
   cardContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xxl },
-  code: { letterSpacing: 3 },
+  code: { letterSpacing: 2 },
 });

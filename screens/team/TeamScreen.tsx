@@ -32,7 +32,7 @@ function MemberRow({ member }: { member: Member }): ReactElement {
     <ListRow
       leading={<Avatar person={member} />}
       title={isCurrentMember ? t("team.you", { name: member.name }) : member.name}
-      trailing={<MemberChip member={member} />}
+      aside={<MemberChip member={member} />}
       onPress={() => navigation.navigate("Member", { memberId: member.id })}
     />
   );

@@ -52,6 +52,7 @@ export function IntervalFields({ isEndOptional }: { isEndOptional: boolean }): R
           name="endTime"
           mode="time"
           label={t("common.end")}
+          placeholder={isEndOptional ? t("time.timer.running") : undefined}
           isOptional={isEndOptional}
           style={styles.time}
         />

@@ -76,7 +76,8 @@ export function TimeEntryRow({
       value={
         entry.end ? formatDuration(calculateWorkedMinutes(entry, Date.parse(entry.end))) : undefined
       }
-      trailing={entry.end ? null : <StatusChip tone="warning" label={statusLabel} />}
+      aside={entry.end ? null : <StatusChip tone="warning" label={statusLabel} />}
+      trailing={null}
       onPress={isWritable ? (): void => openEntry(entry) : undefined}
     />
   );

@@ -7,7 +7,7 @@ import { formatClock, TimerClock } from "./TimerClock";
 import { TimerIcon } from "./TimerIcon";
 import { useClock } from "./useClock";
 import { useOpenTimeEntry } from "./useOpenTimeEntry";
-import { AppText, Icon, Touchable } from "../../components";
+import { AppText, Icon, Touchable, useIsNarrowLayout } from "../../components";
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { sumWorkedMinutes } from "../../domain/time/days";
@@ -100,14 +100,16 @@ export function TimerCard({ project, onChangeProject }: TimerCardProps): ReactEl
   const runningTimer = useAppSelector(selectRunningTimer);
   const runningProject = useCompanyRecord("projects", runningTimer?.projectId);
   const timer = runningTimer?.projectId === project.id ? runningTimer : undefined;
-  const clockProps = { variant: "display", color: "onBrand", maxFontSizeMultiplier: 1.2 } as const;
+  const clockProps = { variant: "display", color: "onBrand" } as const;
+  const isNarrow = useIsNarrowLayout();
+  const startButton = timer && <TimerStartButton timer={timer} />;
 
   return (
     <View style={[styles.card, { backgroundColor: colors.brand }]}>
       <View style={layout.row}>
         <TimerIcon timer={timer} />
         <ProjectTitle project={project} onChangeProject={onChangeProject} />
-        {timer && <TimerStartButton timer={timer} />}
+        {!isNarrow && startButton}
       </View>
       <View style={styles.figures}>
         {timer ? (
@@ -117,6 +119,7 @@ export function TimerCard({ project, onChangeProject }: TimerCardProps): ReactEl
             {formatClock(0)}
           </AppText>
         )}
+        {isNarrow && startButton}
         <TodayTotal />
       </View>
       {!timer && runningProject && (

@@ -2,8 +2,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BottomSheet, Button, Chip, DateTimeField, Notice, SheetBody } from "../../components";
-import { layout } from "../../constants/styles";
+import {
+  BottomSheet,
+  Button,
+  Chip,
+  DateTimeField,
+  FieldColumns,
+  Notice,
+  SheetBody,
+} from "../../components";
 import { spacing } from "../../constants/theme";
 import { getPeriod, type Period, shiftPeriod } from "../../domain/time/periods";
 import { useToday } from "../../hooks/useToday";
@@ -47,22 +54,20 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps): Re
             />
           ))}
         </View>
-        <View style={layout.fieldRow}>
+        <FieldColumns>
           <DateTimeField
             mode="date"
             label={t("timeEvaluation.period.from")}
             value={start}
             onChange={(date) => setStart(date ?? start)}
-            style={layout.fill}
           />
           <DateTimeField
             mode="date"
             label={t("timeEvaluation.period.to")}
             value={end}
             onChange={(date) => setEnd(date ?? end)}
-            style={layout.fill}
           />
-        </View>
+        </FieldColumns>
         {end < start && <Notice tone="error" message={t("errors.codes.end_before_start")} />}
         <Button
           label={t("timeEvaluation.period.apply")}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText, ListRow } from "../../components";
+import { layout } from "../../constants/styles";
 import { getItemName } from "../../domain/measurements";
 import { calculateLineTotal } from "../../domain/money";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -43,8 +44,8 @@ export function UsageRow({ usage }: { usage: Usage }): ReactElement {
       title={getItemName(usage, catalogItems)}
       maxTitleLineCount={3}
       subtitle={[member?.name, formatExtraHours(usage, formatter)].filter(Boolean).join(" · ")}
-      trailing={
-        <View>
+      aside={
+        <View style={layout.rightAligned}>
           <AppText weight="semibold" align="right" isNumeric>
             {formatter.formatQuantity(usage.qty, usage.unit)}
           </AppText>
