@@ -142,3 +142,34 @@ test("the tax adviser's CSV is shared from the company's list", async ({ phone, 
 
   expect(await readFile(await download.path(), "utf8")).toContain(`${invoice.number},Invoice,`);
 });
+
+test("the Overview leads from an unpaid invoice to the closed project", async ({
+  phone,
+  owner,
+}) => {
+  const project = await createBillableProject(owner);
+  await issueCalcDoc(owner, project, INVOICE);
+  await phone.openAs(owner);
+  await phone.openProject(project.name);
+
+  await phone.tapRow("Record the payment");
+  await phone.tapButton("Record payment");
+  await phone.tapButton("Save");
+  await phone.chooseMenuAction("Show project");
+  await phone.tapRow("Wrap up the job");
+  await phone.tapButton("Mark as done");
+
+  await expect.poll(() => owner.listRecords("/projects")).toMatchObject([{ status: "done" }]);
+});
+
+test("an invoice opens its customer", async ({ phone, owner }) => {
+  const project = await createBillableProject(owner, { email: "weber@post.example" });
+  await issueCalcDoc(owner, project, INVOICE);
+  await phone.openAs(owner);
+  await openCalcDocs(phone, project.name);
+  await phone.tapRow(`RE-${YEAR}-0001`);
+
+  await phone.tapRow("Weber family");
+
+  await expect(phone.getText("weber@post.example")).toBeVisible();
+});

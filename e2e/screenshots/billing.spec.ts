@@ -5,9 +5,12 @@ import { expect, test } from "../support/screenshotFixtures";
 
 test("calculation", async ({ phone, demo, t, captureScreen }) => {
   await phone.openAs(demo.staff.anna);
-  await openCalcDocs(phone, demo.projects.attic.name);
-  await phone.tapRow(t("calcdocs.states.draft"));
+  await phone.openProject(demo.projects.attic.name);
+  await captureScreen("billing-next-step");
+  await phone.tapRow(t("projects.nextStep.draft.title"));
   await captureScreen("billing-draft");
+  await phone.getText(t("calcdocs.totals.net")).scrollIntoViewIfNeeded();
+  await captureScreen("billing-draft-end");
   await phone.tapRow("Dachschräge");
   await captureScreen("billing-line-form");
   await phone.goBack();
@@ -50,6 +53,8 @@ test("company list and payments", async ({ phone, demo, t, captureScreen }) => {
   await phone.getControl("radio", `${t("calcdocs.filters.overdue")} 1`).click();
   await phone.tapRow(`RE-${YEAR}`);
   await captureScreen("billing-invoice");
+  await phone.getText(t("calcdocs.projectClosed")).scrollIntoViewIfNeeded();
+  await captureScreen("billing-invoice-end");
   await phone.tapButton(t("common.moreActions"));
   await captureScreen("billing-invoice-menu");
   await phone.tapButton(t("common.close"));

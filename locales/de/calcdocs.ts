@@ -17,6 +17,8 @@ export const calcdocs = {
   possiblyOutdated: "Ältere abgeschlossene Projekte können fehlen oder veraltet sein.",
   projectClosed:
     "Das Projekt ist geschlossen. Öffnen Sie es wieder, um Angebote und Rechnungen zu schreiben.",
+  reopenProject: "Öffnen",
+  showProject: "Projekt anzeigen",
   validUntil: "Gültig bis {{date}}",
   dueOn: "Fällig am {{date}}",
   servicePeriod: "Leistung {{period}}",

@@ -16,6 +16,8 @@ export const calcdocs = {
   overdueAmount: "{{amount}} overdue",
   possiblyOutdated: "Older closed projects may be missing or out of date.",
   projectClosed: "The project is closed. Reopen it to write quotes and invoices.",
+  reopenProject: "Reopen",
+  showProject: "Show project",
   validUntil: "Valid until {{date}}",
   dueOn: "Due {{date}}",
   servicePeriod: "Work done {{period}}",

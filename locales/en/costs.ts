@@ -2,7 +2,7 @@ export const costs = {
   soFar: "Costs so far",
   quoted: "Quoted, net",
   noQuote: "No quote yet",
-  leftOfQuote: "Left of the quote",
+  leftOfQuote: "Quote remaining",
   overQuote: "Over the quote",
   exceeded: "{{amount}} over the quote.",
   setHourlyRate: "Set rate",

@@ -85,6 +85,11 @@ export function CalcDocMenu({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
     icon: "tune-variant",
     onPress: () => navigation.navigate("CalcDocDetailsForm", { projectId, recordId }),
   };
+  const projectAction: MenuAction = {
+    label: t("calcdocs.showProject"),
+    icon: "briefcase-outline",
+    onPress: () => navigation.navigate("ProjectDetail", { projectId }, { pop: true }),
+  };
   const copyAction: MenuAction = {
     label: t("calcdocs.copy"),
     icon: "content-copy",
@@ -97,6 +102,7 @@ export function CalcDocMenu({ calcDoc }: { calcDoc: CalcDoc }): ReactElement {
         ...shareActions,
         isEditable && detailsAction,
         isWritable && calcDoc.invoiceType !== "cancellation" && copyAction,
+        projectAction,
         isWritable && isEffectiveInvoice(calcDoc) && cancelAction,
         isEditable && deleteAction,
       ]}

@@ -106,6 +106,15 @@ describe("a final document", () => {
     expect(screen.queryByRole("button", { name: "Create invoice" })).toBeNull();
   });
 
+  it("reopens its closed project", async () => {
+    const projects = [{ ...PROJECT, status: "done" }];
+    const phone = await renderCalcDoc(buildIssuedInvoice(), { projects });
+
+    await pressButton("Reopen");
+
+    expect(listQueuedRequests(phone)[0].body).toEqual({ status: "active" });
+  });
+
   it("shows the hours of a line by day", async () => {
     const timeEntries = [buildTimeEntry(), buildTimeEntry()];
     await renderCalcDoc(buildIssuedInvoice({ lines: buildSourcedLines({ timeEntries }) }), {

@@ -9,6 +9,7 @@ import { CustomerRow } from "./CustomerRow";
 import { DraftActions } from "./DraftActions";
 import { DraftWarnings } from "./DraftWarnings";
 import { LineRow } from "./LineRow";
+import { ProjectClosedNotice } from "./ProjectClosedNotice";
 import { Totals, TotalsBreakdown, TotalsResult } from "./Totals";
 import {
   AppText,
@@ -72,7 +73,7 @@ export function DraftBody({ draft }: { draft: CalcDoc }): ReactElement {
   };
   const header = (
     <View style={layout.stack}>
-      {!isWritable && <Notice icon="lock-outline" message={t("calcdocs.projectClosed")} />}
+      {!isWritable && <ProjectClosedNotice projectId={projectId} />}
       <RowGroup>
         <CustomerRow calcDoc={draft} onPress={isWritable ? openDetails : undefined} />
       </RowGroup>

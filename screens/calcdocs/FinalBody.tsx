@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { CustomerRow } from "./CustomerRow";
 import { FinalActions } from "./FinalActions";
 import { LineRow } from "./LineRow";
 import { LineSources } from "./LineSources";
+import { ProjectClosedNotice } from "./ProjectClosedNotice";
 import { InvoiceOptions, QuoteDecisionControl } from "./QuoteControls";
 import { Totals } from "./Totals";
 import { useShareActions } from "./useShareActions";
@@ -17,7 +19,6 @@ import {
   BottomSheet,
   Card,
   ListRow,
-  Notice,
   RecordList,
   RowGroup,
   SectionHeader,
@@ -31,7 +32,7 @@ import {
   calculateOpenAmount,
   getCalcDocState,
 } from "../../domain/billing/summaries";
-import { useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
+import { useCompanyRecord, useIsProjectWritable, useProjectRecords } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import type { CalcDoc } from "../../types/records";
 import { PaymentsSection } from "../payments/PaymentsSection";
@@ -67,7 +68,9 @@ interface FinalBodyProps {
 /** A final document, which can no longer be edited, with what has happened to it since. */
 export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { projectId } = calcDoc;
+  const project = useCompanyRecord("projects", projectId);
   const calcDocs = useProjectRecords("calcdocs", projectId);
   const [openedLine, setOpenedLine] = useState<CalcLine | null>(null);
   const isWritable = useIsProjectWritable(projectId);
@@ -86,7 +89,12 @@ export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
     <View style={layout.stack}>
       {canDecide && <QuoteDecisionControl quote={calcDoc} />}
       <RowGroup>
-        <CustomerRow calcDoc={calcDoc} />
+        <CustomerRow
+          calcDoc={calcDoc}
+          onPress={() =>
+            project && navigation.navigate("ContactDetail", { contactId: project.contactId })
+          }
+        />
         {isAwaitingCustomer &&
           shareActions.map(({ label, icon, onPress }) => (
             <ListRow
@@ -113,7 +121,7 @@ export function FinalBody({ calcDoc, summary }: FinalBodyProps): ReactElement {
       <RecordList
         items={calcDoc.lines}
         header={header}
-        footer={!isWritable && <Notice icon="lock-outline" message={t("calcdocs.projectClosed")} />}
+        footer={!isWritable && <ProjectClosedNotice projectId={projectId} />}
         renderItem={renderLine}
       />
       <BottomBar>

@@ -20,8 +20,18 @@ function DocumentTerms({ kind }: Pick<CalcDoc, "kind">): ReactElement {
         kind="integer"
         suffix={t("settings.terms.days")}
       />
-      <TextSetting name={`${kind}OpeningText`} label={t("settings.terms.openingText")} multiline />
-      <TextSetting name={`${kind}ClosingText`} label={t("settings.terms.closingText")} multiline />
+      <TextSetting
+        name={`${kind}OpeningText`}
+        label={t("settings.terms.openingText")}
+        placeholder={t("calcdocs.details.defaultText")}
+        multiline
+      />
+      <TextSetting
+        name={`${kind}ClosingText`}
+        label={t("settings.terms.closingText")}
+        placeholder={t("calcdocs.details.defaultText")}
+        multiline
+      />
     </SettingsSection>
   );
 }
