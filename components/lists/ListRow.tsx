@@ -22,7 +22,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** An amount or a quantity at the right edge. */
   value?: string;
-  /** A chip or figures at the right edge, in place of `value` and the chevron. */
+  /** A chip or figures at the right edge, in place of the chevron. `value` takes precedence. */
   aside?: ReactNode;
   /** Decoration at the right edge. A row that can be pressed defaults to a chevron. */
   trailing?: ReactNode;
@@ -61,16 +61,19 @@ export function ListRow({
       )}
     </>
   );
-  const valueText = value !== undefined && (
-    <AppText weight="semibold" isNumeric style={layout.rightAligned}>
-      {value}
-    </AppText>
-  );
+  const asideContent =
+    value === undefined ? (
+      aside
+    ) : (
+      <AppText weight="semibold" isNumeric style={layout.rightAligned}>
+        {value}
+      </AppText>
+    );
   const content = (
     <>
       {leading}
-      {aside || valueText ? (
-        <AsideRow aside={aside ?? valueText} style={layout.fill}>
+      {asideContent ? (
+        <AsideRow aside={asideContent} style={layout.fill}>
           {texts}
         </AsideRow>
       ) : (

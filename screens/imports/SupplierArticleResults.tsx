@@ -12,6 +12,7 @@ import {
   RecordList,
 } from "../../components";
 import { MAX_ARTICLE_RESULTS } from "../../constants/limits";
+import { layout } from "../../constants/styles";
 import type { SupplierArticle } from "../../domain/supplierArticles";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useServerQuery } from "../../hooks/useServerQuery";
@@ -55,13 +56,14 @@ export function SupplierArticleResults({
             title={article.name}
             subtitle={article.id}
             value={article.purchasePrice === null ? undefined : formatMoney(article.purchasePrice)}
-            trailing={
+            aside={
               article.purchasePrice === null && (
-                <AppText variant="small" color="warning">
+                <AppText variant="small" color="warning" style={layout.rightAligned}>
                   {t("usages.noPrice")}
                 </AppText>
               )
             }
+            trailing={null}
             onPress={() => setOpenArticle(article)}
           />
         )}

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { usePhotoLabel } from "./usePhotoLabel";
 import { UnavailableFile, ZoomableImage } from "../../components";
+import { spacing } from "../../constants/theme";
 import { useStoredFile } from "../../hooks/useStoredFile";
 import type { Photo } from "../../types/records";
 
@@ -42,8 +43,15 @@ export function PhotoPage({
       {uri ? (
         <ZoomableImage uri={uri} label={getPhotoLabel(photo)} onZoomChange={onZoomChange} />
       ) : (
-        <UnavailableFile {...thumbnail} />
+        <View style={styles.unavailable}>
+          <UnavailableFile {...thumbnail} />
+        </View>
       )}
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the text clear of the pager's arrows.
+  unavailable: { flex: 1, paddingHorizontal: spacing.xxl },
+});

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCreateProtocol } from "./useCreateProtocol";
-import { ActionSheet, Button } from "../../components";
+import { ActionSheet, Button, useIsNarrowLayout } from "../../components";
 import { layout } from "../../constants/styles";
 import { summarizeSurvey, type SurveyItem } from "../../domain/survey";
 import type { ProjectProps } from "../../types/navigation";
@@ -15,6 +15,7 @@ interface ProtocolButtonProps extends ProjectProps {
 /** Creates the protocol. If there are estimates, it first asks whether to print them. */
 export function ProtocolButton({ projectId, items, isPrimary }: ProtocolButtonProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [createProtocol, isCreating] = useCreateProtocol(projectId, items);
   const createWithoutEstimates = (): void => createProtocol({ includesEstimates: false });
@@ -23,7 +24,7 @@ export function ProtocolButton({ projectId, items, isPrimary }: ProtocolButtonPr
     <>
       <Button
         variant={isPrimary ? "primary" : "tonal"}
-        icon="file-document-outline"
+        icon={isNarrow ? undefined : "file-document-outline"}
         label={t(isPrimary ? "survey.protocol.create" : "survey.protocol.shortTitle")}
         isBusy={isCreating}
         onPress={hasEstimates ? (): void => setIsSheetOpen(true) : createWithoutEstimates}
