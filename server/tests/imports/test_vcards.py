@@ -66,3 +66,9 @@ def test_damaged_card_does_not_reject_file(owner_client):
     )
 
     assert (report["createdCount"], [row["row"] for row in report["skippedRows"]]) == (1, [1])
+
+
+def test_cards_with_carriage_returns_as_line_ends_are_all_read(owner_client):
+    cards = [f"BEGIN:VCARD\rVERSION:3.0\rFN:{name}\rEND:VCARD\r" for name in ("Weber", "Roth")]
+
+    assert run_import(owner_client, "contacts", "".join(cards))["createdCount"] == 2

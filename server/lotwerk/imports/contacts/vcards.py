@@ -98,9 +98,7 @@ def repair_content_line(line: str) -> str:
 def read_card(number: int, card_text: str) -> Row:
     cells_by_field: defaultdict[ImportField, list[MappedCell]] = defaultdict(list)
     try:
-        # Some exports end a line with CR CR LF.
-        stream = io.StringIO(re.sub(r"\r*\n|\r", "\n", card_text))
-        lines = getLogicalLines(stream, allowQP=True)
+        lines = getLogicalLines(io.StringIO(card_text), allowQP=True)
         card = vobject.readOne("\n".join(repair_content_line(line) for line, _ in lines))
         for field, column, text in list_card_values(defaultdict(list, card.contents)):
             cells_by_field[field].append(MappedCell(column, text, normalize_text(text)))
@@ -114,7 +112,9 @@ def read_vcards(content: bytes, report: ImportReport) -> list[Row]:
     """Parse one card at a time, because vobject gives up on a file at its first damaged card."""
     # Refuses most oversized files before the slow detection of their encoding.
     check_row_count(content.count(b"BEGIN:VCARD"))
-    card_texts = CARD_START_PATTERN.split(decode_text(content))[1:]
+    # Some exports end a line with CR CR LF, or with CR alone.
+    text = re.sub(r"\r+\n|\r", "\n", decode_text(content))
+    card_texts = CARD_START_PATTERN.split(text)[1:]
     check_row_count(len(card_texts))
     rows: list[Row] = []
     for number, card_text in enumerate(card_texts, start=1):
