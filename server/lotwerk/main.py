@@ -69,13 +69,9 @@ def create_app(
     settings = settings or Settings()
     configure_logging(settings.log_level)
     engine = create_engine(settings)
-    snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
-    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     resources = Resources(
         settings=settings,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
-        snapshot_factory=async_sessionmaker(snapshot_engine, expire_on_commit=False),
-        autocommit_factory=async_sessionmaker(autocommit_engine),
         file_store=file_store or create_file_store(settings),
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
         send_mail=send_mail or create_smtp_transport(settings),

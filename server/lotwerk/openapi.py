@@ -28,6 +28,8 @@ def build_openapi_document() -> dict[str, Any]:
         database_url="postgresql://localhost/unused", secret_key=secrets.token_hex()
     )
     document = create_app(settings, file_store=MemoryStore()).openapi()
+    # The order in which routes are matched is no part of the API.
+    document["paths"] = dict(sorted(document["paths"].items()))
     for schema in SOCKET_PAYLOAD_SCHEMAS:
         document["components"]["schemas"][schema.__name__] = schema.model_json_schema()
     document["x-input-limits"] = {

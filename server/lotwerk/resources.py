@@ -24,12 +24,7 @@ FileStore = LocalStore | MemoryStore | S3Store
 @dataclass(frozen=True)
 class Resources:
     settings: Settings
-    # Sessions at READ COMMITTED.
     session_factory: async_sessionmaker[AsyncSession]
-    # Sessions at REPEATABLE READ: all of their queries see the same committed revisions.
-    snapshot_factory: async_sessionmaker[AsyncSession]
-    # For reads of one statement, which save the round trips of BEGIN and COMMIT.
-    autocommit_factory: async_sessionmaker[AsyncSession]
     file_store: FileStore
     rate_limiter: RateLimiter
     # None when the operator has configured no SMTP server.

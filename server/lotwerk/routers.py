@@ -35,8 +35,11 @@ from lotwerk.time_evaluation.router import router as time_evaluation_router
 from lotwerk.usages.router import router as usages_router
 
 ROUTERS = [
-    # Routes are matched in this order, and most requests are for a feed.
+    # Routes are matched in this order, so feeds, time and projects come first.
     sync_router,
+    time_entries_router,
+    time_evaluation_router,
+    projects_router,
     absences_router,
     accounts_router,
     assignments_router,
@@ -58,7 +61,6 @@ ROUTERS = [
     members_router,
     payments_router,
     photos_router,
-    projects_router,
     sketches_router,
     step_templates_router,
     steps_router,
@@ -66,7 +68,5 @@ ROUTERS = [
     supplier_articles_router,
     survey_entries_router,
     tasks_router,
-    time_entries_router,
-    time_evaluation_router,
     usages_router,
 ]

@@ -21,6 +21,7 @@ from sqlalchemy import (
     select,
     type_coerce,
 )
+from sqlalchemy.types import NullType
 
 from lotwerk.database import JsonObject
 from lotwerk.records.models import Record
@@ -31,15 +32,16 @@ from lotwerk.records.transactions import Transaction, execute_plain_query
 ItemQuery = Select[*tuple[Any, ...]]
 
 
-def convert_to_text(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Select ids and enum values as the strings that JSON needs, and other columns unchanged."""
+def convert_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Select ids and enum values as the strings that JSON needs."""
     match column.type:
         case Uuid():
             return cast(column, Text)
-        case ARRAY(item_type=Uuid()):
-            return cast(column, ARRAY(Text))
         case Enum():
             return type_coerce(column, Text)
+        case ARRAY():
+            # NullType keeps SQLAlchemy from copying the driver's list item by item.
+            return type_coerce(cast(column, ARRAY(Text)), NullType)
     return column
 
 
@@ -50,7 +52,7 @@ def select_visible_items(
     table = model.get_table()
     hidden_names = schema.OFFICE_ONLY_FIELDS if is_worker else ()
     columns = [
-        (null() if name in hidden_names else convert_to_text(table.c[name])).label(field.alias)
+        (null() if name in hidden_names else convert_column(table.c[name])).label(field.alias)
         for name, field in schema.model_fields.items()
     ]
     return select(*columns).where(build_role_visibility(model, is_worker=is_worker))

@@ -15,9 +15,9 @@ from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.records.idempotency import IdempotencyKey, raise_if_repeated, store_response
 from lotwerk.records.permissions import require_office, require_owner
 from lotwerk.records.transactions import (
+    AUTOCOMMIT,
     Transaction,
     WriteTransaction,
-    authenticate_reader,
     begin_read,
     begin_write,
 )
@@ -47,8 +47,8 @@ async def open_snapshot(
 async def open_autocommit(
     resources: AppResources, claims: AccessClaims
 ) -> AsyncIterator[Transaction]:
-    async with resources.autocommit_factory() as session:
-        yield await authenticate_reader(resources, session, claims)
+    async with begin_read(resources, claims, isolation=AUTOCOMMIT) as transaction:
+        yield transaction
 
 
 async def open_transaction(

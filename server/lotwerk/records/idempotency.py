@@ -52,7 +52,7 @@ async def raise_if_repeated(
         .where(StoredResponse.idempotency_key == idempotency_key)
         .with_only_columns(StoredResponse, maintain_column_froms=True)
     )
-    async with resources.autocommit_factory() as session:
+    async with resources.session_factory() as session:
         stored = await session.scalar(statement, {"session_id": claims.session_id})
     if stored is not None:
         raise RepeatedWriteError(stored)

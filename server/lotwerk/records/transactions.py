@@ -35,6 +35,12 @@ from lotwerk.projects.models import Project
 from lotwerk.records.models import StoredResponse
 from lotwerk.resources import Resources
 
+ReadIsolation = Mapping[str, str]
+# All queries see the same committed revisions.
+SNAPSHOT: ReadIsolation = {"isolation_level": "REPEATABLE READ"}
+# For a read of one statement, which saves the round trips of BEGIN and COMMIT.
+AUTOCOMMIT: ReadIsolation = {"isolation_level": "AUTOCOMMIT"}
+
 # Every request runs these statements, so they are built once.
 SELECT_MEMBER = (
     select(Member).join(AuthSession).where(AuthSession.id == bindparam("session_id"), Member.active)
@@ -104,20 +110,17 @@ class SessionEndedError(UnauthorizedError):
         )
 
 
-async def authenticate_reader(
-    resources: Resources, session: AsyncSession, claims: TokenClaims
-) -> Transaction:
-    result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
-    row = result.first()
-    if row is None:
-        raise SessionEndedError(claims)
-    return Transaction(session, row.Member, row.Company, resources.get_current_time())
-
-
 @asynccontextmanager
-async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator[Transaction]:
-    async with resources.snapshot_factory.begin() as session:
-        yield await authenticate_reader(resources, session, claims)
+async def begin_read(
+    resources: Resources, claims: TokenClaims, *, isolation: ReadIsolation = SNAPSHOT
+) -> AsyncIterator[Transaction]:
+    async with resources.session_factory.begin() as session:
+        await session.connection(execution_options=isolation)
+        result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
+        row = result.first()
+        if row is None:
+            raise SessionEndedError(claims)
+        yield Transaction(session, row.Member, row.Company, resources.get_current_time())
 
 
 @asynccontextmanager

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from lotwerk.records.dependencies import AccessClaims, MemberSnapshot
+from lotwerk.records.transactions import AUTOCOMMIT
 from lotwerk.resources import AppResources
 from lotwerk.sync.company_feed import add_project_list_records, add_visible_ids
 from lotwerk.sync.cursor import Cursor
@@ -38,6 +39,6 @@ async def read_company_feed(
 async def read_project_feed(
     project_id: UUID, query: FeedQuery, claims: AccessClaims, resources: AppResources
 ) -> FeedPage:
-    async with resources.autocommit_factory() as session:
-        connection = await session.connection()
+    async with resources.session_factory() as session:
+        connection = await session.connection(execution_options=AUTOCOMMIT)
         return await read_feed_page(connection, claims, query, project_id=project_id)
