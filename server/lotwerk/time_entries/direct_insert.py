@@ -13,11 +13,12 @@ from lotwerk.records.writes import stamp_record
 from lotwerk.time_entries.models import TimeEntry
 
 ENTRIES = TimeEntry.get_table()
+COLUMNS = [column for column in ENTRIES.columns if column.computed is None]
 
 
 @cache
 def build_direct_insert(*, is_worker: bool) -> Executable:
-    values = {column.key: bindparam(column.key, type_=column.type) for column in ENTRIES.columns}
+    values = {column.key: bindparam(column.key, type_=column.type) for column in COLUMNS}
     is_active_project = exists().where(
         build_role_visibility(Project, is_worker=is_worker),
         Project.id == values["project_id"],
@@ -37,7 +38,7 @@ def build_direct_insert(*, is_worker: bool) -> Executable:
 async def try_direct_insert(transaction: WriteTransaction, entry: TimeEntry) -> bool:
     """Return False if `entry` was not inserted. The caller's own checks then find the reason."""
     stamp_record(transaction, entry)
-    values = {column.key: getattr(entry, column.key) for column in ENTRIES.columns}
+    values = {column.key: getattr(entry, column.key) for column in COLUMNS}
     statement = build_direct_insert(is_worker=transaction.member.is_worker)
     parameters = values | build_viewer_parameters(transaction.member)
     result = await execute_plain_query(transaction, statement, parameters)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Index, column, false, func, text
+from sqlalchemy import BigInteger, ColumnElement, Computed, Index, column, false, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -45,7 +45,7 @@ class TimeEntry(ProjectRecord):
             None,
             "company_id",
             "start",
-            postgresql_include=["end", "break_min", "member_id", "project_id"],
+            postgresql_include=["end", "break_min", "member_id", "project_id", "worked_seconds"],
         ),
     )
 
@@ -61,6 +61,10 @@ class TimeEntry(ProjectRecord):
     long_duration_confirmed: Mapped[bool]
     # True until a member enters the `end`. A timer start that arrives late may move such an end.
     is_end_automatic: Mapped[bool] = mapped_column(server_default=false())
+    worked_seconds: Mapped[int | None] = mapped_column(
+        BigInteger,
+        Computed("""date_part('epoch', "end" - start)::bigint - break_min * 60""", persisted=True),
+    )
 
     @classmethod
     def build_worker_condition(cls, member_id: MemberId) -> ColumnElement[bool]:

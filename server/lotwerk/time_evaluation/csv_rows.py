@@ -18,7 +18,6 @@ from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry, TimeEntryKind
 from lotwerk.time_evaluation.expressions import (
     IS_EVALUATED,
-    WORKED_SECONDS,
     build_start_date,
     query_entries,
 )
@@ -72,7 +71,7 @@ async def load_exported_entries(
     transaction: Transaction, export_filter: EvaluationExportFilter
 ) -> Sequence[Row[*tuple[Any, ...]]]:
     statement = (
-        select(TimeEntry.__table__, build_start_date(transaction), WORKED_SECONDS.label("seconds"))
+        select(TimeEntry.__table__, build_start_date(transaction))
         .add_columns(Member.name.label("member_name"), Project.name.label("project_name"))
         .join(Member, Member.id == TimeEntry.member_id)
         .join(Project, Project.id == TimeEntry.project_id)
@@ -90,7 +89,7 @@ async def load_entry_rows(
         (
             entry.start_date,
             entry.member_name,
-            convert_to_hours(entry.seconds),
+            convert_to_hours(entry.worked_seconds),
             entry.project_name,
             KIND_LABELS[export_filter.language][entry.kind],
             f"{entry.start.astimezone(time_zone):%H:%M}",
@@ -119,9 +118,9 @@ async def load_sum_rows(transaction: Transaction, export_filter: EvaluationExpor
     for entry in await load_exported_entries(transaction, export_filter):
         week = format_iso_week(entry.start_date)
         key = SumKey(week, entry.member_name, entry.member_id, entry.project_name, entry.project_id)
-        total_seconds[key] += entry.seconds
+        total_seconds[key] += entry.worked_seconds
         if entry.kind is TimeEntryKind.TRAVEL:
-            travel_seconds[key] += entry.seconds
+            travel_seconds[key] += entry.worked_seconds
     rows = [
         (
             key.week,

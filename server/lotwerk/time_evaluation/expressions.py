@@ -12,12 +12,7 @@ from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_evaluation.schemas import EvaluationFilter
 
-# `date_part` computes in floating point, which is faster than the numeric result of `extract`.
-WORKED_SECONDS = (
-    cast(func.date_part("epoch", TimeEntry.end - TimeEntry.start), BigInteger)
-    - TimeEntry.break_min * 60
-)
-TOTAL_SECONDS = cast(func.sum(WORKED_SECONDS), BigInteger)
+TOTAL_SECONDS = cast(func.sum(TimeEntry.worked_seconds), BigInteger)
 MEMBER_ID = bindparam("member_id", type_=Uuid())
 PROJECT_ID = bindparam("project_id", type_=Uuid())
 # Only the office evaluates, so the condition has no variant for workers.

@@ -11,7 +11,6 @@ from lotwerk.time_entries.schemas import TimeEntryRead
 from lotwerk.time_evaluation.expressions import (
     IS_EVALUATED,
     TOTAL_SECONDS,
-    WORKED_SECONDS,
     build_start_date,
     query_entries,
 )
@@ -71,7 +70,9 @@ async def load_chart(transaction: Transaction, entry_filter: EvaluationFilter) -
 
     start_date = build_start_date(transaction)
     project_sums = [
-        func.coalesce(func.sum(WORKED_SECONDS).filter(TimeEntry.project_id == project_id), 0)
+        func.coalesce(
+            func.sum(TimeEntry.worked_seconds).filter(TimeEntry.project_id == project_id), 0
+        )
         for project_id in project_ids
     ]
     statement = (
