@@ -43,7 +43,7 @@ export function selectUnsentFilePaths(state: RootState): Set<string> {
   return new Set([...uploadPaths, ...importPaths]);
 }
 
-export function selectProjectFiles(state: RootState, projectId: string): RecordFile[] {
+function selectProjectFiles(state: RootState, projectId: string): RecordFile[] {
   const project = selectCompanyTable(state, "projects")[projectId];
   const owners = {
     photos: selectProjectRecords(state, "photos", projectId),
