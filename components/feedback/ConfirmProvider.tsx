@@ -72,7 +72,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           onDismiss={() => answerQuestion(false)}
           contentContainerStyle={[
             styles.dialog,
-            { width: dialogWidth, backgroundColor: colors.surface },
+            { width: dialogWidth, backgroundColor: colors.surface, borderColor: colors.outline },
           ]}
           testID="dialog"
         >
@@ -107,7 +107,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: "center", borderRadius: radii.sheet },
+  dialog: { alignSelf: "center", borderRadius: radii.sheet, borderWidth: 1 },
   texts: { gap: spacing.lg, padding: spacing.xl },
   actions: {
     flexDirection: "row",

@@ -15,9 +15,8 @@ export const calcdocs = {
   outstanding: "Offene Forderungen",
   overdueAmount: "{{amount}} überfällig",
   possiblyOutdated: "Ältere abgeschlossene Projekte können fehlen oder veraltet sein.",
-  projectClosed:
-    "Das Projekt ist geschlossen. Öffnen Sie es wieder, um Angebote und Rechnungen zu schreiben.",
-  reopenProject: "Öffnen",
+  projectClosed: "Das Projekt ist geschlossen. Für neue Belege öffnen Sie es wieder.",
+  reopenProject: "Wieder öffnen",
   showProject: "Projekt anzeigen",
   validUntil: "Gültig bis {{date}}",
   dueOn: "Fällig am {{date}}",
