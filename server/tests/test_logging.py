@@ -2,6 +2,7 @@ import io
 import json
 import logging
 import traceback
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -10,6 +11,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy.exc import IntegrityError
 from uvicorn import Config
 
+from lotwerk.calcdocs.final_outputs import RenderError, render_outputs
 from lotwerk.log_format import JsonFormatter, configure_logging
 from lotwerk.request_log import RequestLogMiddleware
 
@@ -74,6 +76,14 @@ def test_database_error_names_the_constraint_but_not_the_value(
     assert email in "".join(traceback.format_exception(raised.value))
     assert "uq_members_email" in log_output.getvalue()
     assert email not in log_output.getvalue()
+
+
+def test_render_failure_is_logged_with_the_frames_of_its_process(anonymous_client, log_output):
+    with pytest.raises(RenderError):
+        anonymous_client.portal.call(partial(render_outputs, None, logo=None))
+
+    [cause] = read_last_line(log_output)["exceptions"]
+    assert any(frame.endswith(" compile_letter") for frame in cause["frames"])
 
 
 def test_library_message_is_logged_without_arguments(log_output):

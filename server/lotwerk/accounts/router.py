@@ -5,9 +5,9 @@ from lotwerk.accounts.service import confirm_password, erase_account, erase_comp
 from lotwerk.auth.password_reset import replace_password
 from lotwerk.auth.passwords import hash_password
 from lotwerk.files.store import purge_discarded_objects
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import AccessClaims
 from lotwerk.records.permissions import require_owner
-from lotwerk.records.transactions import begin_write
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["accounts"])

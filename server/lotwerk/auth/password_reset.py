@@ -106,6 +106,10 @@ async def redeem_reset_code(
         .returning(ResetCode.code_hash)
     )
     async with resources.session_factory.begin() as session:
+        # A write of the member locks these rows in the same order: the member, then the codes.
+        await session.execute(
+            select(Member.id).filter_by(email=payload.email).with_for_update(key_share=True)
+        )
         member = await find_active_member(session, email=payload.email)
         if not (member and await session.scalar(delete_valid_code.filter_by(member_id=member.id))):
             raise InvalidInputError(ErrorCode.RESET_CODE_INVALID, "code is wrong, used or expired")

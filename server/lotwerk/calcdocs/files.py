@@ -19,14 +19,11 @@ from lotwerk.letters.renderer import render_letter
 from lotwerk.letters.wording import Wording
 from lotwerk.members.models import Member, Role
 from lotwerk.projects.models import Project
+from lotwerk.records.company_lock import lock_company
 from lotwerk.records.permissions import require_office
+from lotwerk.records.publishing import publish_changes
 from lotwerk.records.queries import get_visible_record
-from lotwerk.records.transactions import (
-    WriteTransaction,
-    begin_read,
-    lock_company,
-    publish_changes,
-)
+from lotwerk.records.transactions import WriteTransaction, begin_read
 from lotwerk.records.writes import insert_record, update_record
 from lotwerk.resources import Resources
 

@@ -13,10 +13,11 @@ from lotwerk.calcdocs.sources import reject_billed_sources
 from lotwerk.companies.numbering import take_next_number
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
 from lotwerk.letters.renderer import require_printable
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import get_visible_record, get_writable_project
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read, begin_write
+from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read
 from lotwerk.records.writes import update_record
 from lotwerk.resources import Resources
 

@@ -9,9 +9,10 @@ from lotwerk.chat.service import store_message
 from lotwerk.events.bus import Event
 from lotwerk.events.sockets import EventHandler, emit_to_recipients
 from lotwerk.projects.models import Project
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import begin_read, begin_write
+from lotwerk.records.transactions import begin_read
 from lotwerk.resources import Resources
 
 

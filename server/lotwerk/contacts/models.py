@@ -41,5 +41,5 @@ class Contact(AddressMixin, Record):
         return assigned_project.exists()
 
     def list_worker_ids(self) -> list[UUID]:
-        # Asked only of a deleted contact, which has no project.
+        # A worker's phone drops a contact by the feed's list of visible ids instead.
         return []

@@ -12,7 +12,7 @@ from lotwerk.files.models import StoredFile
 from lotwerk.files.service import register_file
 from lotwerk.files.store import delete_object, put_object
 from lotwerk.input_limits import MAX_NAME_LENGTH, MAX_UPLOAD_BYTES
-from lotwerk.records.transactions import begin_write
+from lotwerk.records.company_lock import begin_write
 from lotwerk.resources import Resources
 from lotwerk.text import normalize_text
 

@@ -22,11 +22,12 @@ from lotwerk.imports.contacts.reader import read_contacts
 from lotwerk.imports.datanorm.merge import import_datanorm
 from lotwerk.imports.schemas import ImportReport, TableOptions
 from lotwerk.imports.storage import Fields, load_rows, save_rows
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
 from lotwerk.records.models import Record
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import begin_read, begin_write
+from lotwerk.records.transactions import begin_read
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["imports"])

@@ -7,10 +7,10 @@ from lotwerk.auth.throttling import CLIENT_RATE_LIMIT
 from lotwerk.errors import ErrorCode, NotFoundError
 from lotwerk.invites.schemas import CreatedInvite, InviteCreate, InviteRead, JoinRequest
 from lotwerk.invites.service import issue_invite, register_member, select_open_invites
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot, OfficeTransaction
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.schemas import DeletedRecord, Page
-from lotwerk.records.transactions import begin_write
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["invites"], route_class=IdempotentRoute)

@@ -12,13 +12,10 @@ from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.invites.models import Invite
 from lotwerk.invites.schemas import CreatedInvite, InviteCreate, JoinRequest
 from lotwerk.members.models import Member, Role
+from lotwerk.records.company_lock import lock_company
 from lotwerk.records.permissions import require_office, require_owner
-from lotwerk.records.transactions import (
-    Transaction,
-    WriteTransaction,
-    lock_company,
-    publish_changes,
-)
+from lotwerk.records.publishing import publish_changes
+from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.resources import Resources
 
 INVITE_LIFETIME = timedelta(days=14)

@@ -8,6 +8,7 @@ from lotwerk.errors import ConflictError, ErrorCode, ForbiddenError
 from lotwerk.members.models import Member
 from lotwerk.members.schemas import MemberRead, MemberUpdate
 from lotwerk.members.service import apply_member_changes, get_member_with_account
+from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import (
     AccessClaims,
     MemberAutocommit,
@@ -18,7 +19,6 @@ from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.permissions import require_owner
 from lotwerk.records.schemas import Page
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import begin_write
 from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/members", tags=["members"], route_class=IdempotentRoute)

@@ -12,15 +12,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.errors import ErrorCode, UnauthorizedError
-from lotwerk.records.idempotency import IdempotencyKey, raise_if_repeated, store_response
+from lotwerk.records.company_lock import begin_write
+from lotwerk.records.idempotency import IdempotencyKey, build_stored_response, raise_if_repeated
 from lotwerk.records.permissions import require_office, require_owner
-from lotwerk.records.transactions import (
-    AUTOCOMMIT,
-    Transaction,
-    WriteTransaction,
-    begin_read,
-    begin_write,
-)
+from lotwerk.records.transactions import AUTOCOMMIT, Transaction, WriteTransaction, begin_read
 from lotwerk.resources import AppResources
 
 BearerCredentials = Annotated[
@@ -61,8 +56,9 @@ async def open_transaction(
         async with begin_write(resources, claims) as transaction:
             yield transaction
             if idempotency_key:
-                response = request.state.response
-                store_response(transaction, idempotency_key=idempotency_key, response=response)
+                transaction.response = build_stored_response(
+                    transaction, idempotency_key=idempotency_key, response=request.state.response
+                )
     except Exception:
         if idempotency_key:
             await raise_if_repeated(resources, claims, idempotency_key=idempotency_key)

@@ -58,13 +58,13 @@ async def raise_if_repeated(
         raise RepeatedWriteError(stored)
 
 
-def store_response(
+def build_stored_response(
     transaction: WriteTransaction, *, idempotency_key: str, response: Response
-) -> None:
-    transaction.response_values = {
-        "member_id": transaction.member.id,
-        "idempotency_key": idempotency_key,
-        "status_code": response.status_code,
-        "body": response.body,
-        "created_at": transaction.now,
-    }
+) -> StoredResponse:
+    return StoredResponse(
+        member_id=transaction.member.id,
+        idempotency_key=idempotency_key,
+        status_code=response.status_code,
+        body=response.body,
+        created_at=transaction.now,
+    )

@@ -40,7 +40,7 @@ class Record(Base):
         return true()
 
     def list_worker_ids(self) -> list[UUID] | None:
-        """Return the workers for whom `build_worker_condition` holds, or None for all of them."""
+        """Return the workers who may learn that this record changed or was deleted; None is all."""
         return None
 
     def list_file_refs(self) -> list[UUID | None]:

@@ -20,7 +20,7 @@ def mark_scope_changed(transaction: WriteTransaction, record: Record) -> UUID:
     """Note that the feed which carries `record` has news, and return that feed's scope id."""
     if isinstance(record, ProjectRecord):
         transaction.changed_project_ids.add(record.project_id)
-        # Without a worker, all are notified: one may have to drop a record that became hidden.
+        # An office-only record notifies all workers, who must drop it if it was visible before.
         transaction.notified_worker_ids.update(record.list_worker_ids() or [None])
         return record.project_id
     transaction.has_company_changes = True

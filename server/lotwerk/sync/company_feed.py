@@ -21,7 +21,7 @@ SELECT_WORKER_PROJECTS = select(Project.id, Project.contact_id).where(
 )
 
 
-async def load_records(
+async def load_validated_items(
     transaction: Transaction,
     model: type[Record],
     schema: type[SchemaT],
@@ -42,9 +42,11 @@ async def add_project_list_records(transaction: Transaction, page: FeedPage) -> 
     open_project = select(Project.id).where(Project.contact_id == Contact.id, is_open)
     records = page.records
     records.companies = [serialize_record(transaction, CompanyRead, transaction.company)]
-    records.members = await load_records(transaction, Member, MemberRead)
-    records.projects += await load_records(transaction, Project, ProjectRead, is_open)
-    records.contacts += await load_records(transaction, Contact, ContactRead, open_project.exists())
+    records.members = await load_validated_items(transaction, Member, MemberRead)
+    records.projects += await load_validated_items(transaction, Project, ProjectRead, is_open)
+    records.contacts += await load_validated_items(
+        transaction, Contact, ContactRead, open_project.exists()
+    )
 
 
 async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:

@@ -1,4 +1,7 @@
-"""Inserts a finished entry with one statement when nothing else has to be checked or changed."""
+"""Inserts a finished entry with one statement when nothing else has to be checked or changed.
+
+Its conditions must imply every check of `insert_time_entry`, which handles all other cases.
+"""
 
 from functools import cache
 

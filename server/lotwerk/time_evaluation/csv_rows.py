@@ -16,7 +16,7 @@ from lotwerk.members.models import Member
 from lotwerk.projects.models import Project
 from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry, TimeEntryKind
-from lotwerk.time_evaluation.expressions import (
+from lotwerk.time_evaluation.entry_query import (
     IS_EVALUATED,
     build_start_date,
     query_entries,

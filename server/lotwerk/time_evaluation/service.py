@@ -8,7 +8,7 @@ from lotwerk.records.serialization import serialize_record
 from lotwerk.records.transactions import Transaction
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_entries.schemas import TimeEntryRead
-from lotwerk.time_evaluation.expressions import (
+from lotwerk.time_evaluation.entry_query import (
     IS_EVALUATED,
     TOTAL_SECONDS,
     build_start_date,

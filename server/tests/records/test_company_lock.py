@@ -78,6 +78,15 @@ def test_waiting_write_sees_deactivation(office_client, hold_company_lock, post_
     assert read_error(future.result()) == (401, "session_ended")
 
 
+def test_waiting_write_sees_revoked_session(office_client, hold_company_lock, post_blocked_contact):
+    statement = "DELETE FROM auth_sessions WHERE member_id = :id"
+
+    with hold_company_lock(statement, id=office_client.member_id):
+        future = post_blocked_contact(office_client)
+
+    assert read_error(future.result()) == (401, "session_ended")
+
+
 def test_write_that_waits_behind_its_original_is_not_applied(
     owner_client, hold_company_lock, post_blocked_contact
 ):

@@ -81,7 +81,7 @@ def test_id_that_other_company_uses_is_rejected(owner_client, other_company_clie
     assert read_error(owner_client.post("/contacts", json=payload)) == (409, "duplicate_id")
 
 
-def test_repeated_write_is_answered_before_validation(owner_client):
+def test_repeated_write_succeeds_although_it_is_no_longer_valid(owner_client):
     project = create_project(owner_client)
     request = {
         "json": {"projectId": project["id"], "title": "Abdichten"},

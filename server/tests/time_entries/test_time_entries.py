@@ -127,6 +127,14 @@ def test_repeated_id_is_rejected_as_a_duplicate(worker_client, bathroom):
     assert read_error(response) == (409, "duplicate_id")
 
 
+def test_repeated_timer_id_is_rejected_as_a_duplicate(worker_client, bathroom):
+    timer = start_timer(worker_client, bathroom, "08:00")
+
+    response = post_entry(worker_client, bathroom, "08:00", id=timer["id"])
+
+    assert read_error(response) == (409, "duplicate_id")
+
+
 @pytest.mark.parametrize("project_start", [None, "2027-01-18"])
 def test_first_entry_activates_the_project(owner_client, project_start):
     project = create_project(owner_client, start=project_start)

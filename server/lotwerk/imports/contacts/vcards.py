@@ -113,7 +113,7 @@ def read_vcards(content: bytes, report: ImportReport) -> list[Row]:
     # Refuses most oversized files before the slow detection of their encoding.
     check_row_count(content.count(b"BEGIN:VCARD"))
     # Some exports end a line with CR CR LF, or with CR alone.
-    text = re.sub(r"\r+\n|\r", "\n", decode_text(content))
+    text = re.sub(r"\r\r?\n|\r", "\n", decode_text(content))
     card_texts = CARD_START_PATTERN.split(text)[1:]
     check_row_count(len(card_texts))
     rows: list[Row] = []
