@@ -72,3 +72,9 @@ def test_cards_with_carriage_returns_as_line_ends_are_all_read(owner_client):
     cards = [f"BEGIN:VCARD\rVERSION:3.0\rFN:{name}\rEND:VCARD\r" for name in ("Weber", "Roth")]
 
     assert run_import(owner_client, "contacts", "".join(cards))["createdCount"] == 2
+
+
+def test_card_with_an_indented_first_line_is_read(owner_client):
+    content = build_card("FN:Weber") + "  " + build_card("FN:Roth")
+
+    assert run_import(owner_client, "contacts", content)["createdCount"] == 2

@@ -15,7 +15,7 @@ from lotwerk.imports.schemas import ContactField, ImportField, ImportReport
 from lotwerk.imports.sheets import check_row_count, decode_text
 from lotwerk.text import normalize_text
 
-CARD_START_PATTERN = re.compile(r"^(?=BEGIN:VCARD)", re.IGNORECASE | re.MULTILINE)
+CARD_START_PATTERN = re.compile(r"^[ \t]*(?=BEGIN:VCARD)", re.IGNORECASE | re.MULTILINE)
 QUOTED_PRINTABLE_PATTERN = re.compile(r";(ENCODING=)?QUOTED-PRINTABLE", re.IGNORECASE)
 CHARSET_PATTERN = re.compile(r";CHARSET=([\w-]+)", re.IGNORECASE)
 PHONE_FIELDS_BY_TYPE = {
