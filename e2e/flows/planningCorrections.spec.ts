@@ -79,7 +79,7 @@ test("a copied week is saved without the member who was deactivated", async ({ p
   await owner.patch(`/members/${worker.memberId}`, { active: false });
 
   await openCorrection(phone);
-  await expect(phone.getText(/^Saving plans 1 of 2 entries/)).toBeVisible();
+  await expect(phone.getText(/^1 of 2 entries will be planned/)).toBeVisible();
   await phone.tapButton("Save");
 
   await expect
@@ -87,6 +87,23 @@ test("a copied week is saved without the member who was deactivated", async ({ p
       (await owner.listRecords("/assignments")).filter(({ date }) => date === MONDAY),
     )
     .toMatchObject([{ machineName: "Lift" }]);
+});
+
+test("a rejected write says how many entries it holds", async ({ phone, owner }) => {
+  await addColleague(owner);
+  const project = await createProject(owner);
+  await phone.openAs(owner);
+  await phone.openTab("Planning");
+  await phone.goOffline();
+  await getCell(phone, JONAS, 0).click();
+  await phone.tapButton("Mon to Fri");
+  await phone.tapButton("Save");
+  await owner.patch(`/projects/${project.id}`, { status: "done" });
+
+  await phone.goOnline();
+  await phone.tapButton("Review");
+
+  await expect(phone.getText("Jonas Keller, Mon, 11 Jan and 4 more entries")).toBeVisible();
 });
 
 test("an absence that was not accepted is corrected in its form", async ({ phone, owner }) => {

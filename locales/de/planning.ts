@@ -13,7 +13,7 @@ export const planning = {
   board: {
     title: "Plantafel",
     reservations: "Maschinen und Material",
-    hint: "Projekt auf einen Tag ziehen oder Tag antippen",
+    hint: "Projekt ziehen oder einen Tag antippen",
     planned: "Eingeplant",
     moved: "Verschoben",
     noColleagues: "Ihr Team fehlt noch.",
@@ -55,7 +55,7 @@ export const planning = {
   },
   correction: {
     title: "Planung korrigieren",
-    kept: "Speichern plant {{keptCount}} von {{totalCount}} Einträgen ein. Geschlossene Projekte und deaktivierte Mitarbeiter entfallen.",
+    kept: "Eingeplant: {{keptCount}} von {{totalCount}} Einträgen. Geschlossene Projekte und deaktivierte Mitarbeiter entfallen.",
   },
   absence: {
     add: "Abwesenheit eintragen",

@@ -55,7 +55,7 @@ export const planning = {
   },
   correction: {
     title: "Correct the plan",
-    kept: "Saving plans {{keptCount}} of {{totalCount}} entries. Closed projects and deactivated staff are left out.",
+    kept: "{{keptCount}} of {{totalCount}} entries will be planned. Closed projects and deactivated staff are left out.",
   },
   absence: {
     add: "Add absence",

@@ -46,15 +46,17 @@ export function FirstSyncScreen(): ReactElement {
         )}
       </View>
       <BottomBar>
-        <AppText variant="small" color="textSecondary" align="center">
-          {t("sync.signedInAs", { email })}
-        </AppText>
-        <Button
-          variant="tonal"
-          icon="logout"
-          label={t("account.signOut.action")}
-          onPress={requestSignOut}
-        />
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <AppText variant="caption" color="textSecondary">
+              {t("sync.signedInAs")}
+            </AppText>
+            <AppText variant="small" weight="medium" numberOfLines={2}>
+              {email}
+            </AppText>
+          </View>
+          <Button variant="tonal" label={t("account.signOut.action")} onPress={requestSignOut} />
+        </View>
       </BottomBar>
     </ScreenLayout>
   );

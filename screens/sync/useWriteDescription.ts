@@ -36,12 +36,23 @@ export function useWriteDescription(write: QueuedWrite): WriteDescription {
   const record = useAppSelector((state) => selectWriteRecord(state, write.id), shallowEqual);
   const { icon, describeRecord, editorRoute, canChangeProject } = getPresenter(collection);
 
-  const recordText = record ? describeRecord(record, context).slice(0, MAX_SUMMARY_LENGTH) : "";
+  const createdChanges = write.changes.filter(
+    (change) => change.collection === collection && change.operation === "create",
+  );
+  const isInOneProject = createdChanges.every((change) => change.scopeId === scopeId);
+  const recordText = [
+    record && describeRecord(record, context).slice(0, MAX_SUMMARY_LENGTH),
+    createdChanges.length > 1 && t("sync.andMore", { count: createdChanges.length - 1 }),
+  ]
+    .filter(Boolean)
+    .join(" ");
   const hasScope = scopeId === COMPANY_SCOPE_ID || project !== undefined;
   const params = { projectId: project?.id, recordId, rejectedWriteId: write.id };
   return {
     icon,
-    title: [t(`sync.collections.${collection}`), project?.name].filter(Boolean).join(" · "),
+    title: [t(`sync.collections.${collection}`), isInOneProject && project?.name]
+      .filter(Boolean)
+      .join(" · "),
     summary: [operation === "delete" && t("sync.deleted"), recordText].filter(Boolean).join(": "),
     openEditor:
       editorRoute && record && (hasScope || canChangeProject) && operation !== "delete"
