@@ -50,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   weight={isSelected ? "semibold" : "medium"}
                   color={color}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.25}
+                  maxFontSizeMultiplier={1.15}
                 >
                   {t(`common.tabs.${routeName}`)}
                 </AppText>

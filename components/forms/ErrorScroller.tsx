@@ -20,8 +20,8 @@ import {
 } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
-/** Keeps a section's heading visible above the field. */
-const TOP_CLEARANCE = 56;
+/** Keeps the heading or the control above the field visible. */
+const TOP_CLEARANCE = 80;
 
 interface InvalidField {
   viewRef: RefObject<View | null>;

@@ -15,7 +15,7 @@ const SIZES = {
   narrow: { nameWidth: 60, visibleDayCount: 5, fontSize: 11 },
   wide: { nameWidth: 148, visibleDayCount: 7, fontSize: 13 },
 };
-const MIN_DAY_WIDTH = 56;
+const MIN_DAY_WIDTH = 59;
 const MIN_ROW_HEIGHT = 56;
 /** In em, for a label of three lines. */
 const MIN_TILE_HEIGHT = 4.6;

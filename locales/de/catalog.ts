@@ -25,7 +25,7 @@ export const catalog = {
   search: "Name oder Nummer suchen",
   threshold: "Öffnungen übermessen bis",
   thresholdHint:
-    "Bei vereinbarter VOB/C meist 2,5 m² für Maler- und 0,1 m² für Fliesenarbeiten. Ohne Angabe wird jede Öffnung abgezogen.",
+    "Bei vereinbarter VOB/C meist 2,5\u00A0m² für Maler- und 0,1\u00A0m² für Fliesenarbeiten. Ohne Angabe wird jede Öffnung abgezogen.",
   unitPrice: "Einzelpreis, netto",
   empty: {
     title: "Noch keine Positionen",

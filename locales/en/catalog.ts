@@ -25,7 +25,7 @@ export const catalog = {
   search: "Search by name or code",
   threshold: "Deduct only openings larger than",
   thresholdHint:
-    "Where VOB/C is agreed, commonly 2.5 m² for painting and 0.1 m² for tiling. Leave empty to deduct every opening.",
+    "Where VOB/C is agreed, commonly 2.5\u00A0m² for painting and 0.1\u00A0m² for tiling. Leave empty to deduct every opening.",
   unitPrice: "Unit price, net",
   empty: {
     title: "No items yet",

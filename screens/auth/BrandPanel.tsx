@@ -32,7 +32,7 @@ export function BrandPanel({ onBack }: { onBack?(): void }): ReactElement {
           </View>
         )}
         <Logo size={isCompact ? 40 : 64} />
-        <View style={layout.shrink}>
+        <View style={isCompact && layout.fill}>
           <AppText variant={isCompact ? "headline" : "display"} color="onBrand">
             Lotwerk
           </AppText>

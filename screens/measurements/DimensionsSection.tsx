@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import {
   type DraftProps,
@@ -17,6 +17,9 @@ import { findLastDimensions } from "../../domain/measurementDrafts";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useProjectRecords } from "../../hooks/useRecords";
 import type { ProjectProps } from "../../types/navigation";
+
+/** Fits a dimension's label at the default text size. */
+const MIN_FIELD_WIDTH = 88;
 
 /** Offers the room's last dimensions while any of their fields is still empty. */
 function LastDimensionsOffer({ projectId, draft }: ProjectProps & DraftProps): ReactElement | null {
@@ -55,6 +58,7 @@ export function DimensionsSection({
   draft,
 }: ProjectProps & DraftProps): ReactElement | null {
   const { t } = useTranslation();
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const [focusedVariable, setFocusedVariable] = useState<Variable | null>(null);
   const variables = listItemVariables(draft.items);
   if (variables.length === 0) {
@@ -74,7 +78,7 @@ export function DimensionsSection({
               kind="decimal"
               label={t(`measurements.variables.${variable}`)}
               suffix={variable === "n" ? undefined : t("common.units.m")}
-              style={styles.field}
+              style={[styles.field, { minWidth }]}
               onFocus={() => setFocusedVariable(variable)}
             />
           ))}

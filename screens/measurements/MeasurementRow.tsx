@@ -39,10 +39,10 @@ export function MeasurementRow({
         )}
       </View>
       <View style={[layout.row, styles.calculation]}>
-        <AppText variant="small" color="textSecondary" style={layout.fill}>
+        <AppText variant="small" color="textSecondary" style={layout.shrink}>
           {formatArithmetic(measurement, formatInput, "\n")}
         </AppText>
-        <AppText weight="semibold" isNumeric>
+        <AppText weight="semibold" isNumeric style={styles.quantity}>
           {formatQuantity(measurement.quantity, measurement.unit)}
         </AppText>
       </View>
@@ -69,6 +69,7 @@ export function MeasurementRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  calculation: { alignItems: "flex-end" },
+  calculation: { flexWrap: "wrap", alignItems: "flex-end", rowGap: 0 },
+  quantity: { marginLeft: "auto" },
   beforeMenu: { flex: 1, paddingRight: 0 },
 });

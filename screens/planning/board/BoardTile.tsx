@@ -54,7 +54,7 @@ export function BoardTile({ tile }: { tile: Tile }): ReactElement {
       {tile.hasNote && <View style={[styles.noteMark, { backgroundColor: tint.text }]} />}
       {tile.isConflicting && (
         <View style={[styles.conflictMark, { backgroundColor: tint.container }]}>
-          <Icon name="alert-circle" size={13} color="error" />
+          <Icon name="alert-circle" size={12} color="error" />
         </View>
       )}
     </View>
@@ -66,11 +66,11 @@ const styles = StyleSheet.create({
   line: { letterSpacing: LABEL_LETTER_SPACING },
   noteMark: {
     position: "absolute",
-    top: 3,
-    right: 3,
+    top: 2,
+    right: 2,
     width: 5,
     height: 5,
     borderRadius: radii.full,
   },
-  conflictMark: { position: "absolute", top: -3, left: -3, borderRadius: radii.full },
+  conflictMark: { position: "absolute", top: -4, left: -3, borderRadius: radii.full },
 });

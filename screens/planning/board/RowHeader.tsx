@@ -7,7 +7,7 @@ import { AppText, Avatar } from "../../../components";
 import { layout } from "../../../constants/styles";
 import { spacing } from "../../../constants/theme";
 import type { Row } from "../../../domain/planning/board";
-import { CELL_PADDING, MAX_BOARD_FONT_SCALE } from "../../../domain/planning/geometry";
+import { MAX_BOARD_FONT_SCALE } from "../../../domain/planning/geometry";
 
 export function RowHeader({ row, board }: { row: Row; board: Board }): ReactElement {
   const { isWide } = board.geometry;
@@ -38,7 +38,7 @@ export function RowHeader({ row, board }: { row: Row; board: Board }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  narrow: { ...layout.centered, flex: 1, paddingHorizontal: CELL_PADDING },
+  narrow: { ...layout.centered, flex: 1 },
   wide: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   project: { justifyContent: "center" },
 });
