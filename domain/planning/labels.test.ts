@@ -64,6 +64,10 @@ it("does not hyphenate where a tablet has the room", () => {
   ]);
 });
 
+it("does not shrink the font to fit a further word into a line", () => {
+  expect(joinLines(buildLabel("Hubarbeitsbühne 12 m", "", TABLET))).toBe("Hubarbeitsbühne/12 m");
+});
+
 it("never gives two projects the same label", () => {
   const word = fc.constantFrom("Bad", "Badsanierung", "Badsanitär", "EG", "Weber", "und", "👍");
   const name = fc.array(word, { minLength: 1, maxLength: 4 }).map((words) => words.join(" "));
@@ -80,7 +84,7 @@ it.each([
   ["Fliesenschneider", "", "Fliesen-/schneider"],
   ["Kompressor", "", "Kompres-/sor"],
   ["Airless-Gerät", "", "Airless-/Gerät"],
-  ["Tile cutter large", "", "Tile cutter/large"],
+  ["Big tile cutter", "", "Big tile/cutter"],
   ["Fugenmörtel grau", "25 kg", "Fugen-/mörtel/25 kg"],
   ["Hubarbeitsbühne 12 m", "", "Hubarbei…/bühne/12 m"],
 ])("breaks the reservation %s with the detail '%s' into %s", (name, detail, expectedLabel) => {

@@ -93,7 +93,8 @@ function wrapName(name: string, maxLineCount: number, space: LabelSpace): string
   let endsInWordPart = false;
   for (const word of words.length > 0 ? words : [name]) {
     const joinedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && !endsInWordPart && fitsLine(joinedLine, space)) {
+    const fitsFullSize = measureLine(joinedLine, space.fontSize) <= space.width;
+    if (lines.length > 0 && !endsInWordPart && fitsFullSize) {
       lines[lines.length - 1] = joinedLine;
     } else {
       // The last line has no room below it for a word's second part.
