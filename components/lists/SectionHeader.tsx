@@ -17,7 +17,7 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, value, action }: SectionHeaderProps): ReactElement {
   return (
     <View style={[styles.header, layout.row]}>
-      <AppText role="heading" weight="semibold" style={layout.fill}>
+      <AppText role="heading" weight="semibold" numberOfLines={3} style={layout.fill}>
         {title}
       </AppText>
       {value !== undefined && (
