@@ -71,6 +71,7 @@ def create_app(
     engine = create_engine(settings)
     resources = Resources(
         settings=settings,
+        engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         file_store=file_store or create_file_store(settings),
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),

@@ -12,7 +12,7 @@ from weakref import WeakValueDictionary
 from fastapi import Depends, Request
 from limits.strategies import RateLimiter
 from obstore.store import LocalStore, MemoryStore, S3Store
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from lotwerk.settings import Settings
 
@@ -24,6 +24,7 @@ FileStore = LocalStore | MemoryStore | S3Store
 @dataclass(frozen=True)
 class Resources:
     settings: Settings
+    engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
     file_store: FileStore
     rate_limiter: RateLimiter

@@ -5,21 +5,28 @@ from fastapi import APIRouter, Response
 from lotwerk.absences.models import Absence
 from lotwerk.absences.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
 from lotwerk.members.models import Member
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import check_reference, get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 from lotwerk.validation import require_ordered_dates
 
 router = APIRouter(prefix="/absences", tags=["absences"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[AbsenceRead])
-async def list_absences(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Absence, AbsenceRead, query)
+async def list_absences(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Absence, AbsenceRead, query)
 
 
 @router.get("/{absence_id}")

@@ -14,20 +14,27 @@ from lotwerk.assignments.service import (
     delete_assignments,
     insert_assignments,
 )
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page, WriteResult
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/assignments", tags=["assignments"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[AssignmentRead])
-async def list_assignments(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Assignment, AssignmentRead, query)
+async def list_assignments(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Assignment, AssignmentRead, query)
 
 
 @router.get("/{assignment_id}")

@@ -22,7 +22,6 @@ from lotwerk.csv_export import CsvResponse, create_csv_response
 from lotwerk.fields import Language
 from lotwerk.records.dependencies import (
     AccessClaims,
-    MemberAutocommit,
     MemberSnapshot,
     OfficeSnapshot,
     OfficeTransaction,
@@ -43,8 +42,10 @@ class PdfResponse(Response):
 
 
 @router.get("", response_model=Page[CalcDocRead])
-async def list_calcdocs(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, CalcDoc, CalcDocRead, query)
+async def list_calcdocs(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, CalcDoc, CalcDocRead, query)
 
 
 @router.get("/summaries")

@@ -9,19 +9,26 @@ from lotwerk.catalog_items.service import (
     delete_and_unlink_item,
     insert_catalog_item,
 )
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/catalog-items", tags=["catalog-items"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[CatalogItemRead])
-async def list_catalog_items(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, CatalogItem, CatalogItemRead, query)
+async def list_catalog_items(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, CatalogItem, CatalogItemRead, query)
 
 
 @router.get("/{catalog_item_id}")

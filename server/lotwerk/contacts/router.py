@@ -7,20 +7,27 @@ from lotwerk.contacts.models import Contact
 from lotwerk.contacts.schemas import ContactCreate, ContactRead, ContactUpdate
 from lotwerk.errors import ConflictError, ErrorCode
 from lotwerk.projects.models import Project
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import count_visible_records, get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/contacts", tags=["contacts"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[ContactRead])
-async def list_contacts(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Contact, ContactRead, query)
+async def list_contacts(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Contact, ContactRead, query)
 
 
 @router.get("/{contact_id}")

@@ -6,20 +6,27 @@ from lotwerk.daily_reports.models import DailyReport, DailyReportStatus
 from lotwerk.daily_reports.schemas import DailyReportCreate, DailyReportRead, DailyReportUpdate
 from lotwerk.daily_reports.service import apply_daily_report_changes, insert_daily_report
 from lotwerk.errors import ConflictError, ErrorCode
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/daily-reports", tags=["daily-reports"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[DailyReportRead])
-async def list_daily_reports(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, DailyReport, DailyReportRead, query)
+async def list_daily_reports(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, DailyReport, DailyReportRead, query)
 
 
 @router.get("/{daily_report_id}")

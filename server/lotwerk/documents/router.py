@@ -6,7 +6,11 @@ from lotwerk.documents.models import Document
 from lotwerk.documents.schemas import DocumentCreate, DocumentRead, DocumentUpdate
 from lotwerk.documents.service import get_editable_document, withdraw_from_workers
 from lotwerk.projects.models import Project
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.permissions import require_office
@@ -14,13 +18,16 @@ from lotwerk.records.queries import get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/documents", tags=["documents"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[DocumentRead])
-async def list_documents(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Document, DocumentRead, query)
+async def list_documents(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Document, DocumentRead, query)
 
 
 @router.get("/{document_id}")

@@ -16,20 +16,27 @@ from lotwerk.measurements.service import (
     insert_measurements,
     propagate_group_dims,
 )
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page, WriteResult
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/measurements", tags=["measurements"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[MeasurementRead])
-async def list_measurements(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Measurement, MeasurementRead, query)
+async def list_measurements(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Measurement, MeasurementRead, query)
 
 
 @router.get("/{measurement_id}")

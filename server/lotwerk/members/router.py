@@ -11,7 +11,6 @@ from lotwerk.members.service import apply_member_changes, get_member_with_accoun
 from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import (
     AccessClaims,
-    MemberAutocommit,
     MemberTransaction,
 )
 from lotwerk.records.idempotency import IdempotentRoute
@@ -25,8 +24,8 @@ router = APIRouter(prefix="/members", tags=["members"], route_class=IdempotentRo
 
 
 @router.get("", response_model=Page[MemberRead])
-async def list_members(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Member, MemberRead, query)
+async def list_members(query: PageQuery, resources: AppResources, claims: AccessClaims) -> Response:
+    return await load_page(resources, claims, Member, MemberRead, query)
 
 
 @router.patch("/{member_id}")

@@ -9,20 +9,27 @@ from lotwerk.calcdocs.queries import get_unsettled_invoice
 from lotwerk.payments.models import Payment
 from lotwerk.payments.schemas import PaymentCreate, PaymentRead, PaymentUpdate
 from lotwerk.payments.service import require_open_amount
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import check_project_reference, get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/payments", tags=["payments"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[PaymentRead])
-async def list_payments(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Payment, PaymentRead, query)
+async def list_payments(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Payment, PaymentRead, query)
 
 
 @router.get("/{payment_id}")

@@ -4,7 +4,11 @@ from fastapi import APIRouter, Response
 
 from lotwerk.photos.models import Photo
 from lotwerk.photos.schemas import PhotoCreate, PhotoRead, PhotoUpdate
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -16,6 +20,7 @@ from lotwerk.records.queries import (
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 from lotwerk.structure_nodes.tags import resolve_node_tag
 from lotwerk.survey_entries.models import SurveyEntry
 
@@ -23,8 +28,8 @@ router = APIRouter(prefix="/photos", tags=["photos"], route_class=IdempotentRout
 
 
 @router.get("", response_model=Page[PhotoRead])
-async def list_photos(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Photo, PhotoRead, query)
+async def list_photos(query: PageQuery, resources: AppResources, claims: AccessClaims) -> Response:
+    return await load_page(resources, claims, Photo, PhotoRead, query)
 
 
 @router.get("/{photo_id}")

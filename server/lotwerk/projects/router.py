@@ -5,19 +5,26 @@ from fastapi import APIRouter, Response
 from lotwerk.projects.models import Project
 from lotwerk.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
 from lotwerk.projects.service import apply_project_changes, delete_project_tree, insert_project
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
+from lotwerk.resources import AppResources
 
 router = APIRouter(prefix="/projects", tags=["projects"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[ProjectRead])
-async def list_projects(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Project, ProjectRead, query)
+async def list_projects(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Project, ProjectRead, query)
 
 
 @router.get("/{project_id}")

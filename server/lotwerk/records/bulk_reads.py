@@ -12,22 +12,26 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Enum,
+    Label,
     Numeric,
     Select,
     Text,
     Uuid,
+    bindparam,
+    case,
     cast,
-    null,
     select,
     type_coerce,
 )
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.types import NullType
 
+from lotwerk.auth.tokens import TokenClaims
 from lotwerk.database import JsonObject
 from lotwerk.records.models import Record
-from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
+from lotwerk.records.permissions import build_worker_visibility
 from lotwerk.records.schemas import RecordRead
-from lotwerk.records.transactions import Transaction, execute_plain_query
+from lotwerk.records.viewer import HAS_SESSION, IS_WORKER, MEMBER_ID
 
 ItemQuery = Select[*tuple[Any, ...]]
 
@@ -45,17 +49,20 @@ def convert_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     return column
 
 
+def select_field(model: type[Record], schema: type[RecordRead], name: str) -> Label[Any]:
+    column = convert_column(model.get_table().c[name])
+    if name in schema.OFFICE_ONLY_FIELDS:
+        column = case((~IS_WORKER, column))
+    return column.label(schema.model_fields[name].alias)
+
+
 @cache
-def select_visible_items(
-    model: type[Record], schema: type[RecordRead], *, is_worker: bool
-) -> ItemQuery:
-    table = model.get_table()
-    hidden_names = schema.OFFICE_ONLY_FIELDS if is_worker else ()
-    columns = [
-        (null() if name in hidden_names else convert_column(table.c[name])).label(field.alias)
-        for name, field in schema.model_fields.items()
-    ]
-    return select(*columns).where(build_role_visibility(model, is_worker=is_worker))
+def select_visible_items(model: type[Record], schema: type[RecordRead]) -> ItemQuery:
+    return select(*(select_field(model, schema, name) for name in schema.model_fields)).where(
+        HAS_SESSION,
+        model.company_id == bindparam("company_id"),
+        ~IS_WORKER | build_worker_visibility(model, MEMBER_ID),
+    )
 
 
 @cache
@@ -71,15 +78,19 @@ def build_field_adapters(
 
 
 async def load_items(
-    transaction: Transaction,
+    connection: AsyncConnection,
+    claims: TokenClaims,
     model: type[Record],
     schema: type[RecordRead],
     statement: ItemQuery,
     **parameters: object,
 ) -> list[JsonObject]:
-    """Run a `statement` that was derived from `select_visible_items(model, schema)`."""
-    parameters |= build_viewer_parameters(transaction.member)
-    result = await execute_plain_query(transaction, statement, parameters)
+    """Run a `statement` that was derived from `select_visible_items(model, schema)`.
+
+    The result is empty if the session has ended.
+    """
+    parameters |= {"session_id": claims.session_id, "company_id": claims.company_id}
+    result = await connection.execute(statement, parameters)
     aliases = [str(alias) for alias in result.keys()]  # noqa: SIM118 (Result is not a mapping)
     items = [dict(zip(aliases, row, strict=True)) for row in result.all()]
     for alias, adapter in build_field_adapters(model, schema).items():

@@ -1,7 +1,6 @@
 """Endpoint dependencies that authenticate, authorize and open a transaction.
 
-A `*Snapshot` reads with several statements and an `*Autocommit` with one. A `*Transaction` writes,
-and commits before the response is sent.
+A `*Snapshot` reads; a `*Transaction` writes and commits before the response is sent.
 """
 
 from collections.abc import AsyncIterator
@@ -15,7 +14,7 @@ from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.records.company_lock import begin_write
 from lotwerk.records.idempotency import IdempotencyKey, build_stored_response, raise_if_repeated
 from lotwerk.records.permissions import require_office, require_owner
-from lotwerk.records.transactions import AUTOCOMMIT, Transaction, WriteTransaction, begin_read
+from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read
 from lotwerk.resources import AppResources
 
 BearerCredentials = Annotated[
@@ -36,13 +35,6 @@ async def open_snapshot(
     resources: AppResources, claims: AccessClaims
 ) -> AsyncIterator[Transaction]:
     async with begin_read(resources, claims) as transaction:
-        yield transaction
-
-
-async def open_autocommit(
-    resources: AppResources, claims: AccessClaims
-) -> AsyncIterator[Transaction]:
-    async with begin_read(resources, claims, isolation=AUTOCOMMIT) as transaction:
         yield transaction
 
 
@@ -67,16 +59,10 @@ async def open_transaction(
 
 # With the default scope, FastAPI would send the response before the commit can fail.
 MemberSnapshot = Annotated[Transaction, Depends(open_snapshot, scope="function")]
-MemberAutocommit = Annotated[Transaction, Depends(open_autocommit, scope="function")]
 MemberTransaction = Annotated[WriteTransaction, Depends(open_transaction, scope="function")]
 
 
 async def authorize_office_snapshot(transaction: MemberSnapshot) -> Transaction:
-    require_office(transaction.member)
-    return transaction
-
-
-async def authorize_office_autocommit(transaction: MemberAutocommit) -> Transaction:
     require_office(transaction.member)
     return transaction
 
@@ -92,6 +78,5 @@ async def authorize_owner_transaction(transaction: MemberTransaction) -> WriteTr
 
 
 OfficeSnapshot = Annotated[Transaction, Depends(authorize_office_snapshot)]
-OfficeAutocommit = Annotated[Transaction, Depends(authorize_office_autocommit)]
 OfficeTransaction = Annotated[WriteTransaction, Depends(authorize_office_transaction)]
 OwnerTransaction = Annotated[WriteTransaction, Depends(authorize_owner_transaction)]

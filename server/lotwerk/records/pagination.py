@@ -9,10 +9,12 @@ from fastapi import Query, Response
 from pydantic import Field
 from sqlalchemy import bindparam
 
+from lotwerk.auth.tokens import TokenClaims
 from lotwerk.records.bulk_reads import ItemQuery, load_items, select_visible_items
 from lotwerk.records.models import ProjectRecord, Record
 from lotwerk.records.schemas import RecordRead
-from lotwerk.records.transactions import Transaction
+from lotwerk.records.transactions import connect_autocommit, require_session
+from lotwerk.resources import Resources
 from lotwerk.schemas import ApiModel
 
 
@@ -30,11 +32,10 @@ def build_page_query(
     model: type[Record],
     schema: type[RecordRead],
     *,
-    is_worker: bool,
     has_cursor: bool,
     has_project_id: bool,
 ) -> ItemQuery:
-    statement = select_visible_items(model, schema, is_worker=is_worker)
+    statement = select_visible_items(model, schema)
     if has_cursor:
         statement = statement.where(model.id > bindparam("cursor"))
     if has_project_id and issubclass(model, ProjectRecord):
@@ -43,26 +44,33 @@ def build_page_query(
 
 
 async def load_page(
-    transaction: Transaction, model: type[Record], schema: type[RecordRead], query: PageParameters
+    resources: Resources,
+    claims: TokenClaims,
+    model: type[Record],
+    schema: type[RecordRead],
+    query: PageParameters,
 ) -> Response:
     """Return the JSON of a `Page[schema]`."""
     statement = build_page_query(
         model,
         schema,
-        is_worker=transaction.member.is_worker,
         has_cursor=query.cursor is not None,
         has_project_id=query.project_id is not None,
     )
-    # The one record beyond the limit tells whether another page follows.
-    items = await load_items(
-        transaction,
-        model,
-        schema,
-        statement,
-        cursor=query.cursor,
-        project_id=query.project_id,
-        row_limit=query.limit + 1,
-    )
+    async with connect_autocommit(resources) as connection:
+        items = await load_items(
+            connection,
+            claims,
+            model,
+            schema,
+            statement,
+            cursor=query.cursor,
+            project_id=query.project_id,
+            # The one record beyond the limit tells whether another page follows.
+            row_limit=query.limit + 1,
+        )
+        if not items:
+            await require_session(connection, claims)
     next_cursor = items[query.limit - 1]["id"] if len(items) > query.limit else None
     page = {"items": items[: query.limit], "nextCursor": next_cursor}
     return Response(pydantic_core.to_json(page), media_type="application/json")

@@ -13,7 +13,7 @@ from sqlalchemy import (
     bindparam,
     select,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from lotwerk.auth.models import AuthSession
 from lotwerk.auth.tokens import TokenClaims
@@ -22,12 +22,6 @@ from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.members.models import Member
 from lotwerk.records.models import StoredResponse
 from lotwerk.resources import Resources
-
-ReadIsolation = Mapping[str, str]
-# All queries see the same committed revisions.
-SNAPSHOT: ReadIsolation = {"isolation_level": "REPEATABLE READ"}
-# For a read of one statement, which saves the round trips of BEGIN and COMMIT.
-AUTOCOMMIT: ReadIsolation = {"isolation_level": "AUTOCOMMIT"}
 
 # Every request runs these statements, so they are built once.
 SELECT_MEMBER = (
@@ -74,16 +68,27 @@ class SessionEndedError(UnauthorizedError):
 
 
 @asynccontextmanager
-async def begin_read(
-    resources: Resources, claims: TokenClaims, *, isolation: ReadIsolation = SNAPSHOT
-) -> AsyncIterator[Transaction]:
+async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator[Transaction]:
+    """Open a transaction whose queries all see the same committed revisions."""
     async with resources.session_factory.begin() as session:
-        await session.connection(execution_options=isolation)
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
         row = result.first()
         if row is None:
             raise SessionEndedError(claims)
         yield Transaction(session, row.Member, row.Company, resources.get_current_time())
+
+
+@asynccontextmanager
+async def connect_autocommit(resources: Resources) -> AsyncIterator[AsyncConnection]:
+    """For a read of one statement, which saves the round trips of BEGIN and COMMIT."""
+    async with resources.engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
+async def require_session(connection: AsyncConnection, claims: TokenClaims) -> None:
+    if await connection.scalar(SELECT_MEMBER, {"session_id": claims.session_id}) is None:
+        raise SessionEndedError(claims)
 
 
 async def execute_plain_query(

@@ -2,13 +2,18 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record
+from lotwerk.resources import AppResources
 from lotwerk.sketches.models import Sketch
 from lotwerk.sketches.schemas import SketchCreate, SketchRead, SketchUpdate
 from lotwerk.sketches.service import apply_sketch_update, complete_fields
@@ -17,8 +22,10 @@ router = APIRouter(prefix="/sketches", tags=["sketches"], route_class=Idempotent
 
 
 @router.get("", response_model=Page[SketchRead])
-async def list_sketches(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Sketch, SketchRead, query)
+async def list_sketches(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, Sketch, SketchRead, query)
 
 
 @router.get("/{sketch_id}")

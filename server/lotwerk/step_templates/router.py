@@ -2,13 +2,18 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, OfficeTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    OfficeTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 from lotwerk.step_templates.models import StepTemplate
 from lotwerk.step_templates.schemas import StepTemplateCreate, StepTemplateRead, StepTemplateUpdate
 from lotwerk.step_templates.service import require_trade_without_template
@@ -17,8 +22,10 @@ router = APIRouter(prefix="/step-templates", tags=["step-templates"], route_clas
 
 
 @router.get("", response_model=Page[StepTemplateRead])
-async def list_step_templates(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, StepTemplate, StepTemplateRead, query)
+async def list_step_templates(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, StepTemplate, StepTemplateRead, query)
 
 
 @router.get("/{step_template_id}")

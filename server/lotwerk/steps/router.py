@@ -2,13 +2,18 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page, WriteResult
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, update_record
+from lotwerk.resources import AppResources
 from lotwerk.steps.models import Step
 from lotwerk.steps.schemas import StepCreate, StepRead, StepReorder, StepUpdate
 from lotwerk.steps.service import align_step_completion, apply_step_order, insert_step
@@ -17,8 +22,8 @@ router = APIRouter(prefix="/steps", tags=["steps"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[StepRead])
-async def list_steps(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Step, StepRead, query)
+async def list_steps(query: PageQuery, resources: AppResources, claims: AccessClaims) -> Response:
+    return await load_page(resources, claims, Step, StepRead, query)
 
 
 @router.get("/{step_id}")

@@ -2,12 +2,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page, WriteResult
 from lotwerk.records.serialization import serialize_record
+from lotwerk.resources import AppResources
 from lotwerk.structure_nodes.models import StructureNode
 from lotwerk.structure_nodes.schemas import (
     StructureNodeBatch,
@@ -27,8 +32,10 @@ router = APIRouter(prefix="/structure-nodes", tags=["structure-nodes"], route_cl
 
 
 @router.get("", response_model=Page[StructureNodeRead])
-async def list_structure_nodes(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, StructureNode, StructureNodeRead, query)
+async def list_structure_nodes(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, StructureNode, StructureNodeRead, query)
 
 
 @router.get("/{structure_node_id}")

@@ -2,7 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -14,6 +18,7 @@ from lotwerk.records.queries import (
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 from lotwerk.structure_nodes.models import StructureNode
 from lotwerk.survey_entries.models import SurveyEntry
 from lotwerk.survey_entries.schemas import SurveyEntryCreate, SurveyEntryRead, SurveyEntryUpdate
@@ -23,8 +28,10 @@ router = APIRouter(prefix="/survey-entries", tags=["survey-entries"], route_clas
 
 
 @router.get("", response_model=Page[SurveyEntryRead])
-async def list_survey_entries(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, SurveyEntry, SurveyEntryRead, query)
+async def list_survey_entries(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, SurveyEntry, SurveyEntryRead, query)
 
 
 @router.get("/{survey_entry_id}")

@@ -1,7 +1,9 @@
 """What a page of the company feed carries in addition to its changes."""
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from lotwerk.auth.tokens import TokenClaims
 from lotwerk.companies.schemas import CompanyRead
 from lotwerk.contacts.models import Contact
 from lotwerk.contacts.schemas import ContactRead
@@ -22,17 +24,20 @@ SELECT_WORKER_PROJECTS = select(Project.id, Project.contact_id).where(
 
 
 async def load_validated_items(
-    transaction: Transaction,
+    connection: AsyncConnection,
+    claims: TokenClaims,
     model: type[Record],
     schema: type[SchemaT],
     *conditions: ColumnElement[bool],
 ) -> list[SchemaT]:
-    statement = select_visible_items(model, schema, is_worker=transaction.member.is_worker)
-    items = await load_items(transaction, model, schema, statement.where(*conditions))
+    statement = select_visible_items(model, schema)
+    items = await load_items(connection, claims, model, schema, statement.where(*conditions))
     return [schema.model_validate(item) for item in items]
 
 
-async def add_project_list_records(transaction: Transaction, page: FeedPage) -> None:
+async def add_project_list_records(
+    transaction: Transaction, claims: TokenClaims, page: FeedPage
+) -> None:
     """Make the Projects screen usable after the first page of a full load.
 
     Open projects have the newest revisions and would arrive last. Sending them early is safe,
@@ -40,12 +45,15 @@ async def add_project_list_records(transaction: Transaction, page: FeedPage) -> 
     """
     is_open = Project.closed_at.is_(None)
     open_project = select(Project.id).where(Project.contact_id == Contact.id, is_open)
+    connection = await transaction.session.connection()
     records = page.records
     records.companies = [serialize_record(transaction, CompanyRead, transaction.company)]
-    records.members = await load_validated_items(transaction, Member, MemberRead)
-    records.projects += await load_validated_items(transaction, Project, ProjectRead, is_open)
+    records.members = await load_validated_items(connection, claims, Member, MemberRead)
+    records.projects += await load_validated_items(
+        connection, claims, Project, ProjectRead, is_open
+    )
     records.contacts += await load_validated_items(
-        transaction, Contact, ContactRead, open_project.exists()
+        connection, claims, Contact, ContactRead, open_project.exists()
     )
 
 

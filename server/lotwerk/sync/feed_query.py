@@ -27,10 +27,9 @@ from sqlalchemy import (
 )
 
 from lotwerk.companies.models import Company
-from lotwerk.members.models import Member, Role
 from lotwerk.projects.models import Project
 from lotwerk.records.models import ProjectRecord, Record, Tombstone
-from lotwerk.records.transactions import SELECT_MEMBER_AND_COMPANY
+from lotwerk.records.viewer import IS_WORKER, MEMBER_ID, VIEWER
 from lotwerk.sync.collections import READ_SCHEMAS
 
 ScopeModel = type[Company] | type[Project]
@@ -40,18 +39,6 @@ CURSOR_POSITION = tuple_(
     bindparam("cursor_revision", type_=BigInteger()), bindparam("cursor_id", type_=Uuid())
 )
 ROW_LIMIT = bindparam("row_limit", type_=Integer())
-
-# The member of the parameter `session_id`. It has no row when the session has ended.
-VIEWER = SELECT_MEMBER_AND_COMPANY.with_only_columns(
-    Member.id,
-    Member.company_id,
-    Member.epoch,
-    (Member.role == Role.WORKER).label("is_worker"),
-    Company.latest_revision,
-    maintain_column_froms=True,
-).cte("viewer")
-IS_WORKER = select(VIEWER.c.is_worker).correlate(None).scalar_subquery()
-MEMBER_ID = select(VIEWER.c.id).correlate(None).scalar_subquery()
 
 
 def build_role_condition(model: type[Record]) -> ColumnElement[bool]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from lotwerk.records.dependencies import AccessClaims, MemberSnapshot
-from lotwerk.records.transactions import AUTOCOMMIT
+from lotwerk.records.transactions import connect_autocommit
 from lotwerk.resources import AppResources
 from lotwerk.sync.company_feed import add_project_list_records, add_visible_ids
 from lotwerk.sync.cursor import Cursor
@@ -29,7 +29,7 @@ async def read_company_feed(
     page = await read_feed_page(connection, claims, query, project_id=None)
     is_first_page = query.cursor is None or page.is_reset
     if is_first_page and page.has_more:
-        await add_project_list_records(transaction, page)
+        await add_project_list_records(transaction, claims, page)
     if member.is_worker:
         await add_visible_ids(transaction, page)
     return page
@@ -39,6 +39,5 @@ async def read_company_feed(
 async def read_project_feed(
     project_id: UUID, query: FeedQuery, claims: AccessClaims, resources: AppResources
 ) -> FeedPage:
-    async with resources.session_factory() as session:
-        connection = await session.connection(execution_options=AUTOCOMMIT)
+    async with connect_autocommit(resources) as connection:
         return await read_feed_page(connection, claims, query, project_id=project_id)

@@ -3,7 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from lotwerk.members.models import Member
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import (
@@ -15,6 +19,7 @@ from lotwerk.records.queries import (
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.resources import AppResources
 from lotwerk.tasks.models import Task
 from lotwerk.tasks.schemas import TaskCreate, TaskRead, TaskUpdate
 from lotwerk.tasks.service import align_task_completion
@@ -23,8 +28,8 @@ router = APIRouter(prefix="/tasks", tags=["tasks"], route_class=IdempotentRoute)
 
 
 @router.get("", response_model=Page[TaskRead])
-async def list_tasks(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Task, TaskRead, query)
+async def list_tasks(query: PageQuery, resources: AppResources, claims: AccessClaims) -> Response:
+    return await load_page(resources, claims, Task, TaskRead, query)
 
 
 @router.get("/{task_id}")

@@ -2,13 +2,18 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 from lotwerk.time_entries.models import TimeEntry
 from lotwerk.time_entries.schemas import (
     TimeEntryCreate,
@@ -24,8 +29,10 @@ router = APIRouter(prefix="/time-entries", tags=["time-entries"], route_class=Id
 
 
 @router.get("", response_model=Page[TimeEntryRead])
-async def list_time_entries(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, TimeEntry, TimeEntryRead, query)
+async def list_time_entries(
+    query: PageQuery, resources: AppResources, claims: AccessClaims
+) -> Response:
+    return await load_page(resources, claims, TimeEntry, TimeEntryRead, query)
 
 
 @router.get("/{time_entry_id}")

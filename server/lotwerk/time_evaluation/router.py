@@ -3,7 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from lotwerk.csv_export import CsvResponse, create_csv_response
-from lotwerk.records.dependencies import OfficeAutocommit, OfficeSnapshot
+from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
+from lotwerk.resources import AppResources
 from lotwerk.time_evaluation.csv_rows import load_entry_rows, load_sum_rows
 from lotwerk.time_evaluation.schemas import (
     EvaluatedEntries,
@@ -13,7 +14,8 @@ from lotwerk.time_evaluation.schemas import (
     TimeTotals,
     WorkdayList,
 )
-from lotwerk.time_evaluation.service import load_chart, load_entries, load_totals, load_workdays
+from lotwerk.time_evaluation.service import load_chart, load_entries, load_workdays
+from lotwerk.time_evaluation.totals import load_totals
 
 FilterQuery = Annotated[EvaluationFilter, Query()]
 ExportQuery = Annotated[EvaluationExportFilter, Query()]
@@ -22,8 +24,10 @@ router = APIRouter(prefix="/time-evaluation", tags=["time-evaluation"])
 
 
 @router.get("/totals")
-async def get_time_totals(query: FilterQuery, transaction: OfficeAutocommit) -> TimeTotals:
-    return await load_totals(transaction, query)
+async def get_time_totals(
+    query: FilterQuery, resources: AppResources, claims: AccessClaims
+) -> TimeTotals:
+    return await load_totals(resources, claims, query)
 
 
 @router.get("/chart")

@@ -2,7 +2,7 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import JSON, func, select
+from sqlalchemy import func, select
 
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.transactions import Transaction
@@ -21,7 +21,6 @@ from lotwerk.time_evaluation.schemas import (
     MemberWorkdays,
     TimeChart,
     TimeChartDay,
-    TimeTotals,
     WorkdayList,
     WorkingTimeHint,
 )
@@ -30,30 +29,6 @@ MAX_CHART_PROJECTS = 4
 MAX_LISTED_ENTRIES = 2_000
 
 IntervalsByDate = dict[date, list[WorkInterval]]
-
-# Each row has either a member or a project.
-SUMS = (
-    select(TimeEntry.member_id, TimeEntry.project_id, TOTAL_SECONDS.label("seconds"))
-    .where(IS_EVALUATED)
-    .group_by(func.grouping_sets(TimeEntry.member_id, TimeEntry.project_id))
-    .subquery()
-)
-SELECT_TOTALS = select(
-    *(
-        func.json_object_agg(key, SUMS.c.seconds, type_=JSON).filter(key.is_not(None))
-        for key in (SUMS.c.member_id, SUMS.c.project_id)
-    )
-)
-
-
-async def load_totals(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeTotals:
-    row = (await query_entries(transaction, SELECT_TOTALS, entry_filter)).one()
-    by_member_id, by_project_id = (seconds_by_id or {} for seconds_by_id in row)
-    return TimeTotals(
-        total_seconds=sum(by_member_id.values()),
-        seconds_by_member_id=by_member_id,
-        seconds_by_project_id=by_project_id,
-    )
 
 
 async def load_chart(transaction: Transaction, entry_filter: EvaluationFilter) -> TimeChart:

@@ -2,13 +2,18 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from lotwerk.records.dependencies import MemberAutocommit, MemberSnapshot, MemberTransaction
+from lotwerk.records.dependencies import (
+    AccessClaims,
+    MemberSnapshot,
+    MemberTransaction,
+)
 from lotwerk.records.idempotency import IdempotentRoute
 from lotwerk.records.pagination import PageQuery, load_page
 from lotwerk.records.queries import get_visible_record, get_writable_project, get_writable_record
 from lotwerk.records.schemas import DeletedRecord, Page
 from lotwerk.records.serialization import serialize_record
 from lotwerk.records.writes import delete_record
+from lotwerk.resources import AppResources
 from lotwerk.usages.models import Usage
 from lotwerk.usages.schemas import UsageCreate, UsageRead, UsageUpdate
 from lotwerk.usages.service import apply_usage_changes, insert_usage
@@ -17,8 +22,8 @@ router = APIRouter(prefix="/usages", tags=["usages"], route_class=IdempotentRout
 
 
 @router.get("", response_model=Page[UsageRead])
-async def list_usages(query: PageQuery, transaction: MemberAutocommit) -> Response:
-    return await load_page(transaction, Usage, UsageRead, query)
+async def list_usages(query: PageQuery, resources: AppResources, claims: AccessClaims) -> Response:
+    return await load_page(resources, claims, Usage, UsageRead, query)
 
 
 @router.get("/{usage_id}")

@@ -88,6 +88,11 @@ class TestEveryCollection:
 
         assert (second_response.status_code, second_response.json()) == (201, first_response.json())
 
+    def test_list_rejects_ended_session(self, case, owner_client, record, execute_sql):
+        execute_sql("DELETE FROM auth_sessions WHERE member_id = :id", id=owner_client.member_id)
+
+        assert read_error(owner_client.get(case.path)) == (401, "session_ended")
+
     def test_list_omits_record_of_other_company(self, case, other_company_client, record):
         listed_ids = [item["id"] for item in list_records(other_company_client, case.path)]
 
@@ -142,6 +147,9 @@ class TestEveryProjectCollection:
         unassigned_client = join_company(owner_client, role="worker")
 
         assert unassigned_client.get(f"{case.path}/{record['id']}").status_code == 404
+
+    def test_unassigned_worker_lists_no_record(self, case, owner_client, record):
+        assert list_records(join_company(owner_client, role="worker"), case.path) == []
 
     def test_list_filters_by_project(self, case, owner_client, record):
         other_project = create_project(owner_client)

@@ -34,6 +34,19 @@ def test_worker_is_forbidden(worker_client, resource):
     assert read_error(request_evaluation(worker_client, resource)) == (403, "forbidden")
 
 
+def test_worker_is_forbidden_the_totals_of_a_period_with_entries(worker_client, project):
+    create_entry(worker_client, project, "07:00", "15:00")
+
+    assert read_error(request_evaluation(worker_client, "totals")) == (403, "forbidden")
+
+
+def test_ended_session_gets_no_totals(owner_client, project, execute_sql):
+    create_entry(owner_client, project, "07:00", "15:00")
+    execute_sql("DELETE FROM auth_sessions WHERE member_id = :id", id=owner_client.member_id)
+
+    assert read_error(request_evaluation(owner_client, "totals")) == (401, "session_ended")
+
+
 @pytest.mark.parametrize("resource", RESOURCES)
 def test_entries_of_another_company_are_omitted(
     owner_client, other_company_client, project, resource
