@@ -93,7 +93,7 @@ def create_app(
 
     app = FastAPI(
         title="Lotwerk",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
