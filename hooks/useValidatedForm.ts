@@ -10,6 +10,7 @@ export function useValidatedForm<Input extends FieldValues, Output extends Field
     resolver: zodResolver(schema),
     defaultValues,
     // `ErrorScroller` sets the focus, because the first error may belong to a field without an input.
+    // A form outside an `ErrorScroller` calls `setFocus` itself.
     shouldFocusError: false,
   });
 }

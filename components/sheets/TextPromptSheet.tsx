@@ -34,12 +34,13 @@ export function TextPromptSheet({
   const confirmDiscard = useDiscardConfirmation();
   const schema = z.object({ text: isNote ? noteText : requiredText });
   const form = useValidatedForm(schema, { text: initialText });
-  const [saveText] = useAction(() =>
-    form.handleSubmit(async ({ text }) => {
-      await onSave(text);
-      onClose();
-    })(),
-  );
+
+  async function saveText({ text }: z.output<typeof schema>): Promise<void> {
+    await onSave(text);
+    onClose();
+  }
+
+  const [submitForm] = useAction(() => form.handleSubmit(saveText, () => form.setFocus("text"))());
   const closeSheet = form.formState.isDirty ? (): void => confirmDiscard(onClose) : onClose;
 
   return (
@@ -51,9 +52,9 @@ export function TextPromptSheet({
           label={label}
           multiline={isNote}
           autoFocus
-          onSubmitEditing={isNote ? undefined : saveText}
+          onSubmitEditing={isNote ? undefined : submitForm}
         />
-        <Button label={t("common.save")} onPress={saveText} />
+        <Button label={t("common.save")} onPress={submitForm} />
       </SheetBody>
     </BottomSheet>
   );

@@ -82,6 +82,19 @@ test("a report that is signed offline arrives once after a restart", async ({ ph
     ]);
 });
 
+test("the signature screen focuses a missing signer's name", async ({ phone, owner }) => {
+  const { worker, project } = await arrangeWorkedDay(owner);
+  await phone.openAs(worker);
+  await openMissingReportOffline(phone, project.name);
+  await phone.tapRow("Customer signature");
+  await phone.fillFields({ "Signed by": "" });
+  await drawSignature(phone);
+
+  await phone.tapButton("Use signature");
+
+  await expect(phone.getField("Signed by")).toBeFocused();
+});
+
 test("a rejected report keeps its signature when it is corrected", async ({ phone, owner }) => {
   const { worker, project } = await arrangeWorkedDay(owner);
   await phone.openAs(worker);

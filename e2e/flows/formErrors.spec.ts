@@ -1,6 +1,9 @@
 import { createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
+import { createNode } from "../support/measuring";
 import type { Phone } from "../support/phone";
+
+const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 300 };
 
 test.use({ viewport: { width: 360, height: 520 } });
 
@@ -35,6 +38,33 @@ test("Save scrolls back to a picker whose error precedes an input's", async ({ p
 
   await expectFirstErrorInViewport(phone);
   await expect(phone.getField("Name")).not.toBeFocused();
+});
+
+test("a sheet scrolls back to its first error", async ({ phone, owner }) => {
+  await createNode(owner, await createProject(owner, { name: "Bath" }), { kind: "floor" });
+  await phone.openAs(owner);
+  await phone.openProject("Bath", "Structure");
+  await phone.tapButton("Add room");
+  await phone.page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+  await phone.tapButton("Add");
+
+  await expectFirstErrorInViewport(phone);
+  await expect(phone.getControl("radio", "Room")).toBeInViewport({ ratio: 1 });
+  await expect(phone.getField("Name")).toBeFocused();
+});
+
+test("a text prompt focuses its field on an error", async ({ phone, owner }) => {
+  await createNode(owner, await createProject(owner, { name: "Bath" }), { label: "Hall" });
+  await phone.openAs(owner);
+  await phone.openProject("Bath", "Structure");
+  await phone.tapButton("Hall");
+  await phone.tapButton("Rename");
+  await phone.fillFields({ Name: "" });
+
+  await phone.tapButton("Save");
+
+  await expect(phone.getField("Name")).toBeFocused();
 });
 
 test("an account form scrolls back to its first error", async ({ phone }) => {

@@ -3,6 +3,17 @@ import { text } from "node:stream/consumers";
 import { createContact } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 import { chooseImportFile, openSupplierArticles, PRICE_LIST } from "../support/imports";
+import type { Phone } from "../support/phone";
+
+async function importAndOpenArticle(phone: Phone): Promise<void> {
+  await openSupplierArticles(phone);
+  await phone.tapButton("Import price list");
+  await chooseImportFile(phone, "DATANORM.001", PRICE_LIST);
+  await phone.tapButton("Import 1 entry");
+  await phone.tapButton("Done");
+  await phone.page.getByRole("searchbox").fill("kleber");
+  await phone.tapRow("Flexkleber");
+}
 
 test("contacts are imported after a column is assigned by hand", async ({ phone, owner }) => {
   await phone.openAs(owner);
@@ -35,19 +46,23 @@ test("the preview survives an import that does not reach the server", async ({ p
 test("a wholesaler's article reaches the catalogue with the markup", async ({ phone, owner }) => {
   await owner.patch("/company", { materialMarkupPct: "20" });
   await phone.openAs(owner);
-  await openSupplierArticles(phone);
 
-  await phone.tapButton("Import price list");
-  await chooseImportFile(phone, "DATANORM.001", PRICE_LIST);
-  await phone.tapButton("Import 1 entry");
-  await phone.tapButton("Done");
-  await phone.page.getByRole("searchbox").fill("kleber");
-  await phone.tapRow("Flexkleber");
+  await importAndOpenArticle(phone);
   await phone.tapButton("Add to catalogue");
 
   await expect
     .poll(() => owner.listRecords("/catalog-items"))
     .toMatchObject([{ code: "K-25", kind: "material", unitPrice: "34.20" }]);
+});
+
+test("an article's sheet focuses a missing price", async ({ phone, owner }) => {
+  await phone.openAs(owner);
+  await importAndOpenArticle(phone);
+  await phone.fillFields({ "Your net price": "" });
+
+  await phone.tapButton("Add to catalogue");
+
+  await expect(phone.getField("Your net price")).toBeFocused();
 });
 
 test("contacts are exported through the share sheet", async ({ phone, owner }) => {

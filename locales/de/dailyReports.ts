@@ -25,11 +25,11 @@ export const dailyReports = {
   saveDraftHint: "Später ergänzen und abgeben.",
   draftSaved: "Entwurf gespeichert",
   submit: "Bericht abgeben",
-  submitHint: "Danach kann ihn nur das Büro wieder öffnen.",
+  submitHint: "Wieder öffnen kann ihn nur das Büro.",
   submittedAt: "Abgegeben am {{time}}",
   notSubmitted: "Nicht abgegeben",
-  savePdf: "PDF unter Dokumente ablegen",
-  savePdfHint: "Alle im Projekt sehen das PDF.",
+  savePdf: "Als PDF ablegen",
+  savePdfHint: "Unter Dokumente, für alle im Projekt.",
   reopen: "Bericht wieder öffnen",
   listScopeHint:
     "Fehlende Berichte erscheinen {{dayCount}} Tage lang. Berichte länger abgeschlossener Projekte finden Sie im jeweiligen Projekt.",
@@ -71,6 +71,7 @@ export const dailyReports = {
   },
   signature: {
     title: "Unterschrift des Kunden",
+    shortTitle: "Unterschrift",
     optional: "Optional",
     signerName: "Unterschrieben von",
     signedBy: "Unterschrieben von {{signerName}}",

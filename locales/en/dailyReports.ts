@@ -71,6 +71,7 @@ export const dailyReports = {
   },
   signature: {
     title: "Customer signature",
+    shortTitle: "Signature",
     optional: "Optional",
     signerName: "Signed by",
     signedBy: "Signed by {{signerName}}",

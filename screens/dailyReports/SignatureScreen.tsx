@@ -62,14 +62,16 @@ export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactE
   const allowLeaving = useDiscardGuard(!isEmpty);
   const maxWidth = useWindowDimensions().height * MAX_WIDTH_PER_WINDOW_HEIGHT;
 
+  function returnSignature({ signerName }: z.output<typeof signerSchema>): void {
+    const signature = { signerName, path, signedAt: new Date().toISOString() };
+    allowLeaving();
+    navigation.dispatch(
+      StackActions.popTo("DailyReportForm", { signature, content }, { merge: true }),
+    );
+  }
+
   const [acceptSignature] = useAction(() =>
-    form.handleSubmit(({ signerName }) => {
-      const signature = { signerName, path, signedAt: new Date().toISOString() };
-      allowLeaving();
-      navigation.dispatch(
-        StackActions.popTo("DailyReportForm", { signature, content }, { merge: true }),
-      );
-    })(),
+    form.handleSubmit(returnSignature, () => form.setFocus("signerName"))(),
   );
 
   const clearButton = (
@@ -80,7 +82,7 @@ export function SignatureScreen({ route }: StaticScreenProps<ReportDay>): ReactE
       onPress={() => setPath("")}
     />
   );
-  const title = t("dailyReports.signature.title");
+  const title = t("dailyReports.signature.shortTitle");
   return (
     <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={clearButton} />}>
       <View style={[styles.content, { maxWidth }]}>

@@ -41,12 +41,15 @@ export function SupplierArticleSheet({
   const markup = formatNumber(useCompany().materialMarkupPct ?? 0);
   const items = useCompanyRecords("catalogItems");
   const form = useValidatedForm(priceSchema, { unitPrice: formatPriceInput(article.salePrice) });
-  const [copyArticle] = useAction(() =>
-    form.handleSubmit(async ({ unitPrice }) => {
-      await dispatch(enqueueWrite(buildArticleCopy(article, unitPrice, items)));
-      showToast(t("imports.articles.copied"));
-      onClose();
-    })(),
+
+  async function copyArticle({ unitPrice }: z.output<typeof priceSchema>): Promise<void> {
+    await dispatch(enqueueWrite(buildArticleCopy(article, unitPrice, items)));
+    showToast(t("imports.articles.copied"));
+    onClose();
+  }
+
+  const [submitForm] = useAction(() =>
+    form.handleSubmit(copyArticle, () => form.setFocus("unitPrice"))(),
   );
 
   return (
@@ -74,7 +77,7 @@ export function SupplierArticleSheet({
                   markup,
                 })
           }
-          onSubmitEditing={copyArticle}
+          onSubmitEditing={submitForm}
         />
         <Button
           label={t(
@@ -82,7 +85,7 @@ export function SupplierArticleSheet({
               ? "imports.articles.updatePrice"
               : "imports.articles.copy",
           )}
-          onPress={copyArticle}
+          onPress={submitForm}
         />
       </SheetBody>
     </BottomSheet>
