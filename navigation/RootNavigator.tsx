@@ -1,5 +1,5 @@
-import { createStaticNavigation } from "@react-navigation/native";
-import { type ReactElement, useMemo } from "react";
+import { createStaticNavigation, useNavigationContainerRef } from "@react-navigation/native";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { RootStack } from "./rootStack";
 import { ConfirmProvider, ToastHost } from "../components";
@@ -11,12 +11,19 @@ const Navigation = createStaticNavigation(RootStack);
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  // Today has neither a floating button nor the running timer's bar.
+  const [isTodayFocused, setIsTodayFocused] = useState(false);
   return (
     <>
       <ConfirmProvider>
-        <Navigation theme={navigationTheme} />
+        <Navigation
+          ref={navigationRef}
+          theme={navigationTheme}
+          onStateChange={() => setIsTodayFocused(navigationRef.getCurrentRoute()?.name === "Today")}
+        />
       </ConfirmProvider>
-      <ToastHost />
+      <ToastHost isAtTabBar={isTodayFocused} />
     </>
   );
 }

@@ -13,8 +13,9 @@ import { Icon } from "../basics/Icon";
 import { IconButton } from "../basics/IconButton";
 import { Touchable } from "../basics/Touchable";
 
+const TAB_BAR_CLEARANCE = 80;
 /** Clears the tab bar and a floating button above it. */
-const BOTTOM_OFFSET = 148;
+const DEFAULT_CLEARANCE = 148;
 
 function ToastCard({ toast, onClose }: { toast: Toast; onClose(): void }): ReactElement {
   const { message, isError, action, isClosable } = toast;
@@ -51,11 +52,17 @@ function ToastCard({ toast, onClose }: { toast: Toast; onClose(): void }): React
   );
 }
 
-export function ToastHost(): ReactElement | null {
+interface ToastHostProps {
+  /** For a screen whose only fixed control at the bottom is the tab bar. */
+  isAtTabBar?: boolean;
+}
+
+export function ToastHost({ isAtTabBar = false }: ToastHostProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [toast, hideToast] = useToast();
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const clearance = isAtTabBar ? TAB_BAR_CLEARANCE : DEFAULT_CLEARANCE;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + clearance;
   return (
     toast && (
       <View style={[styles.host, { bottom }]}>
