@@ -7,19 +7,17 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
 
+import { DialogText } from "./DialogText";
 import { radii, spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
-import { AppText } from "../basics/AppText";
 import { Button } from "../basics/Button";
 import { CoveredView } from "../layout/CoveredView";
 import { SheetHost } from "../sheets/SheetHost";
 
 const MAX_DIALOG_WIDTH = 420;
-/** Of the window's height. Larger text scrolls, so that the buttons stay visible. */
-const MAX_TEXT_HEIGHT_FRACTION = 0.62;
 
 interface Question {
   title: string;
@@ -43,7 +41,7 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   // On iOS, Paper applies `maxWidth` to the content but not to the surface behind it.
   const dialogWidth = Math.min(width - 2 * spacing.xl, MAX_DIALOG_WIDTH);
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
@@ -76,16 +74,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           ]}
           testID="dialog"
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}
-            contentContainerStyle={styles.texts}
-          >
-            <AppText role="heading" variant="headline">
-              {question.title}
-            </AppText>
-            <AppText color="textSecondary">{question.message}</AppText>
-          </ScrollView>
+          <DialogText title={question.title} message={question.message} />
           <View style={styles.actions}>
             {question.cancelLabel !== null && (
               <Button
@@ -108,7 +97,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: "center", borderRadius: radii.sheet, borderWidth: 1 },
-  texts: { gap: spacing.lg, padding: spacing.xl },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
