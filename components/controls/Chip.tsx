@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { layout } from "../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
@@ -8,6 +8,9 @@ import { AppText } from "../basics/AppText";
 import type { Action } from "../basics/Button";
 import { Icon } from "../basics/Icon";
 import { Touchable } from "../basics/Touchable";
+
+/** At the default text size. */
+const MAX_WIDTH = 280;
 
 interface ChipProps extends Action {
   isSelected?: boolean;
@@ -24,6 +27,8 @@ export function Chip({
   role = "radio",
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_WIDTH * fontScale, width - 2 * spacing.lg);
   const color = isSelected ? "primary" : "text";
   const pillColors = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }
@@ -35,7 +40,7 @@ export function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -54,7 +59,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, maxWidth: 280, justifyContent: "center" },
+  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
   pill: {
     flexDirection: "row",
     alignItems: "center",

@@ -31,6 +31,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   title: string;
   subtitle?: string;
+  status?: ReactNode;
   actions?: ReactNode;
   submitLabel?: string;
   /** Shows the submit button in the error color. */
@@ -52,6 +53,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   title,
   subtitle,
+  status,
   actions,
   submitLabel,
   isDestructive = false,
@@ -102,7 +104,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
   return (
     <FormProvider {...form}>
-      <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={barActions} />}>
+      <ScreenLayout
+        topBar={<TopBar title={title} subtitle={subtitle} status={status} actions={barActions} />}
+      >
         {isDeletedElsewhere && (
           <Notice isStrip tone="error" message={t("common.deletedElsewhere")} />
         )}

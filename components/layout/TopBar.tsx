@@ -52,7 +52,7 @@ export function TopBar({ title, subtitle, status, actions, children }: TopBarPro
             )}
           </View>
         </View>
-        {!isNarrow && status}
+        {!isNarrow && status && <View style={!actions && styles.trailingStatus}>{status}</View>}
         {actions}
       </View>
       {children}
@@ -63,4 +63,5 @@ export function TopBar({ title, subtitle, status, actions, children }: TopBarPro
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingHorizontal: spacing.xs },
   titles: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  trailingStatus: { marginRight: spacing.md },
 });

@@ -44,7 +44,7 @@ export function ChangeEmailScreen(): ReactElement {
   return (
     <PasswordFormScreen form={form} title={t("account.email.title")} onSubmit={submitChange}>
       <RowGroup>
-        <ListRow icon="email-outline" title={account.email} subtitle={t("account.email.current")} />
+        <ListRow title={account.email} subtitle={t("account.email.current")} />
       </RowGroup>
       <FormTextField
         name="email"

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getItemIcon } from "./itemIcons";
-import { AppText, ListRow } from "../../components";
+import { AppText, ListRow, useIsNarrowLayout } from "../../components";
+import { layout } from "../../constants/styles";
+import { spacing } from "../../constants/theme";
 import { formatFormula } from "../../domain/formula";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { CatalogItem } from "../../types/records";
@@ -16,6 +18,7 @@ interface CatalogItemRowProps {
 export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatInput, formatMoney } = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   const unit = t(`common.units.${item.unit}`);
   const detail =
     item.kind === "service" && item.formula.length > 1
@@ -23,7 +26,7 @@ export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactEle
       : t(`catalog.kinds.${item.kind}`);
   // A worker's replica has no prices.
   const price = (
-    <View>
+    <View style={[layout.rightAligned, isNarrow && styles.inlinePrice]}>
       {item.unitPrice !== null && (
         <AppText weight="semibold" align="right" isNumeric>
           {formatMoney(item.unitPrice)}
@@ -41,8 +44,12 @@ export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactEle
       subtitle={[item.code, detail].filter(Boolean).join(" · ")}
       icon={getItemIcon(item)}
       tone={item.active ? "primary" : "neutral"}
-      trailing={price}
+      aside={price}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  inlinePrice: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
+});

@@ -1,7 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { ReportStatusChip } from "./ReportStatusChip";
 import { NotesCard, WeatherRow } from "./ReportTexts";
@@ -23,7 +22,6 @@ import {
   TopBar,
   useConfirm,
 } from "../../components";
-import { spacing } from "../../constants/theme";
 import type { ReportContent } from "../../domain/dailyReports/content";
 import type { ReportDay } from "../../domain/dailyReports/days";
 import { useAction } from "../../hooks/useAction";
@@ -128,13 +126,9 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
   }
   const content = report.content ?? prefilledContent;
   const isSubmitted = report.status === "submitted";
-  const statusChip = (
-    <View style={styles.statusChip}>
-      <ReportStatusChip status={report.status} />
-    </View>
-  );
+  const statusChip = <ReportStatusChip status={report.status} />;
   return (
-    <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} actions={statusChip} />}>
+    <ScreenLayout topBar={<TopBar title={title} subtitle={subtitle} status={statusChip} />}>
       <ScrollBody>
         <ReportFacts report={report} />
         <StoredContentSection
@@ -150,7 +144,3 @@ export function DailyReportDetailScreen({ route }: StaticScreenProps<ReportDay>)
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  statusChip: { marginRight: spacing.md },
-});

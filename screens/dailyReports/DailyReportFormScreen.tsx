@@ -115,21 +115,18 @@ export function DailyReportFormScreen({
     return (await form.trigger(undefined, { shouldFocus: true })) && editor.stopOwnTimer();
   }
 
-  const barActions = (
-    <>
-      {!deleteDraft && <ReportStatusChip status={report?.status ?? "draft"} />}
-      <ActionMenu
-        title={t("dailyReports.report")}
-        actions={[
-          {
-            label: t("dailyReports.saveDraft"),
-            description: t("dailyReports.saveDraftHint"),
-            icon: "content-save-outline",
-            onPress: saveDraft,
-          },
-        ]}
-      />
-    </>
+  const menu = (
+    <ActionMenu
+      title={t("dailyReports.report")}
+      actions={[
+        {
+          label: t("dailyReports.saveDraft"),
+          description: t("dailyReports.saveDraftHint"),
+          icon: "content-save-outline",
+          onPress: saveDraft,
+        },
+      ]}
+    />
   );
   const lockHint = (
     <AppText variant="caption" color="textSecondary" align="center">
@@ -142,7 +139,8 @@ export function DailyReportFormScreen({
       form={form}
       title={t("dailyReports.report")}
       subtitle={subtitle}
-      actions={barActions}
+      status={!deleteDraft && <ReportStatusChip status={report?.status ?? "draft"} />}
+      actions={menu}
       summary={lockHint}
       submitLabel={t("dailyReports.submit")}
       onSubmit={editor.submitReport}

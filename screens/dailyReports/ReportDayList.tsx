@@ -26,7 +26,7 @@ function ReportDayRow({ day, isProjectNamed }: ReportDayRowProps): ReactElement 
   const project = useCompanyRecord("projects", day.projectId);
   const rowProps = {
     subtitle: isProjectNamed ? project?.name : undefined,
-    trailing: <ReportStatusChip status={day.status} />,
+    aside: <ReportStatusChip status={day.status} />,
     onPress: useOpenReport(day, day.status),
   };
   return canManage && member ? (

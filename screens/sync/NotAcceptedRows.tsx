@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { UploadThumbnail } from "./UploadThumbnail";
 import { useUploadTitle } from "./useUploadTitle";
 import { useWriteDescription } from "./useWriteDescription";
-import { AppText, Button, IconButton, ListRow, useConfirm } from "../../components";
-import { layout } from "../../constants/styles";
+import { AppText, ButtonRow, IconButton, ListRow, useConfirm } from "../../components";
 import { spacing } from "../../constants/theme";
 import { listBlockedWrites } from "../../domain/replication/writeQueue";
 import { useAction } from "../../hooks/useAction";
@@ -84,15 +83,16 @@ function NotAcceptedRow({
         <AppText variant="small" color="error">
           {describeErrorResponse(error) + dependentsNote}
         </AppText>
-        <View style={layout.row}>
-          <Button
-            variant="tonal"
-            label={t(onCorrect ? "sync.correct" : "common.retry")}
-            onPress={onCorrect ?? retryInput}
-            style={layout.fill}
-          />
-          <Button variant="destructive" label={t("common.discard")} onPress={discardInput} />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: "tonal",
+              label: t(onCorrect ? "sync.correct" : "common.retry"),
+              onPress: onCorrect ?? retryInput,
+            },
+            { variant: "destructive", label: t("common.discard"), onPress: discardInput },
+          ]}
+        />
       </View>
     </>
   );

@@ -17,7 +17,7 @@ function PendingChip(): ReactElement {
 
 export function WaitingWriteRow({ write }: { write: QueuedWrite }): ReactElement {
   const { icon, title, summary } = useWriteDescription(write);
-  return <ListRow icon={icon} title={title} subtitle={summary} trailing={<PendingChip />} />;
+  return <ListRow icon={icon} title={title} subtitle={summary} aside={<PendingChip />} />;
 }
 
 export function WaitingUploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
@@ -29,9 +29,7 @@ export function WaitingUploadRow({ upload }: { upload: QueuedUpload }): ReactEle
   const total = formatFileSize(upload.sizeBytes);
 
   if (percentage === 0) {
-    return (
-      <ListRow leading={thumbnail} title={title} subtitle={total} trailing={<PendingChip />} />
-    );
+    return <ListRow leading={thumbnail} title={title} subtitle={total} aside={<PendingChip />} />;
   }
   const part = formatFileSize((upload.sizeBytes * percentage) / 100);
   return (
@@ -39,7 +37,7 @@ export function WaitingUploadRow({ upload }: { upload: QueuedUpload }): ReactEle
       leading={thumbnail}
       title={title}
       subtitle={t("common.partOfTotal", { part, total })}
-      trailing={
+      aside={
         <StatusChip tone="primary" label={t("documents.uploadStatus.uploading", { percentage })} />
       }
     />
