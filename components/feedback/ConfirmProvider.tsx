@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
 
 import { DialogText } from "./DialogText";
+import { layout } from "../../constants/styles";
 import { radii, spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { Button } from "../basics/Button";
@@ -87,6 +88,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               variant={question.isDestructive ? "destructive" : "text"}
               label={question.confirmLabel}
               onPress={() => answerQuestion(true)}
+              style={layout.shrink}
             />
           </View>
         </Modal>

@@ -22,7 +22,7 @@ export const catalog = {
   noTrade: "Ohne Gewerk",
   perUnit: "je {{unit}}",
   promote: "In den Katalog übernehmen",
-  search: "Name oder Nummer suchen",
+  search: "Name oder Nummer",
   threshold: "Öffnungen übermessen bis",
   thresholdHint:
     "Bei vereinbarter VOB/C meist 2,5\u00A0m² für Maler- und 0,1\u00A0m² für Fliesenarbeiten. Ohne Angabe wird jede Öffnung abgezogen.",

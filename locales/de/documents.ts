@@ -31,8 +31,7 @@ export const documents = {
   },
   awaitingUpload: {
     title: "Noch nicht hochgeladen",
-    message:
-      "Die Datei liegt noch auf dem Gerät, auf dem sie hinzugefügt wurde. Sie erscheint, sobald es Empfang hat.",
+    message: "Die Datei erscheint, sobald das Gerät, von dem sie stammt, Empfang hat.",
   },
   problems: {
     password: {

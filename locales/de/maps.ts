@@ -3,7 +3,7 @@ export const maps = {
     "Prüfen Sie Postleitzahl und Ort von „{{address}}“. Ihre Karten-App findet die Adresse vielleicht trotzdem.",
   unreachable:
     "Die Adresse lässt sich gerade nicht prüfen. Ihre Karten-App kann nach „{{address}}“ suchen.",
-  searchAnyway: "Trotzdem in Karten suchen",
+  searchAnyway: "Trotzdem suchen",
   coordinates: {
     title: "Genaue Lage der Baustelle",
     explanation:

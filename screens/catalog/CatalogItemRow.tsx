@@ -25,16 +25,18 @@ export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactEle
       ? formatFormula(item.formula, formatInput)
       : t(`catalog.kinds.${item.kind}`);
   // A worker's replica has no prices.
-  const price = (
+  const { unitPrice } = item;
+  const unitLabel = (
+    <AppText variant="small" color="textSecondary" align="right">
+      {unitPrice === null ? unit : t("catalog.perUnit", { unit })}
+    </AppText>
+  );
+  const price = unitPrice !== null && (
     <View style={[layout.rightAligned, isNarrow && styles.inlinePrice]}>
-      {item.unitPrice !== null && (
-        <AppText weight="semibold" align="right" isNumeric>
-          {formatMoney(item.unitPrice)}
-        </AppText>
-      )}
-      <AppText variant="small" color="textSecondary" align="right">
-        {item.unitPrice === null ? unit : t("catalog.perUnit", { unit })}
+      <AppText weight="semibold" align="right" isNumeric>
+        {formatMoney(unitPrice)}
       </AppText>
+      {unitLabel}
     </View>
   );
   return (
@@ -45,6 +47,7 @@ export function CatalogItemRow({ item, onPress }: CatalogItemRowProps): ReactEle
       icon={getItemIcon(item)}
       tone={item.active ? "primary" : "neutral"}
       aside={price}
+      trailing={!price && unitLabel}
       onPress={onPress}
     />
   );

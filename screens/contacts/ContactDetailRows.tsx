@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, RowGroup } from "../../components";
+import { ListRow, RowGroup, useIsNarrowLayout } from "../../components";
 import { formatLocality } from "../../domain/address";
 import { buildMailUrl, buildPhoneUrl } from "../../domain/contacts";
 import { useOpenLink } from "../../hooks/useOpenLink";
@@ -13,6 +13,8 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactEleme
   const openLink = useOpenLink();
   const [navigateToAddress] = useNavigateToAddress();
   const address = [contact.address, formatLocality(contact)].filter(Boolean).join("\n");
+  // Without the chevron, an e-mail address of common length stays on one line.
+  const trailing = useIsNarrowLayout() ? null : undefined;
 
   return (
     <RowGroup>
@@ -22,6 +24,7 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactEleme
           icon={label === "fax" ? "fax" : "phone-outline"}
           title={number}
           subtitle={t(`contacts.phoneLabels.${label}`)}
+          trailing={trailing}
           onPress={label === "fax" ? undefined : (): void => openLink(buildPhoneUrl(number))}
         />
       ))}
@@ -30,6 +33,7 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactEleme
           icon="email-outline"
           title={contact.email}
           subtitle={t("common.email")}
+          trailing={trailing}
           onPress={() => openLink(buildMailUrl(contact.email))}
         />
       )}
@@ -38,6 +42,7 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactEleme
           icon="map-marker-outline"
           title={address}
           subtitle={t("common.address.title")}
+          trailing={trailing}
           onPress={() => navigateToAddress(contact)}
         />
       )}

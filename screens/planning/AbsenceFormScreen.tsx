@@ -3,12 +3,12 @@ import { t as translate } from "i18next";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { v4 as createUuid } from "uuid";
 import { z } from "zod";
 
 import {
   DateTimeField,
+  FieldColumns,
   FormDateTimeField,
   FormScreen,
   FormSegmentedControl,
@@ -16,7 +16,6 @@ import {
   Notice,
   showUndoToast,
 } from "../../components";
-import { layout } from "../../constants/styles";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import { useMemberOptions } from "../../hooks/useMemberOptions";
 import { useRecordEditor } from "../../hooks/useRecordEditor";
@@ -108,22 +107,20 @@ export function AbsenceFormScreen({ route }: StaticScreenProps<AbsenceFormParams
           label: t(`planning.absence.kinds.${value}`),
         }))}
       />
-      <View style={layout.fieldRow}>
+      <FieldColumns>
         <DateTimeField
           mode="date"
           label={t("planning.absence.start")}
           value={start}
           onChange={(nextStart) => nextStart && selectStart(nextStart)}
-          style={layout.fill}
         />
         <FormDateTimeField
           control={control}
           name="end"
           mode="date"
           label={t("planning.absence.end")}
-          style={layout.fill}
         />
-      </View>
+      </FieldColumns>
       <Notice icon="lock-outline" message={t("planning.absence.privacy")} />
     </FormScreen>
   );

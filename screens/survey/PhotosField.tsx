@@ -47,7 +47,7 @@ export function PhotosField({
             style={[styles.camera, layout.centered, { backgroundColor: colors.primaryContainer }]}
           >
             <Icon name="camera-outline" size={26} color="primary" />
-            <AppText variant="small" weight="semibold" color="primary" align="center">
+            <AppText variant="caption" weight="semibold" color="primary" align="center">
               {t("survey.takePhoto")}
             </AppText>
           </Touchable>
