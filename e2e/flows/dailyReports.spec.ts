@@ -99,10 +99,10 @@ test("a rejected report keeps its signature when it is corrected", async ({ phon
   const { worker, project } = await arrangeWorkedDay(owner);
   await phone.openAs(worker);
   await openMissingReportOffline(phone, project.name);
+  await phone.fillFields({ Notes: "Handed in late." });
   await submitSignedReport(phone);
 
   await openRejectedWrite(phone, owner, project.id);
-  await phone.fillFields({ Notes: "Handed in late." });
   await phone.tapButton("Submit report");
 
   await expect
