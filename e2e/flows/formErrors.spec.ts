@@ -3,7 +3,8 @@ import { expect, test } from "../support/fixtures";
 import { createNode } from "../support/measuring";
 import type { Phone } from "../support/phone";
 
-const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 300 };
+/** The sheet scrolls, but its name field stays in view, so focusing it causes no scrolling. */
+const SHEET_VIEWPORT = { width: 360, height: 420 };
 
 test.use({ viewport: { width: 360, height: 520 } });
 
@@ -45,9 +46,9 @@ test("a sheet scrolls back to its first error", async ({ phone, owner }) => {
   await phone.openAs(owner);
   await phone.openProject("Bath", "Structure");
   await phone.tapButton("Add room");
-  await phone.page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+  await phone.page.setViewportSize(SHEET_VIEWPORT);
 
-  await phone.tapButton("Add");
+  await phone.tapButton("Add and enter another");
 
   await expectFirstErrorInViewport(phone);
   await expect(phone.getControl("radio", "Room")).toBeInViewport({ ratio: 1 });
