@@ -98,6 +98,10 @@ module.exports = defineConfig([
         "Temporal",
         "__DEV__",
       ],
+      "no-restricted-imports": [
+        "error",
+        { name: "@shopify/flash-list", importNames: ["FlashList"], message: "Use RecyclingList." },
+      ],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-syntax": [
         "error",
@@ -109,4 +113,5 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ["components/lists/RecyclingList.tsx"], rules: { "no-restricted-imports": "off" } },
 ]);

@@ -72,6 +72,7 @@ export { GridCells } from "./lists/GridCells";
 export { ListRow } from "./lists/ListRow";
 export { OnlineRow } from "./lists/OnlineRow";
 export { type ListSection, RecordList } from "./lists/RecordList";
+export { RecyclingList } from "./lists/RecyclingList";
 export { ReorderableList } from "./lists/ReorderableList";
 export { RowGroup } from "./lists/RowGroup";
 export { SectionHeader } from "./lists/SectionHeader";

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, type Ref, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GroupedRow } from "./GroupedRow";
+import { RecyclingList } from "./RecyclingList";
 import { SectionHeader, type SectionHeaderProps } from "./SectionHeader";
 import { layout } from "../../constants/styles";
 import { spacing } from "../../constants/theme";
@@ -90,7 +91,7 @@ export function RecordList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
@@ -103,9 +104,6 @@ export function RecordList<Item extends { id: string }>({
         footer ? <View style={[entryStyle, styles.spaced]}>{footer}</View> : null
       }
       contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom }}
-      // Otherwise a record that is added at the top would appear above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
     />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -13,6 +12,7 @@ import type { Option } from "../controls/ChipRow";
 import { SearchField } from "../controls/SearchField";
 import { BarControls } from "../layout/BarControls";
 import { ListRow } from "../lists/ListRow";
+import { RecyclingList } from "../lists/RecyclingList";
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
@@ -93,12 +93,10 @@ export function SelectionSheet({
         </AppText>
       )}
       {isSearchable ? (
-        <FlashList
+        <RecyclingList
           data={matches}
           renderItem={({ item }) => renderOption(item)}
           keyExtractor={(option) => option.value}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
         />
       ) : (
         <ScrollView>

@@ -1,10 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { CatalogItemRow } from "./CatalogItemRow";
-import { AppText, BarControls, BottomSheet, Button, SearchField } from "../../components";
+import {
+  AppText,
+  BarControls,
+  BottomSheet,
+  Button,
+  RecyclingList,
+  SearchField,
+} from "../../components";
 import { spacing } from "../../constants/theme";
 import { ITEM_KINDS, type ItemKind, searchCatalog } from "../../domain/catalog";
 import { useAppSelector } from "../../hooks/useStore";
@@ -73,11 +79,9 @@ export function CatalogItemSheet({
         </AppText>
       )}
       {hasItems && (
-        <FlashList
+        <RecyclingList
           data={matches}
           keyExtractor={(item) => item.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <CatalogItemRow
               item={item}

@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoTile } from "./PhotoTile";
-import { BottomSheet, Button } from "../../components";
+import { BottomSheet, Button, RecyclingList } from "../../components";
 import { spacing } from "../../constants/theme";
 import { sortNewestFirst } from "../../domain/photos";
 import { useProjectRecords } from "../../hooks/useRecords";
@@ -34,7 +33,7 @@ export function PhotoPickerSheet({
   const sortedPhotos = useMemo(() => sortNewestFirst(photos), [photos]);
   return (
     <BottomSheet title={title} onClose={onClose} isTall>
-      <FlashList
+      <RecyclingList
         data={sortedPhotos}
         extraData={selectedIds}
         numColumns={COLUMN_COUNT}
