@@ -2,6 +2,7 @@
 import { MAX_NAME_LENGTH } from "../constants/limits";
 
 export const JPEG_MIME = "image/jpeg";
+export const PNG_MIME = "image/png";
 export const PDF_MIME = "application/pdf";
 export const OPAQUE_MIME = "application/octet-stream";
 
@@ -25,7 +26,7 @@ const EXTENSIONS_BY_MIME: Record<string, readonly [string, ...string[]]> = {
 /** The image types that the server makes thumbnails of, with their signatures in base64. */
 const IMAGE_SIGNATURES = [
   { mime: JPEG_MIME, prefix: "/9j/" },
-  { mime: "image/png", prefix: "iVBORw0KGg" },
+  { mime: PNG_MIME, prefix: "iVBORw0KGg" },
   { mime: "image/gif", prefix: "R0lGOD" },
   { mime: "image/webp", prefix: "UklGR" },
 ];

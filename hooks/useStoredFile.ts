@@ -1,12 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "./useStore";
-import {
-  findLocalFile,
-  loadFile,
-  type LocatedFile,
-  type StoredFile,
-} from "../store/thunks/fileThunks";
+import type { StoredFile } from "../store/selectors/fileSelectors";
+import { findLocalFile, loadFile, type LocatedFile } from "../store/thunks/fileThunks";
 
 export interface StoredFileSource extends StoredFile {
   /** The owning record's state. While it is "pending", the server is not asked for the file. */

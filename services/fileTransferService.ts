@@ -2,6 +2,7 @@
 import type { ApiClient } from "./apiClient";
 import { ConnectionError, parseApiResponse, StorageError } from "./apiErrors";
 import type { FileStorage, FileUpload } from "../types/device";
+import type { Schemas } from "../types/records";
 
 interface TransferServices {
   api: ApiClient;
@@ -24,6 +25,17 @@ export function uploadLocalFile<Body>(
       });
     return parseApiResponse<Body>(response.status, response.body);
   });
+}
+
+/** Resolves to false unless the server confirms that it has the file. Never rejects. */
+export function checkServerFile(api: ApiClient, fileRef: string): Promise<boolean> {
+  return api
+    .sendRequest<Partial<Schemas["UploadedFile"]>>({
+      method: "GET",
+      path: `/files/${fileRef}/status`,
+    })
+    .then((body) => body.fileRef === fileRef)
+    .catch(() => false);
 }
 
 /** Saves the response of `apiPath` as the local file `path`. */

@@ -25,13 +25,6 @@ export function listBlockedWrites(
   );
 }
 
-/** Returns the values that `writes` give to record fields, which include their file refs. */
-export function listFieldValues(writes: readonly QueuedWrite[]): unknown[] {
-  return writes
-    .flatMap((write) => write.changes)
-    .flatMap(({ fields }): unknown[] => Object.values(fields));
-}
-
 /** Returns the ids that exist only once the change is accepted: a new record's or version's. */
 function listIntroducedIds({ operation, recordId, fields }: RecordChange): string[] {
   if (operation === "create") {

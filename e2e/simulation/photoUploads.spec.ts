@@ -7,10 +7,10 @@ import { SeededRandom } from "./random";
 import type { ApiUser } from "../../dev/seed/apiUser";
 import { RasterCanvas } from "../../dev/seed/rasterCanvas";
 import { createRuntime } from "../../store";
-import { selectUnsentCount } from "../../store/selectors/queueSelectors";
+import { selectUnsentCount, selectWrites } from "../../store/selectors/queueSelectors";
 import { restoreSession, stopSynchronization } from "../../store/thunks/sessionThunks";
 import { synchronizeAll } from "../../store/thunks/syncThunks";
-import { enqueueUploadWithRecord } from "../../store/thunks/uploadThunks";
+import { enqueueUploadWithRecord, requestUploads } from "../../store/thunks/uploadThunks";
 import { createRecord } from "../../store/thunks/writeThunks";
 import type { AppStore } from "../../store/types";
 import { FakeKeyValueStore } from "../../test/fakes/keyValueStore";
@@ -27,6 +27,8 @@ class UploadingDevice {
   readonly network = new FaultyNetwork(new SeededRandom(1));
   store: AppStore;
   uploadCount = 0;
+  /** Lets files through while `network` is offline, so that they arrive before their records. */
+  canUploadOffline = false;
   private readonly disk = new FakeKeyValueStore();
   private readonly files = new Map<string, Blob>();
 
@@ -41,7 +43,11 @@ class UploadingDevice {
       fileStorage: {
         importFile: async (uri: string, path: string) => this.copyFile(uri, path),
         findUri: async (path: string) => (this.files.has(path) ? path : null),
-        listFiles: async () => [],
+        listFiles: async (directoryPath: string) =>
+          [...this.files]
+            .filter(([path]) => path.startsWith(directoryPath))
+            .map(([path, file]) => ({ path, sizeBytes: file.size, modifiedAtMs: 0 })),
+        deletePath: async (path: string) => this.files.delete(path),
         uploadFile: (upload: FileUpload) => this.uploadFile(upload),
       },
     };
@@ -72,7 +78,7 @@ class UploadingDevice {
   }
 
   private async uploadFile({ path, url, headers, fields }: FileUpload) {
-    if (this.network.isOffline) {
+    if (this.network.isOffline && !this.canUploadOffline) {
       throw new Error("device is offline");
     }
     const body = new FormData();
@@ -120,4 +126,31 @@ test("200 photos taken offline arrive exactly once despite restarts and lost res
   }
   expect(device.uploadCount).toBeGreaterThan(PHOTO_COUNT);
   expect(await readSortedContents(downloads)).toEqual(await readSortedContents(pictures));
+});
+
+test("a photo keeps its content when the server deletes the file before the record arrives", async () => {
+  const owner = await signUpOwner();
+  const project = await createProject(owner);
+  const picture = new RasterCanvas(40, 30, "#B8C7C1").toPngFile("wall.png");
+  const device = new UploadingDevice(owner);
+  device.network.isOffline = true;
+  device.canUploadOffline = true;
+  await device.restartApp();
+  await device.takePhoto(project.id, picture);
+  await device.store.dispatch(requestUploads());
+  const photo = selectWrites(device.store.getState())[0].request.body as Photo;
+  // Deleting its only owner removes the file, as the expiry of an unowned file does.
+  const temporaryId = randomUUID();
+  await owner.post("/photos", { ...photo, id: temporaryId });
+  await owner.delete(`/photos/${temporaryId}`);
+
+  device.network.isOffline = false;
+  await device.restartApp();
+  await device.store.dispatch(synchronizeAll());
+  await device.store.dispatch(requestUploads());
+  await device.store.dispatch(stopSynchronization());
+
+  const download = await (await owner.sendRequest("GET", `/files/${photo.fileRef}`)).blob();
+  expect(device.uploadCount).toBe(2);
+  expect(await readSortedContents([download])).toEqual(await readSortedContents([picture]));
 });

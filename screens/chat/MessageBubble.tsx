@@ -11,7 +11,8 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
 import { useTints } from "../../hooks/useTints";
-import { loadFile, type StoredFile } from "../../store/thunks/fileThunks";
+import type { StoredFile } from "../../store/selectors/fileSelectors";
+import { loadFile } from "../../store/thunks/fileThunks";
 
 const PHOTO_WIDTH = 232;
 

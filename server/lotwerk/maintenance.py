@@ -18,7 +18,8 @@ from lotwerk.resources import Resources
 
 logger = logging.getLogger(__name__)
 
-# A file can arrive long before its record, whose write may wait in "Not accepted".
+# A file can arrive long before its record, whose write may wait in "Not accepted". The phone
+# keeps its copy meanwhile, and uploads it again if the write is accepted later than this.
 UNOWNED_FILE_LIFETIME = timedelta(days=90)
 # For this long, a late attempt to join is told that its code has expired rather than is unknown.
 EXPIRED_INVITE_LIFETIME = timedelta(days=30)

@@ -1,7 +1,8 @@
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
 import { listProjectFiles, type RecordFile } from "../../domain/fileCache";
 import { isProjectClosed } from "../../domain/projects";
-import { isNotAccepted, listFieldValues } from "../../domain/replication/writeQueue";
+import { listWriteFiles, type WriteFile } from "../../domain/replication/writeFiles";
+import { isNotAccepted } from "../../domain/replication/writeQueue";
 import { getFilePath } from "../../services/storage/keys";
 import type { Photo } from "../../types/records";
 import { sortBy } from "../../utils/collections";
@@ -10,8 +11,21 @@ import { selectWrites } from "./queueSelectors";
 import { selectCompanyRecords, selectCompanyTable, selectProjectRecords } from "./recordSelectors";
 import { selectCompany, selectMemberId } from "./sessionSelectors";
 
+export interface StoredFile {
+  /** A project id, or `COMPANY_SCOPE_ID`. */
+  scopeId: string;
+  fileRef: string;
+  /** Only an image has a thumbnail, of at most 640 px. The default is "full". */
+  variant?: "thumbnail" | "full";
+}
+
 export type FileOwner = Pick<Photo, "fileRef" | "uploadState">;
 export type UploadStatus = "pending" | "uploading" | "uploaded" | "failed";
+
+export function selectFilePath(state: RootState, file: StoredFile): string {
+  const path = getFilePath(selectMemberId(state), file);
+  return file.variant === "thumbnail" ? `${path}.thumbnail` : path;
+}
 
 /** Only the uploading phone knows "uploading" and "failed"; a colleague sees "pending". */
 export function selectUploadStatus({ fileQueue }: RootState, owner: FileOwner): UploadStatus {
@@ -35,12 +49,13 @@ export function selectUploadPercentage({ fileQueue }: RootState, fileRef: string
   return Math.min(100, Math.round((100 * fileQueue.progress.sentBytes) / upload.sizeBytes));
 }
 
-/** Read it after listing the files to delete, so that it covers every file in that list. */
-export function selectUnsentFilePaths(state: RootState): Set<string> {
-  const { uploads, importPaths } = state.fileQueue;
-  const memberId = selectMemberId(state);
-  const uploadPaths = Object.values(uploads).map((upload) => getFilePath(memberId, upload));
-  return new Set([...uploadPaths, ...importPaths]);
+/** Returns the files of the writes that the server has yet to accept. */
+export function selectUnsentWriteFiles(state: RootState): WriteFile[] {
+  return listWriteFiles(selectWrites(state).filter(({ status }) => status.name !== "acknowledged"));
+}
+
+function selectNotAcceptedFiles(state: RootState): WriteFile[] {
+  return listWriteFiles(selectWrites(state).filter(isNotAccepted));
 }
 
 function selectProjectFiles(state: RootState, projectId: string): RecordFile[] {
@@ -58,20 +73,24 @@ export function selectIsFileInUse(
   state: RootState,
   { scopeId, fileRef }: Pick<RecordFile, "scopeId" | "fileRef">,
 ): boolean {
-  return (
-    selectProjectFiles(state, scopeId).some((file) => file.fileRef === fileRef) ||
-    listFieldValues(selectWrites(state).filter(isNotAccepted)).includes(fileRef)
-  );
+  const files = [...selectProjectFiles(state, scopeId), ...selectNotAcceptedFiles(state)];
+  return files.some((file) => file.fileRef === fileRef);
 }
 
-/** Returns the logo, then the files of all projects, the most recently changed project first. */
+/**
+ * Returns the logo and the files of "Not accepted", then the files of all projects, the most
+ * recently changed project first.
+ */
 export function selectRecordFiles(state: RootState): RecordFile[] {
-  const projects = sortBy(selectCompanyRecords(state, "projects"), ({ revision }) => -revision);
-  const files = projects.flatMap((project) => selectProjectFiles(state, project.id));
   const { logoRef } = selectCompany(state);
-  if (!logoRef) {
-    return files;
-  }
-  const logo = { scopeId: COMPANY_SCOPE_ID, fileRef: logoRef, variant: "full" } as const;
-  return [{ ...logo, sizeBytes: 0, isPrefetchable: true }, ...files];
+  const logos = logoRef ? [{ scopeId: COMPANY_SCOPE_ID, fileRef: logoRef }] : [];
+  const requiredFiles = [...logos, ...selectNotAcceptedFiles(state)].map(
+    ({ scopeId, fileRef }) =>
+      ({ scopeId, fileRef, variant: "full", sizeBytes: 0, isPrefetchable: true }) as const,
+  );
+  const projects = sortBy(selectCompanyRecords(state, "projects"), ({ revision }) => -revision);
+  return [
+    ...requiredFiles,
+    ...projects.flatMap((project) => selectProjectFiles(state, project.id)),
+  ];
 }

@@ -1,12 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { applyChange } from "../../domain/replication/overlay";
+import { listWriteFiles } from "../../domain/replication/writeFiles";
 import {
   findRejectedDependencyId,
   isNotAccepted,
   isUnsent,
   listBlockedWrites,
-  listFieldValues,
 } from "../../domain/replication/writeQueue";
 import type { AnyRecord } from "../../types/records";
 import type { QueuedUpload, QueuedWrite } from "../../types/replication";
@@ -45,13 +45,12 @@ export const selectFailedUploads = createSelector([selectUploads], (uploads) =>
   uploads.filter((upload) => upload.error !== null),
 );
 
-/** Returns the uploads whose file a record of `writes` names in one of its fields. */
 export function filterReferencedUploads(
   uploads: readonly QueuedUpload[],
   writes: readonly QueuedWrite[],
 ): QueuedUpload[] {
-  const fieldValues = new Set(listFieldValues(writes));
-  return uploads.filter((upload) => fieldValues.has(upload.fileRef));
+  const fileRefs = new Set(listWriteFiles(writes).map((file) => file.fileRef));
+  return uploads.filter((upload) => fileRefs.has(upload.fileRef));
 }
 
 /** A record and its file count as one change, as they do for the user. */

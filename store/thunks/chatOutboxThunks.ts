@@ -7,10 +7,12 @@ import {
   discardUpload,
   enqueueUpload,
   requestUploads,
+  requeueMissingFile,
   retryUpload,
   type UploadSource,
 } from "./uploadThunks";
 import { getAttachmentRef, type OutgoingMessage, toAttachmentUrl } from "../../domain/chat";
+import { buildSharedFileName, JPEG_MIME } from "../../domain/files";
 import { ConnectionError } from "../../services/apiErrors";
 import { emitMessage } from "../../services/chatService";
 import { selectMemberId } from "../selectors/sessionSelectors";
@@ -32,8 +34,10 @@ function setDeliveryState(
 }
 
 /** Recipients load a photo as soon as its message arrives, so the photo goes first. */
-function completeUpload(fileRef: string): AppThunk {
+function completeUpload(channelId: string, fileRef: string): AppThunk {
   return async (dispatch, getState) => {
+    const name = buildSharedFileName("", JPEG_MIME);
+    await dispatch(requeueMissingFile({ scopeId: channelId, fileRef, name, mime: JPEG_MIME }));
     await dispatch(retryUpload(fileRef));
     await dispatch(requestUploads());
     if (fileRef in getState().fileQueue.uploads) {
@@ -49,7 +53,7 @@ function deliverMessage(message: OutgoingMessage): AppThunk {
     await dispatch(setDeliveryState(message, "sending"));
     try {
       if (fileRef) {
-        await dispatch(completeUpload(fileRef));
+        await dispatch(completeUpload(channelId, fileRef));
       }
       const confirmed = await emitMessage(realtime.socket, { id, channelId, text, attachmentUrl });
       await dispatch(receiveMessage(confirmed));

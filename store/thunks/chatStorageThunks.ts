@@ -137,14 +137,20 @@ export function updateOutbox(
   };
 }
 
-/** Counts the unsent messages of all chats, except those that the upload queue counts already. */
-export function countUnsentMessages(): AppThunk<Promise<number>> {
+/** Returns the unsent messages of all chats, including those that are not loaded. */
+export function listUnsentMessages(): AppThunk<Promise<OutgoingMessage[]>> {
   return async (dispatch, getState, { jsonStorage }) => {
     const channelIds = await jsonStorage.listSegments(getChatsPrefix(selectMemberId(getState())));
     const outboxes = await Promise.all(channelIds.map((id) => dispatch(readValue(id, "outbox"))));
+    return outboxes.flatMap((outbox) => outbox ?? []);
+  };
+}
+
+/** Counts the unsent messages of all chats, except those that the upload queue counts already. */
+export function countUnsentMessages(): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    const messages = await dispatch(listUnsentMessages());
     const { uploads } = getState().fileQueue;
-    return outboxes
-      .flatMap((outbox) => outbox ?? [])
-      .filter((message) => !((getAttachmentRef(message) ?? "") in uploads)).length;
+    return messages.filter((message) => !((getAttachmentRef(message) ?? "") in uploads)).length;
   };
 }

@@ -2,12 +2,22 @@
 import { buildPhotoDeleteWrite } from "../../domain/photos";
 import type { Photo, ProjectDocument } from "../../types/records";
 import type { QueuedUpload } from "../../types/replication";
-import { selectIsFileInUse } from "../selectors/fileSelectors";
+import { selectFilePath, selectIsFileInUse, type StoredFile } from "../selectors/fileSelectors";
 import { selectProjectRecords } from "../selectors/recordSelectors";
 import type { AppThunk } from "../types";
-import { deleteCachedFile, type StoredFile } from "./fileThunks";
 import { discardUpload } from "./uploadThunks";
 import { deleteRecord, enqueueWrite } from "./writeThunks";
+
+/** Deletes both variants from the phone, unless the file still has to be uploaded. */
+export function deleteCachedFile(file: StoredFile): AppThunk {
+  return async (_dispatch, getState, { device }) => {
+    if (!(file.fileRef in getState().fileQueue.uploads)) {
+      for (const variant of ["thumbnail", "full"] as const) {
+        await device.fileStorage.deletePath(selectFilePath(getState(), { ...file, variant }));
+      }
+    }
+  };
+}
 
 /** Removes a file from the upload queue and the phone, unless it is still in use. */
 export function releaseFile(file: StoredFile): AppThunk {

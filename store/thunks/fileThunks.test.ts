@@ -1,7 +1,8 @@
-import { loadFile, loadImageDataUri, selectFilePath } from "./fileThunks";
+import { loadFile, loadImageDataUri } from "./fileThunks";
 import { ConnectionError } from "../../services/apiErrors";
 import { startTestPhone } from "../../test/testPhone";
 import { networkChanged } from "../connectionSlice";
+import { selectFilePath } from "../selectors/fileSelectors";
 
 jest.mock("expo-image-manipulator", () => jest.requireActual("../../test/fakes/imageManipulator"));
 

@@ -3,17 +3,8 @@ import { buildImageDataUri } from "../../domain/files";
 import { ConnectionError, StorageError } from "../../services/apiErrors";
 import { downloadToLocalFile } from "../../services/fileTransferService";
 import { createThumbnailBase64 } from "../../services/imagePreparation";
-import { getFilePath } from "../../services/storage/keys";
-import { selectMemberId } from "../selectors/sessionSelectors";
-import type { AppThunk, RootState } from "../types";
-
-export interface StoredFile {
-  /** A project id, or `COMPANY_SCOPE_ID`. */
-  scopeId: string;
-  fileRef: string;
-  /** Only an image has a thumbnail, of at most 640 px. The default is "full". */
-  variant?: "thumbnail" | "full";
-}
+import { selectFilePath, type StoredFile } from "../selectors/fileSelectors";
+import type { AppThunk } from "../types";
 
 export interface LocatedFile {
   /** For `FileStorage` and for sharing. */
@@ -24,11 +15,6 @@ export interface LocatedFile {
 
 /** By local path. Screens and the prefetch often ask for the same file at the same time. */
 const runningDownloads = new Map<string, Promise<void>>();
-
-export function selectFilePath(state: RootState, file: StoredFile): string {
-  const path = getFilePath(selectMemberId(state), file);
-  return file.variant === "thumbnail" ? `${path}.thumbnail` : path;
-}
 
 /** Looks only on the phone. An original also serves as its own thumbnail. */
 export function findLocalFile(file: StoredFile): AppThunk<Promise<LocatedFile | null>> {
@@ -82,16 +68,5 @@ export function loadImageDataUri(file: StoredFile): AppThunk<Promise<string>> {
       ? device.fileStorage.readBase64(path)
       : createThumbnailBase64(uri);
     return buildImageDataUri(await base64);
-  };
-}
-
-/** Deletes both variants from the phone, unless the file still has to be uploaded. */
-export function deleteCachedFile(file: StoredFile): AppThunk {
-  return async (_dispatch, getState, { device }) => {
-    if (!(file.fileRef in getState().fileQueue.uploads)) {
-      for (const variant of ["thumbnail", "full"] as const) {
-        await device.fileStorage.deletePath(selectFilePath(getState(), { ...file, variant }));
-      }
-    }
   };
 }

@@ -5,10 +5,12 @@ import { getMemberDirectory, getResponseCachePrefix } from "../../services/stora
 import type { LocalFile } from "../../types/device";
 import { processConcurrently } from "../../utils/concurrency";
 import { selectIsOnline } from "../connectionSlice";
-import { selectRecordFiles, selectUnsentFilePaths } from "../selectors/fileSelectors";
+import { selectFilePath, selectRecordFiles, type StoredFile } from "../selectors/fileSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
-import { deleteCachedFile, loadFile, selectFilePath, type StoredFile } from "./fileThunks";
+import { deleteCachedFile } from "./fileDeletionThunks";
+import { loadFile } from "./fileThunks";
+import { listUnsentFilePaths } from "./scopeThunks";
 import { requestTask } from "./taskThunks";
 
 const MAX_CONCURRENT_DOWNLOADS = 2;
@@ -27,8 +29,9 @@ function deleteFilesOfDeletedRecords(files: readonly RecordFile[]): AppThunk {
     const key = `${getResponseCachePrefix(selectMemberId(getState()))}recordFiles`;
     const previousFiles = await jsonStorage.readValue<StoredFile[]>(key).catch(() => null);
     const ownedRefs = new Set(files.map((file) => file.fileRef));
+    const unsentPaths = await dispatch(listUnsentFilePaths());
     for (const file of previousFiles ?? []) {
-      if (!ownedRefs.has(file.fileRef)) {
+      if (!ownedRefs.has(file.fileRef) && !unsentPaths.has(selectFilePath(getState(), file))) {
         await dispatch(deleteCachedFile(file));
       }
     }
@@ -55,9 +58,9 @@ function prefetchFile(file: RecordFile): AppThunk {
 function evictOldestFiles(prefetchedFiles: readonly RecordFile[]): AppThunk {
   return async (dispatch, getState, { device }) => {
     const localFiles = await dispatch(listLocalFiles());
-    const state = getState();
-    const prefetchedPaths = prefetchedFiles.map((file) => selectFilePath(state, file));
-    const protectedPaths = new Set([...prefetchedPaths, ...selectUnsentFilePaths(state)]);
+    const unsentPaths = await dispatch(listUnsentFilePaths());
+    const prefetchedPaths = prefetchedFiles.map((file) => selectFilePath(getState(), file));
+    const protectedPaths = new Set([...prefetchedPaths, ...unsentPaths]);
     for (const { path } of listEvictedFiles(localFiles, protectedPaths)) {
       await device.fileStorage.deletePath(path);
     }

@@ -1,4 +1,5 @@
 /** Replays the write queue in order. */
+import { listWriteFiles } from "../../domain/replication/writeFiles";
 import { getSharedScopeId, isUnsent } from "../../domain/replication/writeQueue";
 import { ConnectionError } from "../../services/apiErrors";
 import { sendWrite } from "../../services/replicationService";
@@ -8,6 +9,7 @@ import type { AppThunk } from "../types";
 import { requestPull } from "./pullThunks";
 import { insertWrite, saveWrite } from "./queueEntryThunks";
 import { requestTask } from "./taskThunks";
+import { requeueMissingFile } from "./uploadThunks";
 
 /** Puts a fallback directly behind its write, so that it cannot overwrite a later edit. */
 const FALLBACK_SEQUENCE_OFFSET = 0.5;
@@ -47,6 +49,12 @@ function pushWrite(write: QueuedWrite): AppThunk {
     const status: WriteStatus = rejectedWriteId
       ? { name: "blocked", rejectedWriteId }
       : await sendWrite(api, write);
+    if (status.name === "acknowledged") {
+      // Saving the status ends the protection of these files, so they are queued first.
+      for (const file of listWriteFiles([write])) {
+        await dispatch(requeueMissingFile(file));
+      }
+    }
     if (status.name === "rejected" && write.fallback) {
       await dispatch(insertWrite(write.fallback, write.sequence + FALLBACK_SEQUENCE_OFFSET));
       await dispatch(saveWrite({ ...write, status, fallback: undefined }));

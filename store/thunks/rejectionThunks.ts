@@ -1,14 +1,16 @@
 /** What the user can do with a write that the server did not accept. */
 import { v4 as createUuid } from "uuid";
 
+import { listWriteFiles } from "../../domain/replication/writeFiles";
 import { listBlockedWrites } from "../../domain/replication/writeQueue";
 import type { QueuedWrite, WriteDraft } from "../../types/replication";
-import { selectIsFileInUse } from "../selectors/fileSelectors";
+import { selectUnsentWriteFiles } from "../selectors/fileSelectors";
 import { filterReferencedUploads, selectUploads, selectWrites } from "../selectors/queueSelectors";
 import type { AppThunk } from "../types";
+import { releaseFile } from "./fileDeletionThunks";
 import { requestPush } from "./pushThunks";
 import { removeWrites, requeueWrite, saveWrite } from "./queueEntryThunks";
-import { discardUpload, retryUpload } from "./uploadThunks";
+import { retryUpload } from "./uploadThunks";
 
 function resendWrites(rejectedWrite: QueuedWrite, blockedWrites: readonly QueuedWrite[]): AppThunk {
   return async (dispatch, getState) => {
@@ -55,11 +57,10 @@ export function discardRejectedWrite(write: QueuedWrite): AppThunk {
     const discardedWrites = [...listBlockedWrites(selectWrites(getState()), write.id), write];
     await dispatch(removeWrites(discardedWrites));
 
-    const uploads = filterReferencedUploads(selectUploads(getState()), discardedWrites);
-    const neededUploads = filterReferencedUploads(uploads, selectWrites(getState()));
-    for (const upload of uploads) {
-      if (!neededUploads.includes(upload) && !selectIsFileInUse(getState(), upload)) {
-        await dispatch(discardUpload(upload.fileRef));
+    const neededRefs = new Set(selectUnsentWriteFiles(getState()).map((file) => file.fileRef));
+    for (const file of listWriteFiles(discardedWrites)) {
+      if (!neededRefs.has(file.fileRef)) {
+        await dispatch(releaseFile(file));
       }
     }
   };

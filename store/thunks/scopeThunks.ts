@@ -1,5 +1,6 @@
 /** Loads, updates and removes the replica of a scope, on disk and in the store. */
 import { COMPANY_SCOPE_ID } from "../../constants/collections";
+import { getAttachmentRef } from "../../domain/chat";
 import { applyFeedPage } from "../../domain/replication/feed";
 import {
   getChatInputPrefix,
@@ -10,9 +11,11 @@ import {
 import type { FeedPage } from "../../types/records";
 import type { ScopeReplica } from "../../types/replication";
 import { scopeRemoved, scopesReplaced, storedScopesLoaded } from "../recordsSlice";
-import { selectUnsentFilePaths } from "../selectors/fileSelectors";
+import { selectFilePath, selectUnsentWriteFiles } from "../selectors/fileSelectors";
+import { selectUploads } from "../selectors/queueSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
+import { listUnsentMessages } from "./chatStorageThunks";
 
 /** Small enough that parsing one batch does not block a frame for long. */
 const LOAD_BATCH_SIZE = 25;
@@ -56,11 +59,29 @@ export function storeFeedPage(scopeId: string, page: FeedPage): AppThunk {
   };
 }
 
-/** Deletes the files below `directoryPath`, except those that have not been uploaded yet. */
+/**
+ * Returns the paths that no cleanup may delete. They include the uploaded files of unsent input,
+ * because the server deletes a file that no record owns. Call it after listing the files to delete,
+ * so that it covers every file in that list.
+ */
+export function listUnsentFilePaths(): AppThunk<Promise<Set<string>>> {
+  return async (dispatch, getState) => {
+    const attachments = (await dispatch(listUnsentMessages())).flatMap((message) => {
+      const fileRef = getAttachmentRef(message);
+      return fileRef ? [{ scopeId: message.channelId, fileRef }] : [];
+    });
+    const state = getState();
+    const files = [...selectUploads(state), ...selectUnsentWriteFiles(state), ...attachments];
+    const paths = files.map((file) => selectFilePath(state, file));
+    return new Set([...paths, ...state.fileQueue.importPaths]);
+  };
+}
+
+/** Deletes the files below `directoryPath`, except those of unsent input. */
 export function deleteSentFiles(directoryPath: string): AppThunk {
-  return async (_dispatch, getState, { device: { fileStorage } }) => {
+  return async (dispatch, _getState, { device: { fileStorage } }) => {
     const files = await fileStorage.listFiles(directoryPath);
-    const unsentPaths = selectUnsentFilePaths(getState());
+    const unsentPaths = await dispatch(listUnsentFilePaths());
     for (const file of files) {
       if (!unsentPaths.has(file.path)) {
         await fileStorage.deletePath(file.path);
@@ -88,10 +109,10 @@ export function removeProjectScopes(
     const loadedIds = Object.keys(getState().records.scopes);
     for (const scopeId of new Set([...loadedIds, ...(await dispatch(listStoredScopeIds()))])) {
       if (scopeId !== COMPANY_SCOPE_ID && shouldRemove(scopeId)) {
-        await dispatch(deleteSentFiles(getScopeDirectory(memberId, scopeId)));
         if (!shouldKeepChatInput) {
           await jsonStorage.removePrefix(getChatInputPrefix(memberId, scopeId));
         }
+        await dispatch(deleteSentFiles(getScopeDirectory(memberId, scopeId)));
         await recordStorage.removeScope(memberId, scopeId);
         dispatch(scopeRemoved(scopeId));
       }

@@ -2,9 +2,10 @@ import { runExternalActivity } from "../../services/externalActivity";
 import { downloadToLocalFile } from "../../services/fileTransferService";
 import { getMemberDirectory } from "../../services/storage/keys";
 import type { SharedFile } from "../../types/device";
+import type { StoredFile } from "../selectors/fileSelectors";
 import { selectMemberId } from "../selectors/sessionSelectors";
 import type { AppThunk } from "../types";
-import { loadFile, type StoredFile } from "./fileThunks";
+import { loadFile } from "./fileThunks";
 import { requestPush } from "./pushThunks";
 
 export function shareLocalFile(file: SharedFile): AppThunk {

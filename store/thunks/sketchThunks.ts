@@ -1,4 +1,4 @@
-import { buildSharedFileName, JPEG_MIME } from "../../domain/files";
+import { buildSharedFileName, JPEG_MIME, PNG_MIME } from "../../domain/files";
 import { buildCreateWrite, buildUpdateWrite } from "../../domain/replication/changes";
 import type { Sketch } from "../../types/records";
 import type { WriteDraft } from "../../types/replication";
@@ -8,8 +8,6 @@ import { releaseFile } from "./fileDeletionThunks";
 import { shareStoredFile } from "./shareThunks";
 import { enqueueUpload } from "./uploadThunks";
 import { deleteRecord } from "./writeThunks";
-
-const PNG_MIME = "image/png";
 
 interface EditedSketch extends Omit<Sketch, "revision" | "pngRef" | "uploadState" | "updatedAt"> {
   /** A temporary file. */

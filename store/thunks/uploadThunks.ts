@@ -2,10 +2,11 @@
 import { v4 as createUuid } from "uuid";
 
 import { MAX_UPLOAD_BYTES } from "../../constants/limits";
+import type { WriteFile } from "../../domain/replication/writeFiles";
 import { ApiError, ConnectionError, createRefusal, StorageError } from "../../services/apiErrors";
-import { uploadLocalFile } from "../../services/fileTransferService";
+import { checkServerFile, uploadLocalFile } from "../../services/fileTransferService";
 import { isRefusal } from "../../services/replicationService";
-import { getFilePath } from "../../services/storage/keys";
+import { getFilePath, getScopeDirectory } from "../../services/storage/keys";
 import type { Schemas } from "../../types/records";
 import type { QueuedUpload } from "../../types/replication";
 import {
@@ -106,6 +107,16 @@ export function requestUploads(): AppThunk<Promise<boolean>> {
   });
 }
 
+function queueLocalFile(file: WriteFile, sizeBytes: number): AppThunk<Promise<QueuedUpload>> {
+  return async (dispatch) => {
+    const queuedAt = new Date().toISOString();
+    const upload = { ...file, sizeBytes, queuedAt, attemptCount: 0, error: null };
+    await dispatch(saveUpload(upload));
+    void dispatch(requestUploads());
+    return upload;
+  };
+}
+
 /**
  * Copies a file into the app's storage and queues it. Put the returned `fileRef` into the record
  * that owns the file. Rejects for an empty or oversized file, and when the disk is full.
@@ -125,11 +136,7 @@ export function enqueueUpload({ uri, ...source }: UploadSource): AppThunk<Promis
       if (sizeBytes > MAX_UPLOAD_BYTES) {
         throw createRefusal("payload_too_large", { limitMb: String(MAX_UPLOAD_BYTES / 1024 ** 2) });
       }
-      const queuedAt = new Date().toISOString();
-      const upload = { ...file, sizeBytes, queuedAt, attemptCount: 0, error: null };
-      await dispatch(saveUpload(upload));
-      void dispatch(requestUploads());
-      return upload;
+      return await dispatch(queueLocalFile(file, sizeBytes));
     } catch (error) {
       await fileStorage.deletePath(path);
       throw error;
@@ -151,6 +158,24 @@ export function enqueueUploadWithRecord(
     } catch (error) {
       await dispatch(discardUpload(upload.fileRef));
       throw error;
+    }
+  };
+}
+
+/** Queues the phone's copy of a file again if the server may have deleted it as unowned. */
+export function requeueMissingFile(file: WriteFile): AppThunk {
+  return async (dispatch, getState, { api, device: { fileStorage } }) => {
+    if (
+      file.fileRef in getState().fileQueue.uploads ||
+      (await checkServerFile(api, file.fileRef))
+    ) {
+      return;
+    }
+    const memberId = selectMemberId(getState());
+    const localFiles = await fileStorage.listFiles(getScopeDirectory(memberId, file.scopeId));
+    const localFile = localFiles.find(({ path }) => path === getFilePath(memberId, file));
+    if (localFile) {
+      await dispatch(queueLocalFile(file, localFile.sizeBytes));
     }
   };
 }

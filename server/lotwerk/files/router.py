@@ -17,6 +17,10 @@ from lotwerk.resources import AppResources
 router = APIRouter(prefix="/files", tags=["files"])
 
 
+def describe_file(file_ref: UUID) -> UploadedFile:
+    return UploadedFile(file_ref=file_ref, url=f"/files/{file_ref}")
+
+
 @router.post("", status_code=201)
 async def upload_file(
     resources: AppResources,
@@ -27,7 +31,14 @@ async def upload_file(
 ) -> UploadedFile:
     """Store a file. Repeating the request with the same `fileRef` keeps the first content."""
     await save_upload(resources, claims, file, file_ref=file_ref, name=name)
-    return UploadedFile(file_ref=file_ref, url=f"/files/{file_ref}")
+    return describe_file(file_ref)
+
+
+@router.get("/{file_ref}/status")
+async def get_file_status(file_ref: UUID, transaction: MemberSnapshot) -> UploadedFile:
+    """Confirm that the file is stored. A phone uploads its copy again after a 404."""
+    await get_visible_file(transaction, file_ref)
+    return describe_file(file_ref)
 
 
 @router.get("/{file_ref}", response_class=StreamingResponse)

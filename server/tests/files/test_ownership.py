@@ -11,9 +11,19 @@ def file_ref(owner_client):
     return upload_file(owner_client, content=build_image())["fileRef"]
 
 
-@pytest.fixture(params=["", "/thumbnail"])
+@pytest.fixture(params=["", "/thumbnail", "/status"])
 def url(request, file_ref):
     return f"/files/{file_ref}{request.param}"
+
+
+def test_status_confirms_an_unowned_file_to_its_uploader(owner_client, file_ref):
+    assert owner_client.get(f"/files/{file_ref}/status").json()["fileRef"] == file_ref
+
+
+def test_status_is_404_while_the_file_of_a_record_is_missing(owner_client, project_id):
+    file_ref = create_photo(owner_client, project_id=project_id)["fileRef"]
+
+    assert read_error(owner_client.get(f"/files/{file_ref}/status")) == (404, "not_found")
 
 
 def test_download_requires_a_session(anonymous_client, url):
