@@ -96,6 +96,10 @@ class ApiError(Exception):
         self.code = code
         self.details = {name: str(value) for name, value in (details or {}).items()}
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Unpickle a worker process's error without `__init__`, whose parameters vary by class."""
+        return Exception.__new__, (type(self), *self.args), self.__dict__
+
     def to_response(self) -> ErrorResponse:
         return ErrorResponse(code=self.code, message=str(self), details=self.details, fields=[])
 

@@ -5,6 +5,7 @@ import secrets
 from datetime import UTC, datetime
 
 import pytest
+from anyio import to_process, to_thread
 from fastapi.testclient import TestClient
 from obstore.store import MemoryStore
 from sqlalchemy import make_url, text
@@ -76,6 +77,12 @@ def clock(resources):
 def sent_mails(resources):
     resources.send_mail.messages.clear()
     return resources.send_mail.messages
+
+
+@pytest.fixture
+def threaded_workers(monkeypatch):
+    """Run jobs in a thread, because a mock does not reach into a worker process."""
+    monkeypatch.setattr(to_process, "run_sync", to_thread.run_sync)
 
 
 @pytest.fixture

@@ -11,9 +11,10 @@ from fastapi.testclient import TestClient
 from sqlalchemy.exc import IntegrityError
 from uvicorn import Config
 
-from lotwerk.calcdocs.final_outputs import RenderError, render_outputs
+from lotwerk.calcdocs.final_outputs import render_outputs
 from lotwerk.log_format import JsonFormatter, configure_logging
 from lotwerk.request_log import RequestLogMiddleware
+from lotwerk.workers import WorkerError
 
 
 @pytest.fixture(name="log_output")
@@ -79,7 +80,7 @@ def test_database_error_names_the_constraint_but_not_the_value(
 
 
 def test_render_failure_is_logged_with_the_frames_of_its_process(anonymous_client, log_output):
-    with pytest.raises(RenderError):
+    with pytest.raises(WorkerError):
         anonymous_client.portal.call(partial(render_outputs, None, logo=None))
 
     [cause] = read_last_line(log_output)["exceptions"]

@@ -1,7 +1,5 @@
 """An import is one transaction. A dry run reports what it would do, and stores nothing."""
 
-import asyncio
-from collections.abc import Callable
 from functools import partial
 from typing import Annotated
 
@@ -14,17 +12,12 @@ from lotwerk.contacts.models import Contact
 from lotwerk.csv_export import CsvResponse, create_csv_response
 from lotwerk.fields import Language, ShortText
 from lotwerk.imports.catalog.export import build_catalog_table
-from lotwerk.imports.catalog.merge import merge_catalog_items
-from lotwerk.imports.catalog.reader import read_catalog_items
 from lotwerk.imports.contacts.export import build_contact_table
-from lotwerk.imports.contacts.merge import merge_contacts
-from lotwerk.imports.contacts.reader import read_contacts
 from lotwerk.imports.datanorm.merge import import_datanorm
+from lotwerk.imports.plans import build_catalog_plan, build_contact_plan
 from lotwerk.imports.schemas import ImportReport, TableOptions
-from lotwerk.imports.storage import Fields, load_rows, save_rows
-from lotwerk.records.company_lock import begin_write
+from lotwerk.imports.service import import_table
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
-from lotwerk.records.models import Record
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import find_visible_records
 from lotwerk.records.transactions import begin_read
@@ -38,27 +31,6 @@ async def authorize_import(resources: AppResources, claims: AccessClaims) -> Com
     async with begin_read(resources, claims) as transaction:
         require_office(transaction.member)
         return transaction.company
-
-
-async def apply_import(
-    resources: AppResources,
-    claims: AccessClaims,
-    model: type[Record],
-    merge_rows: Callable[[list[Fields]], list[Fields]],
-    *,
-    is_dry_run: bool,
-) -> None:
-    """`merge_rows` takes the stored rows and returns the new and changed ones, in a thread."""
-    if is_dry_run:
-        async with begin_read(resources, claims) as snapshot:
-            stored_rows = await load_rows(snapshot, model)
-        await asyncio.to_thread(merge_rows, stored_rows)
-        return
-    async with begin_write(resources, claims) as transaction:
-        # The role may have changed while the file was parsed.
-        require_office(transaction.member)
-        changed_rows = await asyncio.to_thread(merge_rows, await load_rows(transaction, model))
-        await save_rows(transaction, model, changed_rows)
 
 
 ImportingCompany = Annotated[Company, Depends(authorize_import)]
@@ -75,23 +47,15 @@ async def import_contacts(
     options: TableOptionsForm = None,
     is_dry_run: DryRunQuery = False,
 ) -> ImportReport:
-    report = ImportReport()
-    payloads = await asyncio.to_thread(
-        read_contacts,
-        await file.read(),
-        report,
+    build_plan = partial(
+        build_contact_plan,
         options=options or TableOptions(),
-        default_country_code=company.country_code,
-    )
-    merge_rows = partial(
-        merge_contacts,
-        report=report,
-        payloads=payloads,
         default_country_code=company.country_code,
         now=resources.get_current_time(),
     )
-    await apply_import(resources, claims, Contact, merge_rows, is_dry_run=is_dry_run)
-    return report
+    return await import_table(
+        resources, claims, file, model=Contact, build_plan=build_plan, is_dry_run=is_dry_run
+    )
 
 
 @router.post("/imports/catalog-items", dependencies=[Depends(authorize_import)])
@@ -102,13 +66,10 @@ async def import_catalog_items(
     options: TableOptionsForm = None,
     is_dry_run: DryRunQuery = False,
 ) -> ImportReport:
-    report = ImportReport()
-    payloads = await asyncio.to_thread(
-        read_catalog_items, await file.read(), report, options=options or TableOptions()
+    build_plan = partial(build_catalog_plan, options=options or TableOptions())
+    return await import_table(
+        resources, claims, file, model=CatalogItem, build_plan=build_plan, is_dry_run=is_dry_run
     )
-    merge_rows = partial(merge_catalog_items, report=report, payloads=payloads)
-    await apply_import(resources, claims, CatalogItem, merge_rows, is_dry_run=is_dry_run)
-    return report
 
 
 @router.post("/imports/supplier-articles")

@@ -1,14 +1,17 @@
-"""Reads and writes a company's records as plain rows, which a worker thread can merge.
+"""Moves a company's records between the database and the worker process that merges them.
 
-Each batch is a separate round trip, so that the event loop serves other requests in between.
+Rows travel in serialized batches, so that the event loop never handles all of them in one step.
 """
 
+import pickle
 from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, bindparam, cast, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import JSONB, insert
 
+from lotwerk.database import serialize_json
 from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_visibility
 from lotwerk.records.transactions import Transaction, WriteTransaction
@@ -19,24 +22,56 @@ Fields = dict[str, Any]
 BATCH_SIZE = 250
 
 
-async def load_rows(transaction: Transaction, model: type[Record]) -> list[Fields]:
+@dataclass(frozen=True)
+class StoredRows:
+    fingerprint: tuple[int, int | None]
+    pickled_batches: list[bytes]
+
+    def unpickle_rows(self) -> list[Fields]:
+        return [row for batch in self.pickled_batches for row in pickle.loads(batch)]
+
+
+async def load_fingerprint(transaction: Transaction, model: type[Record]) -> tuple[int, int | None]:
+    """Return the row count and the highest revision. Any write to the rows changes one of them."""
+    statement = select(func.count(), func.max(model.revision)).where(
+        build_visibility(model, transaction.member)
+    )
+    row_count, revision = (await transaction.session.execute(statement)).one()
+    return row_count, revision
+
+
+async def load_rows(transaction: Transaction, model: type[Record]) -> StoredRows:
+    fingerprint = await load_fingerprint(transaction, model)
     statement = select(model.get_table()).where(build_visibility(model, transaction.member))
     result = await transaction.session.stream(statement)
-    return [dict(row) async for batch in result.mappings().partitions(BATCH_SIZE) for row in batch]
+    batches = result.mappings().partitions(BATCH_SIZE)
+    return StoredRows(fingerprint, [pickle.dumps([*map(dict, batch)]) async for batch in batches])
+
+
+def serialize_batches(rows: Sequence[Fields]) -> list[str]:
+    starts = range(0, len(rows), BATCH_SIZE)
+    return [serialize_json(rows[start : start + BATCH_SIZE]) for start in starts]
 
 
 async def save_rows(
-    transaction: WriteTransaction, model: type[Record], rows: Sequence[Fields]
+    transaction: WriteTransaction, model: type[Record], json_batches: Sequence[str]
 ) -> None:
     """Insert or replace complete rows of a model that is in the company feed and owns no files."""
     table = model.get_table()
-    insertion = insert(table)
+    column_names = table.columns.keys()
+    rows = func.jsonb_populate_recordset(
+        literal_column(f"NULL::{table.name}"), cast(bindparam("batch", type_=Text), JSONB)
+    ).table_valued(*column_names)
+    stamp = {
+        "company_id": literal(transaction.company.id),
+        "revision": literal(transaction.revision, table.c.revision.type),
+    }
+    values = select(*(stamp.get(name, rows.c[name]) for name in column_names))
+    insertion = insert(table).from_select(column_names, values)
     statement = insertion.on_conflict_do_update(
         index_elements=[table.c.id],
         set_={column.name: column for column in insertion.excluded if column.name != "id"},
     )
-    stamp = {"company_id": transaction.company.id, "revision": transaction.revision}
-    for start in range(0, len(rows), BATCH_SIZE):
-        batch = [row | stamp for row in rows[start : start + BATCH_SIZE]]
-        await transaction.session.execute(statement, batch)
+    for batch in json_batches:
+        await transaction.session.execute(statement, {"batch": batch})
         transaction.has_company_changes = True

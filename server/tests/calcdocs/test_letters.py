@@ -3,7 +3,6 @@ from decimal import Decimal
 from unittest.mock import patch
 
 import pytest
-from anyio import to_process, to_thread
 from PIL import Image
 from pypdf import PdfReader
 
@@ -118,14 +117,11 @@ def test_exemption_has_statutory_wording(owner_client, language, tax_treatment, 
     assert expected_text in read_pdf_text(owner_client, invoice)
 
 
+@pytest.mark.usefixtures("threaded_workers")
 def test_payment_code_holds_account_amount_and_number(owner_client, project):
     update_company(owner_client, name="Becker\nAusbau")
 
-    with (
-        # A mock does not reach into the worker process.
-        patch.object(to_process, "run_sync", to_thread.run_sync),
-        patch.object(images, "make_epc_qr", wraps=images.make_epc_qr) as make_epc_qr,
-    ):
+    with patch.object(images, "make_epc_qr", wraps=images.make_epc_qr) as make_epc_qr:
         issue_invoice(owner_client, project)
 
     make_epc_qr.assert_called_once_with(

@@ -108,6 +108,7 @@ def test_row_without_code_is_not_imported_twice(owner_client):
     assert import_rows(owner_client, ";Fliesen;qm;35")["unchangedCount"] == 1
 
 
+@pytest.mark.usefixtures("threaded_workers")
 def test_failed_import_keeps_none_of_its_changes(owner_client, monkeypatch):
     create_catalog_item(owner_client, code="F-1", unit_price="30.00")
     monkeypatch.setattr("lotwerk.catalog_items.service.MAX_CATALOG_ITEMS", 1)

@@ -1,18 +1,20 @@
 """A large file must neither stall other requests nor be parsed only to be refused."""
 
-import threading
+import asyncio
 from unittest.mock import Mock
 
 import pytest
 
-from lotwerk.imports import router
+from lotwerk.imports import service
 from lotwerk.imports.sheets import MAX_GRID_ROW_COUNT
 from lotwerk.imports.storage import BATCH_SIZE
 from lotwerk.input_limits import MAX_IMPORT_ROWS
-from tests.factories import read_error
+from tests.factories import create_catalog_item, create_contact, read_error
 from tests.imports.requests import build_zip, post_import, run_import
 
 TABLE = "Name;Einheit;Preis\nFuge;m;4"
+CONTACT_TABLE = "Name;Ort\nWeber;Mainz"
+WRITE_TIMEOUT_SECONDS = 30
 DATANORM_HEADER = "V;050;A;20270112;EUR;Baustoffe Nord;\r\n"
 
 
@@ -21,32 +23,80 @@ def build_datanorm_file(*article_numbers):
     return DATANORM_HEADER + "".join(records)
 
 
+def list_contact_values(client):
+    contacts = client.get("/contacts").json()["items"]
+    return [(contact["name"], contact["city"], contact["notes"]) for contact in contacts]
+
+
 def forbid_call(monkeypatch, target):
     monkeypatch.setattr(target, Mock(side_effect=AssertionError(f"{target} was called")))
 
 
-@pytest.mark.parametrize(
-    ("target", "function_name"),
-    [("contacts", "merge_contacts"), ("catalog-items", "merge_catalog_items")],
-)
-def test_rows_are_merged_outside_the_event_loop(owner_client, monkeypatch, target, function_name):
-    merge_threads = []
+@pytest.fixture
+def write_during_planning(monkeypatch):
+    """Return a function that schedules a write for the moment between planning and storing."""
+    pending_writes = []
+    plan_import = service.plan_import
 
-    def record_thread(*_arguments, **_options):
-        merge_threads.append(threading.current_thread())
-        return []
+    async def plan_and_write(*arguments):
+        plan = await plan_import(*arguments)
+        if pending_writes:
+            await asyncio.wait_for(asyncio.to_thread(pending_writes.pop()), WRITE_TIMEOUT_SECONDS)
+        return plan
 
-    monkeypatch.setattr(router, function_name, record_thread)
+    monkeypatch.setattr(service, "plan_import", plan_and_write)
+    return pending_writes.append
 
-    run_import(owner_client, target, TABLE)
 
-    [merge_thread] = merge_threads
-    assert merge_thread is not owner_client.http_client.portal.call(threading.current_thread)
+@pytest.mark.parametrize("target", ["contacts", "catalog-items"])
+def test_table_is_read_in_another_process(owner_client, monkeypatch, target):
+    forbid_call(monkeypatch, "lotwerk.imports.tables.read_grids")
+
+    assert run_import(owner_client, target, TABLE)["createdCount"] == 1
+
+
+def test_contact_created_during_planning_is_matched(owner_client, write_during_planning):
+    write_during_planning(lambda: create_contact(owner_client, name="Weber"))
+
+    run_import(owner_client, "contacts", CONTACT_TABLE)
+
+    assert list_contact_values(owner_client) == [("Weber", "Mainz", "")]
+
+
+def test_edit_during_planning_is_kept(owner_client, write_during_planning):
+    url = f"/contacts/{create_contact(owner_client, name='Weber')['id']}"
+    write_during_planning(lambda: owner_client.patch(url, json={"notes": "Hund im Hof"}))
+
+    run_import(owner_client, "contacts", CONTACT_TABLE)
+
+    assert list_contact_values(owner_client) == [("Weber", "Mainz", "Hund im Hof")]
+
+
+def test_contact_deleted_during_planning_is_not_restored(owner_client, write_during_planning):
+    contact = create_contact(owner_client, name="Weber", notes="Hund im Hof")
+    create_contact(owner_client, name="Adler")
+    write_during_planning(lambda: owner_client.delete(f"/contacts/{contact['id']}"))
+
+    run_import(owner_client, "contacts", CONTACT_TABLE)
+
+    assert ("Weber", "Mainz", "") in list_contact_values(owner_client)
+
+
+def test_other_write_during_planning_does_not_repeat_the_plan(
+    owner_client, monkeypatch, write_during_planning
+):
+    def write_and_forbid_planning():
+        create_catalog_item(owner_client)
+        forbid_call(monkeypatch, "lotwerk.imports.service.plan_import")
+
+    write_during_planning(write_and_forbid_planning)
+
+    assert run_import(owner_client, "contacts", CONTACT_TABLE)["createdCount"] == 1
 
 
 @pytest.mark.parametrize("target", ["contacts", "catalog-items"])
 def test_dry_run_takes_no_company_lock(owner_client, monkeypatch, target):
-    forbid_call(monkeypatch, "lotwerk.imports.router.begin_write")
+    forbid_call(monkeypatch, "lotwerk.imports.service.begin_write")
 
     assert run_import(owner_client, target, TABLE, is_dry_run=True)["createdCount"] == 1
 
@@ -66,6 +116,7 @@ def test_rows_beyond_one_batch_are_stored_and_matched(owner_client):
     ],
     ids=["csv", "vcard"],
 )
+@pytest.mark.usefixtures("threaded_workers")
 def test_excessive_rows_are_refused_before_decoding(owner_client, monkeypatch, content):
     forbid_call(monkeypatch, "charset_normalizer.from_bytes")
 
@@ -74,6 +125,7 @@ def test_excessive_rows_are_refused_before_decoding(owner_client, monkeypatch, c
     assert response.json()["details"]["problem"] == "too_many_rows"
 
 
+@pytest.mark.usefixtures("threaded_workers")
 def test_line_breaks_within_cell_do_not_count_as_rows(owner_client, monkeypatch):
     monkeypatch.setattr("lotwerk.imports.sheets.MAX_GRID_ROW_COUNT", 2)
 

@@ -1,0 +1,70 @@
+"""Imports a table file. The plan is built in a worker process, before the company is locked."""
+
+import asyncio
+import shutil
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
+from pathlib import Path
+from typing import BinaryIO
+
+from anyio import CapacityLimiter, TemporaryDirectory
+from fastapi import UploadFile
+
+from lotwerk.auth.tokens import TokenClaims
+from lotwerk.imports.plans import ImportPlan, PlanBuilder
+from lotwerk.imports.schemas import ImportReport
+from lotwerk.imports.storage import StoredRows, load_fingerprint, load_rows, save_rows
+from lotwerk.records.company_lock import begin_write
+from lotwerk.records.models import Record
+from lotwerk.records.permissions import require_office
+from lotwerk.records.transactions import begin_read
+from lotwerk.resources import Resources
+from lotwerk.workers import run_in_worker
+
+# With two, one large file does not delay the others. Rendering has a limiter of its own.
+WORKER_PROCESS_LIMITER = CapacityLimiter(2)
+
+
+def write_file(path: Path, content: BinaryIO) -> None:
+    with path.open("wb") as output:
+        shutil.copyfileobj(content, output)
+
+
+@asynccontextmanager
+async def copy_to_temporary_file(upload: UploadFile) -> AsyncIterator[Path]:
+    """Give the upload a path, so that its content need not be pickled for the worker process."""
+    async with TemporaryDirectory() as directory:
+        path = Path(directory, "upload")
+        await asyncio.to_thread(write_file, path, upload.file)
+        yield path
+
+
+async def plan_import(build_plan: PlanBuilder, path: Path, stored_rows: StoredRows) -> ImportPlan:
+    job = partial(build_plan, path, stored_rows)
+    return await run_in_worker(job, limiter=WORKER_PROCESS_LIMITER)
+
+
+async def import_table(
+    resources: Resources,
+    claims: TokenClaims,
+    upload: UploadFile,
+    *,
+    model: type[Record],
+    build_plan: PlanBuilder,
+    is_dry_run: bool,
+) -> ImportReport:
+    async with copy_to_temporary_file(upload) as path:
+        async with begin_read(resources, claims) as snapshot:
+            stored_rows = await load_rows(snapshot, model)
+        plan = await plan_import(build_plan, path, stored_rows)
+        if is_dry_run:
+            return plan.report
+
+        async with begin_write(resources, claims) as transaction:
+            # The role and the rows may have changed while the plan was built.
+            require_office(transaction.member)
+            if await load_fingerprint(transaction, model) != stored_rows.fingerprint:
+                plan = await plan_import(build_plan, path, await load_rows(transaction, model))
+            await save_rows(transaction, model, plan.json_batches)
+        return plan.report

@@ -1,0 +1,36 @@
+"""Runs long pure-Python work in another process. In a thread, it would hold the GIL."""
+
+import logging
+from collections.abc import Callable
+from typing import TypeVar
+
+from anyio import CapacityLimiter, to_process
+
+from lotwerk.errors import ApiError
+from lotwerk.log_format import describe_exception_chain
+
+logger = logging.getLogger(__name__)
+
+ResultT = TypeVar("ResultT")
+
+
+class WorkerError(Exception):
+    """Its argument describes the cause, whose traceback would not survive the way from a worker."""
+
+
+def run_job(job: Callable[[], ResultT]) -> ResultT:
+    try:
+        return job()
+    except ApiError:
+        raise
+    except Exception as error:
+        raise WorkerError(describe_exception_chain(error)) from error
+
+
+async def run_in_worker(job: Callable[[], ResultT], *, limiter: CapacityLimiter) -> ResultT:
+    """The event loop pickles `job` and unpickles its result, so both should have few objects."""
+    try:
+        return await to_process.run_sync(run_job, job, limiter=limiter)
+    except WorkerError as error:
+        logger.error("worker process failed", extra={"fields": {"exceptions": error.args[0]}})
+        raise
