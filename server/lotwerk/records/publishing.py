@@ -3,15 +3,7 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import (
-    ARRAY,
-    Select,
-    Uuid,
-    any_,
-    bindparam,
-    insert,
-    update,
-)
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, cast, insert, select, update
 
 from lotwerk.events.bus import Event, EventName, build_notify_parameters, get_notify_statement
 from lotwerk.projects.models import Project
@@ -19,9 +11,11 @@ from lotwerk.records.models import StoredResponse
 from lotwerk.records.transactions import WriteTransaction, execute_plain_query
 
 PROJECTS = Project.get_table()
+# The subquery hides the array's length from PostgreSQL, which would otherwise plan each execution.
+PROJECT_IDS = select(bindparam("project_ids", type_=ARRAY(Uuid))).scalar_subquery()
 STAMP_PROJECTS = (
     update(PROJECTS)
-    .where(PROJECTS.c.id == any_(bindparam("project_ids", type_=ARRAY(Uuid))))
+    .where(PROJECTS.c.id == any_(cast(PROJECT_IDS, ARRAY(Uuid))))
     .values(revision=bindparam("new_revision"))
 )
 RESPONSES = StoredResponse.get_table()
