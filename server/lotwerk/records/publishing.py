@@ -3,12 +3,25 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, cast, insert, select, update
+from sqlalchemy import (
+    ARRAY,
+    CTE,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    insert,
+    select,
+    true,
+    update,
+)
 
 from lotwerk.events.bus import Event, EventName, build_notify_parameters, get_notify_statement
 from lotwerk.projects.models import Project
 from lotwerk.records.models import StoredResponse
-from lotwerk.records.transactions import WriteTransaction, execute_plain_query
+from lotwerk.records.transactions import DeferredInsert, WriteTransaction, execute_plain_query
 
 PROJECTS = Project.get_table()
 # The subquery hides the array's length from PostgreSQL, which would otherwise plan each execution.
@@ -23,14 +36,24 @@ RESPONSE_PARAMETERS = {
     column.key: bindparam(f"response_{column.key}", type_=column.type)
     for column in RESPONSES.columns
 }
-INSERT_RESPONSE = insert(RESPONSES).values(RESPONSE_PARAMETERS)
 
 
 @cache
-def build_final_statement(notify_statement: Select[Any], *, has_response: bool) -> Select[Any]:
-    """Join what ends a write into one statement, because the company's other writes wait for it."""
-    writes = [STAMP_PROJECTS, INSERT_RESPONSE] if has_response else [STAMP_PROJECTS]
-    return notify_statement.add_cte(*(write.cte() for write in writes))
+def build_final_statement(
+    notify_statement: Select[Any], *, has_response: bool, inserted_rows: CTE | None
+) -> Select[int]:
+    """Join what ends a write into one statement, because the company's other writes wait for it.
+
+    If `inserted_rows` turns out empty, the statement has no effect and returns no row.
+    """
+    is_applied = true() if inserted_rows is None else select(inserted_rows).exists()
+    writes = [STAMP_PROJECTS.where(is_applied).cte()]
+    if has_response:
+        response = select(*RESPONSE_PARAMETERS.values()).where(is_applied)
+        writes.append(insert(RESPONSES).from_select(list(RESPONSE_PARAMETERS), response).cte())
+    [notification] = notify_statement.subquery().columns
+    notification_count = select(func.count(notification)).scalar_subquery()
+    return select(notification_count).where(is_applied).add_cte(*writes)
 
 
 def build_changed_event(transaction: WriteTransaction) -> Event:
@@ -54,17 +77,31 @@ def build_response_parameters(response: StoredResponse | None) -> dict[str, obje
     return {bound.key: getattr(response, name) for name, bound in RESPONSE_PARAMETERS.items()}
 
 
-async def publish_changes(transaction: WriteTransaction) -> None:
-    """Stamp the projects whose feeds have news, store the response, and notify on commit."""
+async def execute_final_statement(
+    transaction: WriteTransaction, *, deferred_insert: DeferredInsert | None
+) -> bool:
+    """Return False, without any effect, if `deferred_insert` inserted nothing."""
     event = build_changed_event(transaction)
     statement = build_final_statement(
-        get_notify_statement(event), has_response=transaction.response is not None
+        get_notify_statement(event),
+        has_response=transaction.response is not None,
+        inserted_rows=deferred_insert.inserted_rows if deferred_insert else None,
     )
     parameters = {
         **build_notify_parameters(event),
         **build_response_parameters(transaction.response),
+        **(deferred_insert.parameters if deferred_insert else {}),
         "project_ids": list(transaction.changed_project_ids),
         "new_revision": transaction.revision,
     }
     await transaction.session.flush()
-    await execute_plain_query(transaction, statement, parameters)
+    return (await execute_plain_query(transaction, statement, parameters)).first() is not None
+
+
+async def publish_changes(transaction: WriteTransaction) -> None:
+    """Stamp the projects whose feeds have news, store the response, and notify on commit."""
+    if deferred_insert := transaction.deferred_insert:
+        if await execute_final_statement(transaction, deferred_insert=deferred_insert):
+            return
+        await deferred_insert.run_fallback()
+    await execute_final_statement(transaction, deferred_insert=None)

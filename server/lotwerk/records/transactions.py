@@ -1,18 +1,13 @@
 """Database transactions on behalf of a signed-in member."""
 
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    CursorResult,
-    Executable,
-    bindparam,
-    select,
-)
+from sqlalchemy import CTE, CursorResult, Executable, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from lotwerk.auth.models import AuthSession
@@ -40,12 +35,24 @@ class Transaction:
     now: datetime
 
 
+@dataclass(frozen=True)
+class DeferredInsert:
+    """A conditional INSERT that runs within the write's last statement, to save a round trip."""
+
+    inserted_rows: CTE
+    parameters: Mapping[str, object]
+    # Runs if no row was inserted. The response exists by then, so it must insert the same record
+    # or raise.
+    run_fallback: Callable[[], Awaitable[None]]
+
+
 @dataclass
 class WriteTransaction(Transaction):
     """Holds the company's row lock, so validation sees every earlier write of the company."""
 
     # Set for a write with an idempotency key, and inserted by `publish_changes`.
     response: StoredResponse | None = None
+    deferred_insert: DeferredInsert | None = None
     changed_project_ids: set[UUID] = field(default_factory=set)
     # None stands for all workers of the changed projects.
     notified_worker_ids: set[UUID | None] = field(default_factory=set)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import partial
 from typing import Any
 
 from lotwerk.members.models import Member
@@ -7,7 +8,7 @@ from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import check_reference, get_writable_project, get_writable_record
 from lotwerk.records.transactions import WriteTransaction
 from lotwerk.records.writes import delete_record, insert_record, update_record
-from lotwerk.time_entries.direct_insert import try_direct_insert
+from lotwerk.time_entries.direct_insert import defer_direct_insert
 from lotwerk.time_entries.models import TimeEntry, TimeEntrySource
 from lotwerk.time_entries.overlaps import check_overlap
 from lotwerk.time_entries.rules import calculate_break_minutes, validate_duration, validate_interval
@@ -33,37 +34,44 @@ def build_entry(transaction: WriteTransaction, payload: TimeEntryCreate) -> Time
     )
 
 
-async def insert_time_entry(
-    transaction: WriteTransaction, *, payload: TimeEntryCreate
-) -> TimeEntry:
-    entry = build_entry(transaction, payload)
-    is_for_colleague = entry.member_id != transaction.member.id
-    if is_for_colleague:
-        require_office(transaction.member)
-    start, end = entry.start, entry.end
-    if end is not None:
-        validate_interval(start=start, end=end, break_min=entry.break_min)
-        validate_duration(start=start, end=end, is_confirmed=entry.long_duration_confirmed)
-        if payload.replaced_entry_id is None and await try_direct_insert(transaction, entry):
-            return entry
-
-    project = await get_writable_project(transaction, payload.project_id)
-    if is_for_colleague:
+async def insert_checked_entry(
+    transaction: WriteTransaction, entry: TimeEntry, *, payload: TimeEntryCreate
+) -> None:
+    project = await get_writable_project(transaction, entry.project_id)
+    if entry.member_id != transaction.member.id:
         await check_reference(transaction, Member, entry.member_id)
     if payload.replaced_entry_id is not None:
         replaced = await get_writable_record(transaction, TimeEntry, payload.replaced_entry_id)
         await delete_record(transaction, replaced)
 
-    if end is None:
+    if entry.end is None:
         if payload.previous_timer is not None:
             await stop_previous_timer(transaction, entry, previous=payload.previous_timer)
         await resolve_timer_conflicts(transaction, entry)
     else:
-        await check_overlap(transaction, entry, start=start, end=end)
+        await check_overlap(transaction, entry, start=entry.start, end=entry.end)
     await insert_record(transaction, entry)
 
     if project.status in (ProjectStatus.DRAFT, ProjectStatus.PLANNED):
         await update_record(transaction, project, {"status": ProjectStatus.ACTIVE})
+
+
+async def insert_time_entry(
+    transaction: WriteTransaction, *, payload: TimeEntryCreate
+) -> TimeEntry:
+    entry = build_entry(transaction, payload)
+    if entry.member_id != transaction.member.id:
+        require_office(transaction.member)
+    start, end = entry.start, entry.end
+    if end is not None:
+        validate_interval(start=start, end=end, break_min=entry.break_min)
+        validate_duration(start=start, end=end, is_confirmed=entry.long_duration_confirmed)
+
+    insert_with_checks = partial(insert_checked_entry, transaction, entry, payload=payload)
+    if end is not None and payload.replaced_entry_id is None:
+        defer_direct_insert(transaction, entry, run_fallback=insert_with_checks)
+    else:
+        await insert_with_checks()
     return entry
 
 
