@@ -34,7 +34,8 @@ class BodyLimitMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        # No GET endpoint reads a body.
+        if scope["type"] != "http" or scope["method"] == "GET":
             return await self.app(scope, receive, send)
 
         request = Request(scope)

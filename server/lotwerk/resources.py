@@ -9,7 +9,8 @@ from typing import Annotated
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from fastapi import Depends, Request
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from limits.strategies import RateLimiter
 from obstore.store import LocalStore, MemoryStore, S3Store
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
@@ -41,7 +42,7 @@ def get_system_time() -> datetime:
     return datetime.now(UTC)
 
 
-async def get_resources(request: Request) -> Resources:
+async def get_resources(request: HTTPConnection) -> Resources:
     resources: Resources = request.app.state.resources
     return resources
 

@@ -2,6 +2,7 @@
 
 import os
 import secrets
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -65,6 +66,17 @@ def anonymous_client(settings):
 @pytest.fixture
 def resources(anonymous_client):
     return anonymous_client.app.state.resources
+
+
+@pytest.fixture
+def replace_resources(anonymous_client, resources):
+    state = anonymous_client.app.state
+
+    def set_resources(**changes):
+        state.resources = replace(resources, **changes)
+
+    yield set_resources
+    state.resources = resources
 
 
 @pytest.fixture

@@ -1,13 +1,15 @@
 """Endpoint dependencies that authenticate, authorize and open a transaction.
 
-A `*Snapshot` reads; a `*Transaction` writes and commits before the response is sent.
+A `*Snapshot` reads; a `*Transaction` writes and commits before the response is sent. They call
+`get_resources` themselves, because FastAPI solves each nested dependency again on every request.
 """
 
 from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
 
 from lotwerk.auth.tokens import TokenClaims, TokenKind, decode_token
 from lotwerk.errors import ErrorCode, UnauthorizedError
@@ -15,35 +17,35 @@ from lotwerk.records.company_lock import begin_write
 from lotwerk.records.idempotency import IdempotencyKey, build_stored_response, raise_if_repeated
 from lotwerk.records.permissions import require_office, require_owner
 from lotwerk.records.transactions import Transaction, WriteTransaction, begin_read
-from lotwerk.resources import AppResources
+from lotwerk.resources import get_resources
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+
+class AccessTokenBearer(HTTPBearer):
+    async def __call__(  # type: ignore[override]  # Returns the claims instead of the credentials.
+        self, request: HTTPConnection
+    ) -> TokenClaims:
+        bearer = await super().__call__(request)
+        if bearer is None:
+            raise UnauthorizedError(
+                ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token"
+            )
+        return decode_token(await get_resources(request), bearer.credentials, TokenKind.ACCESS)
+
+
+AccessClaims = Annotated[
+    TokenClaims, Depends(AccessTokenBearer(scheme_name="HTTPBearer", auto_error=False))
 ]
 
 
-async def get_access_claims(resources: AppResources, credentials: BearerCredentials) -> TokenClaims:
-    if credentials is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
-    return decode_token(resources, credentials.credentials, TokenKind.ACCESS)
-
-
-AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
-
-
-async def open_snapshot(
-    resources: AppResources, claims: AccessClaims
-) -> AsyncIterator[Transaction]:
-    async with begin_read(resources, claims) as transaction:
+async def open_snapshot(request: Request, claims: AccessClaims) -> AsyncIterator[Transaction]:
+    async with begin_read(await get_resources(request), claims) as transaction:
         yield transaction
 
 
 async def open_transaction(
-    request: Request,
-    resources: AppResources,
-    claims: AccessClaims,
-    idempotency_key: IdempotencyKey = None,
+    request: Request, claims: AccessClaims, idempotency_key: IdempotencyKey = None
 ) -> AsyncIterator[WriteTransaction]:
+    resources = await get_resources(request)
     try:
         async with begin_write(resources, claims) as transaction:
             yield transaction

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from lotwerk.records.dependencies import AccessClaims, MemberSnapshot
 from lotwerk.records.transactions import connect_autocommit
-from lotwerk.resources import AppResources
+from lotwerk.resources import get_resources
 from lotwerk.sync.company_feed import add_project_list_records, add_visible_ids
 from lotwerk.sync.cursor import Cursor
 from lotwerk.sync.feed import FeedState, build_page, read_feed_page
@@ -37,7 +37,7 @@ async def read_company_feed(
 
 @router.get("/projects/{project_id}/sync")
 async def read_project_feed(
-    project_id: UUID, query: FeedQuery, claims: AccessClaims, resources: AppResources
+    project_id: UUID, query: FeedQuery, claims: AccessClaims, request: Request
 ) -> FeedPage:
-    async with connect_autocommit(resources) as connection:
+    async with connect_autocommit(await get_resources(request)) as connection:
         return await read_feed_page(connection, claims, query, project_id=project_id)

@@ -1,11 +1,9 @@
 import re
-from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
 from lotwerk.auth.throttling import MAX_ATTEMPT_COUNT
-from lotwerk.resources import get_resources
 from tests.auth.requests import (
     NEW_PASSWORD,
     create_reset_code,
@@ -98,9 +96,8 @@ def test_mails_per_account_are_limited(owner_client, sent_mails):
     assert len(sent_mails) == MAX_ATTEMPT_COUNT
 
 
-def test_server_without_smtp_reports_it(anonymous_client, owner_client, resources, monkeypatch):
-    overrides = anonymous_client.app.dependency_overrides
-    monkeypatch.setitem(overrides, get_resources, lambda: replace(resources, send_mail=None))
+def test_server_without_smtp_reports_it(owner_client, replace_resources):
+    replace_resources(send_mail=None)
 
     assert read_error(request_reset_mail(owner_client)) == (503, "mail_unavailable")
 

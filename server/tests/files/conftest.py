@@ -1,18 +1,13 @@
 """The stores differ in how they treat ranges and missing keys, so each test runs on both."""
 
-from dataclasses import replace
-
 import pytest
 from obstore.store import LocalStore, MemoryStore
 
-from lotwerk.resources import get_resources
-
 
 @pytest.fixture(autouse=True, params=["memory", "local"])
-def file_store(request, anonymous_client, resources, tmp_path, monkeypatch):
+def file_store(request, replace_resources, tmp_path):
     file_store = MemoryStore() if request.param == "memory" else LocalStore(tmp_path)
-    overrides = anonymous_client.app.dependency_overrides
-    monkeypatch.setitem(overrides, get_resources, lambda: replace(resources, file_store=file_store))
+    replace_resources(file_store=file_store)
     return file_store
 
 
