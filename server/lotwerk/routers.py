@@ -35,11 +35,15 @@ from lotwerk.time_evaluation.router import router as time_evaluation_router
 from lotwerk.usages.router import router as usages_router
 
 ROUTERS = [
-    # Routes are matched in this order, so feeds, time and projects come first.
+    # Routers are tried in this order, so those of the daily work on site come first.
     sync_router,
     time_entries_router,
-    time_evaluation_router,
+    tasks_router,
+    files_router,
+    photos_router,
+    measurements_router,
     projects_router,
+    time_evaluation_router,
     absences_router,
     accounts_router,
     assignments_router,
@@ -52,21 +56,17 @@ ROUTERS = [
     daily_reports_router,
     documents_router,
     exports_router,
-    files_router,
     geocoding_router,
     health_router,
     imports_router,
     invites_router,
-    measurements_router,
     members_router,
     payments_router,
-    photos_router,
     sketches_router,
     step_templates_router,
     steps_router,
     structure_nodes_router,
     supplier_articles_router,
     survey_entries_router,
-    tasks_router,
     usages_router,
 ]
