@@ -1,4 +1,10 @@
-import { dragProjectOver, getCell, holdEntry, movePointerTo } from "../support/board";
+import {
+  dragProjectOver,
+  getCell,
+  holdEntry,
+  movePointerTo,
+  planWeekOffline,
+} from "../support/board";
 import { addColleague, createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 
@@ -68,13 +74,8 @@ test("an assignment held at the edge scrolls to the weekend and moves there", as
 test("a week planned offline by tapping is copied around an absence", async ({ phone, owner }) => {
   const worker = await addColleague(owner);
   await createProject(owner);
-  await phone.openAs(owner);
-  await phone.openTab("Planning");
-  await phone.goOffline();
 
-  await getCell(phone, JONAS, 0).click();
-  await phone.tapButton("Mon to Fri");
-  await phone.tapButton("Save");
+  await planWeekOffline(phone, owner, JONAS);
   await expect(getCell(phone, JONAS, 4)).toHaveAccessibleName(/Bathroom renovation/);
   await phone.tapButton("Next week");
   await getCell(phone, JONAS, 4).click();

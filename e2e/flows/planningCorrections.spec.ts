@@ -1,5 +1,5 @@
 import { API_URL } from "../support/addresses";
-import { getCell } from "../support/board";
+import { getCell, planWeekOffline } from "../support/board";
 import { addColleague, createProject } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
@@ -92,12 +92,7 @@ test("a copied week is saved without the member who was deactivated", async ({ p
 test("a rejected write says how many entries it holds", async ({ phone, owner }) => {
   await addColleague(owner);
   const project = await createProject(owner);
-  await phone.openAs(owner);
-  await phone.openTab("Planning");
-  await phone.goOffline();
-  await getCell(phone, JONAS, 0).click();
-  await phone.tapButton("Mon to Fri");
-  await phone.tapButton("Save");
+  await planWeekOffline(phone, owner, JONAS);
   await owner.patch(`/projects/${project.id}`, { status: "done" });
 
   await phone.goOnline();

@@ -1,6 +1,7 @@
 import { expect, type Locator } from "@playwright/test";
 
 import type { Phone } from "./phone";
+import type { ApiUser } from "../../dev/seed/apiUser";
 import { getWeekStart, listWeekDates, toLocalDate } from "../../domain/calendar";
 
 /** Returns the dates of the week that the board shows first. */
@@ -13,6 +14,20 @@ export function getCell({ page }: Phone, rowName: string, dayIndex: number): Loc
     .locator(`[role=button][aria-label^="${rowName}, "]`)
     .filter({ visible: true })
     .nth(dayIndex);
+}
+
+/** Opens the board as `user`, goes offline, and plans the only project from Monday to Friday. */
+export async function planWeekOffline(
+  phone: Phone,
+  user: ApiUser,
+  memberName: string,
+): Promise<void> {
+  await phone.openAs(user);
+  await phone.openTab("Planning");
+  await phone.goOffline();
+  await getCell(phone, memberName, 0).click();
+  await phone.tapButton("Mon to Fri");
+  await phone.tapButton("Save");
 }
 
 export async function movePointerTo({ page }: Phone, target: Locator): Promise<void> {
