@@ -8,6 +8,7 @@ import {
   MAX_LARGE_FONT_SCALE,
   typography,
 } from "../../constants/theme";
+import { hasLongWord, insertWordBreaks } from "../../domain/wordBreaks";
 import { useTheme } from "../../hooks/useTheme";
 
 interface AppTextProps extends TextProps {
@@ -17,6 +18,21 @@ interface AppTextProps extends TextProps {
   align?: "center" | "right";
   /** Uses tabular figures, for amounts and clocks. */
   isNumeric?: boolean;
+}
+
+/** Returns the props with which a long word breaks between its parts, if the text has one. */
+function getWordBreakProps(textProps: TextProps): TextProps {
+  const { children, numberOfLines, selectable } = textProps;
+  if (typeof children !== "string" || numberOfLines === 1 || !hasLongWord(children)) {
+    return {};
+  }
+  // Android ignores soft hyphens while this is "none", the default.
+  const props: TextProps = { android_hyphenationFrequency: "normal" };
+  const text = insertWordBreaks(children);
+  // The inserted characters must reach neither the clipboard nor a screen reader.
+  return selectable || text === children
+    ? props
+    : { ...props, children: text, "aria-label": textProps["aria-label"] ?? children };
 }
 
 export function AppText({
@@ -42,6 +58,7 @@ export function AppText({
         style,
       ]}
       {...textProps}
+      {...getWordBreakProps(textProps)}
     />
   );
 }

@@ -1,6 +1,7 @@
 /** Fits names into the three short lines of a board cell, and keeps projects distinguishable. */
 import { groupBy, sortBy } from "../../utils/collections";
 import { measureText } from "../../utils/textLayout";
+import { findCompoundEndingIndex } from "../wordBreaks";
 
 export const LABEL_LETTER_SPACING = -0.2;
 
@@ -36,9 +37,6 @@ const FONT_SIZE_TOLERANCE = 1;
 /** Words that identify no project. */
 const STOP_WORD_PATTERN =
   /^(am|an|and|at|bei|der|die|dr\.|fam\.|familie|family|frau|für|gmbh|herr|im|in|of|the|und)$/i;
-/** The last parts of the trades' common German compounds. */
-const COMPOUND_ENDING_PATTERN =
-  /\B(anlage|anstrich|arbeiten|(an|aus|ein|neu|um)bau|(aus)?tausch|belag|bühne|dämmung|erneuerung|farbe|gerät|haus|kleber|maschine|mischer|modernisierung|montage|mörtel|platten?|putz|raum|renovierung|reparatur|sanierung|schneider|trockner|verlegung|wartung|wechsel|zimmer)$/;
 /** The consonants with which a German syllable can begin. */
 const SYLLABLE_START_PATTERN =
   /(sch[lmnrw]?|c[hk]|[bfgkp][lr]|[dt]r|[b-df-hj-np-tv-z])(?=[aeiouäöü])/g;
@@ -83,7 +81,7 @@ function hyphenateWord(word: string, space: LabelSpace): string[] {
     .map((match) => match.index)
     .filter((index) => Math.min(index, word.length - index) >= MIN_WORD_PART_LENGTH)
     .filter((index) => splitAt(index).every((part) => fitsLine(part, space)));
-  const breakIndex = COMPOUND_ENDING_PATTERN.exec(word)?.index ?? syllableIndexes.at(-1);
+  const breakIndex = findCompoundEndingIndex(word) ?? syllableIndexes.at(-1);
   return breakIndex === undefined ? [word] : splitAt(breakIndex);
 }
 
