@@ -97,4 +97,10 @@ test("empty board, then long and similar names", async ({ phone, owner, t, captu
   await captureScreen("planning-long-names");
   await phone.tapButton(moreConflicts);
   await captureScreen("planning-conflicts");
+  await phone.tapButton(t("common.close"));
+  await getCell(phone, "Hans-Maximilian von Oberhausen", 0).click();
+  await captureScreen("planning-long-name-cell");
+  await phone.tapButton(t("common.close"));
+  await phone.tapButton(names[0]);
+  await captureScreen("planning-long-name-row");
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { PlannedTodaySection } from "./PlannedTodaySection";
 import { PlanningScreen } from "./PlanningScreen";
@@ -9,6 +9,8 @@ import { renderScreen } from "../../test/renderScreen";
 import { installFakeClock } from "../../test/timeFactories";
 
 installFakeClock("10:00", MONDAY);
+
+const LONG_NAME = "Renovation of the third floor after a change of tenants";
 
 const bath = buildProject({ name: "Bath", address: "Lindenstraße 14" });
 const ownAssignment = buildAssignment({ projectId: bath.id, memberId: MEMBER_ID });
@@ -46,6 +48,17 @@ describe("the board", () => {
     await renderPlan(PlanningScreen, { projects: [bath, attic], assignments });
 
     expect(screen.getByLabelText("Anna Becker, Monday: Bath")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["a member's day", `Anna Becker, Monday: ${LONG_NAME}`],
+    ["the header of its row", LONG_NAME],
+  ])("shows a shortened project name in full after a tap on %s", async (_name, label) => {
+    await renderPlan(PlanningScreen, { projects: [{ ...bath, name: LONG_NAME }] });
+
+    await fireEventAsync.press(screen.getByLabelText(label));
+
+    expect(screen.getByText(LONG_NAME)).not.toHaveProp("numberOfLines");
   });
 
   it("removes an assignment by tapping", async () => {

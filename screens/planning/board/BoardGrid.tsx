@@ -23,9 +23,16 @@ interface BoardGridProps {
   viewport: BoardViewport;
   drag: BoardDrag;
   onCellPress: CellPressHandler;
+  onProjectPress(projectId: string): void;
 }
 
-export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps): ReactElement {
+export function BoardGrid({
+  board,
+  viewport,
+  drag,
+  onCellPress,
+  onProjectPress,
+}: BoardGridProps): ReactElement {
   const { t } = useTranslation();
   const refreshControl = useSyncRefreshControl();
   const { listTiles, describeCell } = useCellPresenter(board);
@@ -70,11 +77,10 @@ export function BoardGrid({ board, viewport, drag, onCellPress }: BoardGridProps
         }}
         contentContainerStyle={[styles.columns, { height: contentHeight + spacing.lg }]}
       >
-        {/* Each cell's accessible name includes the name of its row. */}
-        <View aria-hidden style={{ width: nameWidth }}>
+        <View style={{ width: nameWidth }}>
           {mountedRows.map((row) => (
             <View key={row.id} style={[styles.row, { top: row.top, height: row.height }]}>
-              <RowHeader row={row} board={board} />
+              <RowHeader row={row} board={board} onProjectPress={onProjectPress} />
             </View>
           ))}
         </View>

@@ -10,6 +10,7 @@ import { CellSheet } from "./CellSheet";
 import { ConflictBanner } from "./ConflictBanner";
 import { DragPreview } from "./DragFeedback";
 import { InviteBanner } from "./InviteBanner";
+import { ProjectSheet } from "./ProjectSheet";
 import { ProjectTray } from "./ProjectTray";
 import { type Board, useBoard } from "./useBoard";
 import { useBoardDrag } from "./useBoardDrag";
@@ -36,6 +37,7 @@ function InteractiveBoard({ board, weekStart }: { board: Board; weekStart: strin
   const saveEdit = usePlanEdit();
   const { buildTile } = useCellPresenter(board);
   const [openedCell, setOpenedCell] = useState<CellAddress | null>(null);
+  const [openedProjectId, setOpenedProjectId] = useState<string | null>(null);
   const viewport = useBoardViewport();
   const drag = useBoardDrag(geometry, viewport, dropItem);
   const { frameRef, measureFrame } = viewport;
@@ -90,7 +92,13 @@ function InteractiveBoard({ board, weekStart }: { board: Board; weekStart: strin
           onLayout={measureFrame}
           style={[layout.fill, { backgroundColor: colors.surface }]}
         >
-          <BoardGrid board={board} viewport={viewport} drag={drag} onCellPress={openCell} />
+          <BoardGrid
+            board={board}
+            viewport={viewport}
+            drag={drag}
+            onCellPress={openCell}
+            onProjectPress={setOpenedProjectId}
+          />
         </View>
       </GestureDetector>
       {board.openProjects.length > 0 && (
@@ -106,6 +114,9 @@ function InteractiveBoard({ board, weekStart }: { board: Board; weekStart: strin
       )}
       {openedCell && (
         <CellSheet board={board} address={openedCell} onClose={() => setOpenedCell(null)} />
+      )}
+      {openedProjectId && (
+        <ProjectSheet projectId={openedProjectId} onClose={() => setOpenedProjectId(null)} />
       )}
     </View>
   );

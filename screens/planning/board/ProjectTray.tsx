@@ -5,7 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import type { Board } from "./useBoard";
 import type { BoardDrag } from "./useBoardDrag";
-import { AppText, Icon, Touchable } from "../../../components";
+import { AppText, Icon, Touchable, useFontScale } from "../../../components";
 import { layout } from "../../../constants/styles";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../constants/theme";
 import { useCompanyTable } from "../../../hooks/useRecords";
@@ -15,6 +15,8 @@ import type { Project } from "../../../types/records";
 
 /** Moving up by this distance starts a drag, while moving sideways scrolls the tray. */
 const DRAG_ACTIVATION_DISTANCE = 6;
+/** At the default text size. */
+const MAX_CHIP_WIDTH = 216;
 /** A longer name is cut off, so its chip adds what tells it apart on the board. */
 const MAX_VISIBLE_NAME_LENGTH = 22;
 
@@ -28,6 +30,7 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getTint = useTints();
+  const maxWidth = MAX_CHIP_WIDTH * useFontScale();
   const contactsById = useCompanyTable("contacts");
 
   function renderProject({ id, name, contactId }: Project): ReactElement {
@@ -45,7 +48,7 @@ export function ProjectTray({ board, drag, onPress }: ProjectTrayProps): ReactEl
           <Touchable
             disabled={isDragged}
             onPress={() => onPress(id)}
-            style={[styles.chip, { backgroundColor }]}
+            style={[styles.chip, { backgroundColor, maxWidth }]}
           >
             <Icon name="drag-vertical" size={20} />
             <View style={layout.shrink}>
@@ -87,7 +90,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     minHeight: TOUCH_TARGET_SIZE,
-    maxWidth: 216,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
     borderRadius: radii.tile,
