@@ -12,13 +12,22 @@ import { type Drawing, useDrawing } from "./useDrawing";
 import { usePngExport } from "./usePngExport";
 import type { SketchPhoto } from "./useSketchPhoto";
 import { useViewport, type ViewportControl } from "./useViewport";
-import { Button, IconButton, Notice, ScreenLayout, TopBar } from "../../components";
+import {
+  Button,
+  IconButton,
+  Notice,
+  ScreenLayout,
+  TopBar,
+  useIsNarrowLayout,
+} from "../../components";
+import { radii, spacing } from "../../constants/theme";
 import type { SketchVector } from "../../domain/sketch/vector";
 import { isZoomedIn, toggleZoom } from "../../domain/sketch/viewport";
 import { getNodePath } from "../../domain/structure";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useProjectRecords } from "../../hooks/useRecords";
+import { useTheme } from "../../hooks/useTheme";
 import type { ProjectProps } from "../../types/navigation";
 
 export interface SketchContent {
@@ -46,6 +55,16 @@ function HistoryButtons({ drawing }: { drawing: Drawing }): ReactElement {
   );
 }
 
+/** Floats over the canvas when the top bar needs its width for the title. */
+function HistoryPanel({ drawing }: { drawing: Drawing }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.historyPanel, { backgroundColor: colors.surfaceVariant }]}>
+      <HistoryButtons drawing={drawing} />
+    </View>
+  );
+}
+
 function ZoomButton({ viewport, updateViewport }: ViewportControl): ReactElement {
   const { t } = useTranslation();
   const isZoomed = viewport !== undefined && isZoomedIn(viewport);
@@ -70,6 +89,7 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
   const { projectId, photo, isReadOnly, onSave } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const nodes = useProjectRecords("structureNodes", projectId);
   const [initialContent] = useState(props.initialContent);
   const [details, setDetails] = useState(initialContent.details);
@@ -96,7 +116,7 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
     <ZoomButton {...viewportControl} />
   ) : (
     <>
-      <HistoryButtons drawing={drawing} />
+      {!isNarrow && <HistoryButtons drawing={drawing} />}
       <Button variant="text" label={t("sketches.save")} isBusy={isSaving} onPress={saveSketch} />
     </>
   );
@@ -118,6 +138,7 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
             isReadOnly={isReadOnly || isSaving}
           />
         )}
+        {!isReadOnly && isNarrow && <HistoryPanel drawing={drawing} />}
         {!isReadOnly && <CanvasOverlay drawing={drawing} />}
       </View>
       {!isReadOnly && (
@@ -149,4 +170,11 @@ export function SketchEditor(props: SketchEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
+  historyPanel: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: "row",
+    borderRadius: radii.control,
+  },
 });

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { ShapeView } from "./ShapeView";
@@ -186,4 +187,20 @@ it("does not edit a sketch of a newer version", async () => {
   await openSketch({ vectorJson: '{"version":2}' });
 
   expect(screen.getByText("This sketch can't be opened")).toBeOnTheScreen();
+});
+
+describe("with large text on a small phone", () => {
+  const defaultWindow = Dimensions.get("window");
+  beforeAll(() =>
+    Dimensions.set({ window: { width: 360, height: 640, scale: 1, fontScale: 1.3 } }),
+  );
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it("offers Undo on the canvas instead of beside the title", async () => {
+    await openSketch();
+
+    const undoButton = screen.getByRole("button", { name: "Undo" });
+
+    expect(screen.getByTestId("sketch-frame")).toContainElement(undoButton);
+  });
 });
