@@ -7,7 +7,11 @@ import { radii, spacing, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../basics/AppText";
 import { Touchable } from "../basics/Touchable";
+import { useIsNarrowLayout } from "../layout/useTextSize";
 
+const MAX_NARROW_COLUMN_COUNT = 3;
+
+/** Options side by side. They wrap to keep their labels whole, four of them into two columns. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -15,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const { colors, isDark } = useTheme();
+  const hasTwoColumns = useIsNarrowLayout() && options.length > MAX_NARROW_COLUMN_COUNT;
   const selectedStyle = { backgroundColor: isDark ? colors.primaryContainer : colors.surface };
   return (
     <View
@@ -30,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, layout.centered, isSelected && selectedStyle]}>
               <AppText
@@ -50,7 +55,9 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: radii.control },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radii.control },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
-  segment: { flexGrow: 1, paddingHorizontal: spacing.xs, borderRadius: radii.tile },
+  // Grows to a half. Two bases of 50% could exceed the row after rounding.
+  halfWidth: { flexBasis: "40%" },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radii.tile },
 });

@@ -76,7 +76,7 @@ export function BottomSheet({ title, onClose, isTall, children }: BottomSheetPro
             ]}
           >
             <View style={[styles.header, layout.row]}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label={t("common.close")} onPress={onClose} />

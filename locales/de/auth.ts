@@ -7,7 +7,7 @@ export const auth = {
   yourName: "Ihr Name",
   password: "Passwort",
   passwordHint: "Mindestens {{limit}} Zeichen",
-  joinWithCode: "Mit Einladungscode beitreten",
+  joinWithCode: "Mit Code beitreten",
   joinTitle: "Dem Team beitreten",
   join: "Beitreten",
   inviteCode: "Einladungscode",

@@ -31,9 +31,9 @@ export const team = {
     labelHint: "So unterscheiden Sie offene Einladungen",
     create: "Code erstellen",
     validUntil: "bis {{date}}",
-    instruction: "Die Person öffnet Lotwerk und tippt auf „Mit Einladungscode beitreten“.",
+    instruction: "Die Person öffnet Lotwerk und tippt auf „Mit Code beitreten“.",
     sharedText:
-      "{{companyName}} lädt Sie zu Lotwerk ein. Öffnen Sie die App, tippen Sie auf „Mit Einladungscode beitreten“ und geben Sie diesen Code ein:",
+      "{{companyName}} lädt Sie zu Lotwerk ein. Öffnen Sie die App, tippen Sie auf „Mit Code beitreten“ und geben Sie diesen Code ein:",
   },
   revoke: {
     action: "Einladung zurückziehen",

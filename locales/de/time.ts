@@ -66,7 +66,8 @@ export const time = {
   },
   hints: { break_too_short: "Pause zu kurz", day_too_long: "Über 10 Stunden" },
   hintRules: {
-    break_too_short: "Pflicht sind 30 Min. bei über 6 Std. und 45 Min. bei über 9 Std.",
+    break_too_short:
+      "Pflicht sind 30\u00a0Min. bei über 6\u00a0Std. und 45\u00a0Min. bei über 9\u00a0Std.",
     day_too_long: "Ein Arbeitstag darf höchstens 10 Stunden dauern.",
   },
   reminder: {

@@ -13,7 +13,7 @@ import { useProjectSummaries } from "./useSummaries";
 import {
   type Action,
   BottomBar,
-  Button,
+  ButtonRow,
   EmptyState,
   ListRow,
   MissingRecordScreen,
@@ -95,10 +95,7 @@ function ProjectCalcDocList({ projectId }: ProjectProps): ReactElement {
       />
       {isWritable && (
         <BottomBar>
-          <View style={layout.row}>
-            <Button {...quoteAction} variant="tonal" style={layout.fill} />
-            <Button {...invoiceAction} style={layout.fill} />
-          </View>
+          <ButtonRow buttons={[{ ...quoteAction, variant: "tonal" }, invoiceAction]} />
         </BottomBar>
       )}
       {isInvoiceSheetOpen && (

@@ -64,7 +64,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         </AppText>
         {!isNarrow && badges}
       </View>
-      <View style={layout.row}>
+      <View style={[layout.row, isNarrow && styles.badgeRow]}>
         <AppText variant="small" numberOfLines={1} style={layout.fill}>
           {contact && getLegalName(contact)}
         </AppText>
@@ -88,6 +88,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingBottom: spacing.md },
+  badgeRow: { marginVertical: 2 },
   address: { flexDirection: "row", alignItems: "center", gap: 2 },
   footer: { justifyContent: "flex-end", marginTop: 6 },
 });

@@ -51,7 +51,7 @@ export function FirstSyncScreen(): ReactElement {
             <AppText variant="caption" color="textSecondary">
               {t("sync.signedInAs")}
             </AppText>
-            <AppText variant="small" weight="medium" numberOfLines={2}>
+            <AppText variant="small" weight="medium">
               {email}
             </AppText>
           </View>
