@@ -1,16 +1,18 @@
-"""Works out what a table file changes in the stored rows. All of it runs in a worker process."""
+"""The two jobs that a worker process runs for a table: parsing it, and planning its changes."""
 
-from collections.abc import Callable
+import pickle
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
-from datetime import datetime
 from pathlib import Path
 
-from lotwerk.imports.catalog.merge import merge_catalog_items
-from lotwerk.imports.catalog.reader import read_catalog_items
-from lotwerk.imports.contacts.merge import merge_contacts
-from lotwerk.imports.contacts.reader import read_contacts
-from lotwerk.imports.schemas import ImportReport, TableOptions
-from lotwerk.imports.storage import StoredRows, serialize_batches
+from lotwerk.imports.schemas import ImportReport
+from lotwerk.imports.storage import Fields, StoredRows, serialize_batches
+from lotwerk.records.schemas import RecordCreate
+
+# Takes the file's content, and returns the payloads by row number.
+RowReader = Callable[[bytes, ImportReport], Mapping[int, RecordCreate]]
+# Takes the stored rows, `report` and `payloads`, and returns the new and the changed rows.
+RowMerger = Callable[..., list[Fields]]
 
 
 @dataclass(frozen=True)
@@ -20,35 +22,14 @@ class ImportPlan:
     json_batches: list[str]
 
 
-PlanBuilder = Callable[[Path, StoredRows], ImportPlan]
-
-
-def build_contact_plan(
-    path: Path,
-    stored_rows: StoredRows,
-    *,
-    options: TableOptions,
-    default_country_code: str,
-    now: datetime,
-) -> ImportPlan:
+def parse_file(read_rows: RowReader, path: Path) -> bytes:
+    """Return the input of `build_plan` pickled, so that the event loop passes it on unread."""
     report = ImportReport()
-    payloads = read_contacts(
-        path.read_bytes(), report, options=options, default_country_code=default_country_code
-    )
-    changed_rows = merge_contacts(
-        stored_rows.unpickle_rows(),
-        report=report,
-        payloads=payloads,
-        default_country_code=default_country_code,
-        now=now,
-    )
-    return ImportPlan(report, serialize_batches(changed_rows))
+    payloads = read_rows(path.read_bytes(), report)
+    return pickle.dumps((report, payloads))
 
 
-def build_catalog_plan(path: Path, stored_rows: StoredRows, *, options: TableOptions) -> ImportPlan:
-    report = ImportReport()
-    payloads = read_catalog_items(path.read_bytes(), report, options=options)
-    changed_rows = merge_catalog_items(
-        stored_rows.unpickle_rows(), report=report, payloads=payloads
-    )
+def build_plan(merge_rows: RowMerger, parsed_file: bytes, stored_rows: StoredRows) -> ImportPlan:
+    report, payloads = pickle.loads(parsed_file)
+    changed_rows = merge_rows(stored_rows.unpickle_rows(), report=report, payloads=payloads)
     return ImportPlan(report, serialize_batches(changed_rows))

@@ -12,9 +12,12 @@ from lotwerk.contacts.models import Contact
 from lotwerk.csv_export import CsvResponse, create_csv_response
 from lotwerk.fields import Language, ShortText
 from lotwerk.imports.catalog.export import build_catalog_table
+from lotwerk.imports.catalog.merge import merge_catalog_items
+from lotwerk.imports.catalog.reader import read_catalog_items
 from lotwerk.imports.contacts.export import build_contact_table
+from lotwerk.imports.contacts.merge import merge_contacts
+from lotwerk.imports.contacts.reader import read_contacts
 from lotwerk.imports.datanorm.merge import import_datanorm
-from lotwerk.imports.plans import build_catalog_plan, build_contact_plan
 from lotwerk.imports.schemas import ImportReport, TableOptions
 from lotwerk.imports.service import import_table
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
@@ -47,14 +50,22 @@ async def import_contacts(
     options: TableOptionsForm = None,
     is_dry_run: DryRunQuery = False,
 ) -> ImportReport:
-    build_plan = partial(
-        build_contact_plan,
-        options=options or TableOptions(),
-        default_country_code=company.country_code,
-        now=resources.get_current_time(),
-    )
     return await import_table(
-        resources, claims, file, model=Contact, build_plan=build_plan, is_dry_run=is_dry_run
+        resources,
+        claims,
+        file,
+        model=Contact,
+        read_rows=partial(
+            read_contacts,
+            options=options or TableOptions(),
+            default_country_code=company.country_code,
+        ),
+        merge_rows=partial(
+            merge_contacts,
+            default_country_code=company.country_code,
+            now=resources.get_current_time(),
+        ),
+        is_dry_run=is_dry_run,
     )
 
 
@@ -66,9 +77,14 @@ async def import_catalog_items(
     options: TableOptionsForm = None,
     is_dry_run: DryRunQuery = False,
 ) -> ImportReport:
-    build_plan = partial(build_catalog_plan, options=options or TableOptions())
     return await import_table(
-        resources, claims, file, model=CatalogItem, build_plan=build_plan, is_dry_run=is_dry_run
+        resources,
+        claims,
+        file,
+        model=CatalogItem,
+        read_rows=partial(read_catalog_items, options=options or TableOptions()),
+        merge_rows=merge_catalog_items,
+        is_dry_run=is_dry_run,
     )
 
 

@@ -2,8 +2,6 @@
 
 import asyncio
 import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from functools import partial
 from pathlib import Path
 from typing import BinaryIO
@@ -12,7 +10,7 @@ from anyio import CapacityLimiter, TemporaryDirectory
 from fastapi import UploadFile
 
 from lotwerk.auth.tokens import TokenClaims
-from lotwerk.imports.plans import ImportPlan, PlanBuilder
+from lotwerk.imports.plans import ImportPlan, RowMerger, RowReader, build_plan, parse_file
 from lotwerk.imports.schemas import ImportReport
 from lotwerk.imports.storage import StoredRows, load_fingerprint, load_rows, save_rows
 from lotwerk.records.company_lock import begin_write
@@ -31,17 +29,19 @@ def write_file(path: Path, content: BinaryIO) -> None:
         shutil.copyfileobj(content, output)
 
 
-@asynccontextmanager
-async def copy_to_temporary_file(upload: UploadFile) -> AsyncIterator[Path]:
-    """Give the upload a path, so that its content need not be pickled for the worker process."""
+async def parse_upload(read_rows: RowReader, upload: UploadFile) -> bytes:
+    # With a path, the content need not be pickled for the worker process.
     async with TemporaryDirectory() as directory:
         path = Path(directory, "upload")
         await asyncio.to_thread(write_file, path, upload.file)
-        yield path
+        job = partial(parse_file, read_rows, path)
+        return await run_in_worker(job, limiter=WORKER_PROCESS_LIMITER)
 
 
-async def plan_import(build_plan: PlanBuilder, path: Path, stored_rows: StoredRows) -> ImportPlan:
-    job = partial(build_plan, path, stored_rows)
+async def plan_import(
+    merge_rows: RowMerger, parsed_file: bytes, stored_rows: StoredRows
+) -> ImportPlan:
+    job = partial(build_plan, merge_rows, parsed_file, stored_rows)
     return await run_in_worker(job, limiter=WORKER_PROCESS_LIMITER)
 
 
@@ -51,20 +51,21 @@ async def import_table(
     upload: UploadFile,
     *,
     model: type[Record],
-    build_plan: PlanBuilder,
+    read_rows: RowReader,
+    merge_rows: RowMerger,
     is_dry_run: bool,
 ) -> ImportReport:
-    async with copy_to_temporary_file(upload) as path:
-        async with begin_read(resources, claims) as snapshot:
-            stored_rows = await load_rows(snapshot, model)
-        plan = await plan_import(build_plan, path, stored_rows)
-        if is_dry_run:
-            return plan.report
-
-        async with begin_write(resources, claims) as transaction:
-            # The role and the rows may have changed while the plan was built.
-            require_office(transaction.member)
-            if await load_fingerprint(transaction, model) != stored_rows.fingerprint:
-                plan = await plan_import(build_plan, path, await load_rows(transaction, model))
-            await save_rows(transaction, model, plan.json_batches)
+    parsed_file = await parse_upload(read_rows, upload)
+    async with begin_read(resources, claims) as snapshot:
+        stored_rows = await load_rows(snapshot, model)
+    plan = await plan_import(merge_rows, parsed_file, stored_rows)
+    if is_dry_run:
         return plan.report
+
+    async with begin_write(resources, claims) as transaction:
+        # The role and the rows may have changed while the plan was built.
+        require_office(transaction.member)
+        if await load_fingerprint(transaction, model) != stored_rows.fingerprint:
+            plan = await plan_import(merge_rows, parsed_file, await load_rows(transaction, model))
+        await save_rows(transaction, model, plan.json_batches)
+    return plan.report

@@ -49,8 +49,9 @@ def write_during_planning(monkeypatch):
 
 
 @pytest.mark.parametrize("target", ["contacts", "catalog-items"])
-def test_table_is_read_in_another_process(owner_client, monkeypatch, target):
-    forbid_call(monkeypatch, "lotwerk.imports.tables.read_grids")
+@pytest.mark.parametrize("function_name", ["tables.read_grids", "plans.serialize_batches"])
+def test_table_is_processed_in_another_process(owner_client, monkeypatch, target, function_name):
+    forbid_call(monkeypatch, f"lotwerk.imports.{function_name}")
 
     assert run_import(owner_client, target, TABLE)["createdCount"] == 1
 
