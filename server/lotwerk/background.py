@@ -8,7 +8,8 @@ import socketio
 
 from lotwerk.calcdocs.files import retry_unrendered_calcdocs
 from lotwerk.chat.sockets import emit_message
-from lotwerk.events.bus import Event, EventListener, EventName
+from lotwerk.events.bus import Event, EventName
+from lotwerk.events.listener import EventListener
 from lotwerk.events.sockets import broadcast_missed_changes, emit_changed, emit_session_ended
 from lotwerk.maintenance import delete_expired_data, run_periodically
 from lotwerk.resources import Resources

@@ -1,27 +1,19 @@
-"""Carries events between server processes through PostgreSQL's LISTEN and NOTIFY."""
+"""Publishes events to all server processes through PostgreSQL's NOTIFY."""
 
-import asyncio
-import logging
-from collections.abc import Awaitable, Callable
 from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-import asyncpg
 from pydantic import BaseModel
-from sqlalchemy import Select, Text, Uuid, bindparam, cast, func, make_url, select
+from sqlalchemy import Select, Text, Uuid, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lotwerk.auth.models import AuthSession
 from lotwerk.members.models import Member, Role
 from lotwerk.projects.models import Project
-from lotwerk.settings import Settings
-
-logger = logging.getLogger(__name__)
 
 CHANNEL_NAME = "lotwerk_events"
-RECONNECT_DELAY_SECONDS = 0.5
 # A NOTIFY payload is limited to 8,000 bytes, of which a session id takes 40.
 MAX_RECIPIENTS_PER_NOTIFICATION = 150
 
@@ -42,7 +34,7 @@ class Event(BaseModel):
     revision: int
     # The message, the ended session, or the project whose feed is the only one that changed.
     record_id: UUID | None = None
-    # The recipients, which `publish_event` fills in.
+    # The recipients, which the notify statement fills in.
     session_ids: list[str] = []
 
 
@@ -94,54 +86,3 @@ def build_notify_parameters(event: Event) -> dict[str, object]:
 async def publish_event(session: AsyncSession, event: Event) -> None:
     """Deliver `event` to every server process when the session's transaction commits."""
     await session.execute(get_notify_statement(event), build_notify_parameters(event))
-
-
-class EventListener:
-    """Passes published events to `on_event` in commit order, and reconnects after a failure."""
-
-    def __init__(
-        self,
-        settings: Settings,
-        *,
-        on_event: Callable[[Event], Awaitable[None]],
-        on_connect: Callable[[], Awaitable[None]],
-    ) -> None:
-        database_url = make_url(str(settings.database_url)).set(drivername="postgresql")
-        self._dsn = database_url.render_as_string(hide_password=False)
-        self._on_event = on_event
-        self._on_connect = on_connect
-        self._payloads: asyncio.Queue[str] = asyncio.Queue()
-
-    async def run_forever(self) -> None:
-        async with asyncio.TaskGroup() as task_group:
-            task_group.create_task(self._dispatch_events())
-            while True:
-                try:
-                    await self._listen_until_disconnected()
-                except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
-                    logger.warning("event listener is disconnected: %s", type(error).__name__)
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
-
-    async def _listen_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(self._dsn)
-        try:
-            disconnected = asyncio.Event()
-            connection.add_termination_listener(lambda _connection: disconnected.set())
-            await connection.add_listener(CHANNEL_NAME, self._enqueue_payload)
-            await self._on_connect()
-            await disconnected.wait()
-        finally:
-            connection.terminate()
-
-    def _enqueue_payload(
-        self, connection: object, process_id: int, channel: str, payload: object
-    ) -> None:
-        self._payloads.put_nowait(str(payload))
-
-    async def _dispatch_events(self) -> None:
-        while True:
-            payload = await self._payloads.get()
-            try:
-                await self._on_event(Event.model_validate_json(payload))
-            except Exception:
-                logger.exception("event delivery failed")
