@@ -29,6 +29,16 @@ NAMING_CONVENTION = {
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
 
+SESSION_SETTINGS = {
+    # The feeds read timestamps as JSON, which PostgreSQL formats in this time zone.
+    "timezone": "UTC",
+    # If a server's host vanishes during a write, PostgreSQL releases the company's lock after a
+    # minute, and not after the system's default of two hours.
+    "tcp_keepalives_idle": "30s",
+    "tcp_keepalives_interval": "10s",
+    "tcp_user_timeout": "60s",
+}
+
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
@@ -67,8 +77,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         # The most recently used connection has the statements prepared and planned.
         pool_use_lifo=True,
-        # The feeds read timestamps as JSON, which PostgreSQL formats in the `timezone`.
-        connect_args={"prepared_statement_cache_size": 300, "server_settings": {"timezone": "UTC"}},
+        connect_args={"prepared_statement_cache_size": 300, "server_settings": SESSION_SETTINGS},
         json_serializer=serialize_json,
         json_deserializer=pydantic_core.from_json,
         # Statement parameters are personal data and must not reach the log through an exception.
