@@ -1,4 +1,4 @@
-"""What a page of the company feed carries in addition to its changes."""
+"""Reads a page of the company feed, which carries more than its changes."""
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -16,7 +16,9 @@ from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
 from lotwerk.records.serialization import SchemaT, serialize_record
 from lotwerk.records.transactions import Transaction
-from lotwerk.sync.schemas import FeedPage
+from lotwerk.sync.cursor import Cursor
+from lotwerk.sync.feed import FeedState, build_page, read_feed_page
+from lotwerk.sync.schemas import FeedPage, FeedParameters
 
 SELECT_WORKER_PROJECTS = select(Project.id, Project.contact_id).where(
     build_role_visibility(Project, is_worker=True)
@@ -63,3 +65,21 @@ async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:
     projects = (await transaction.session.execute(SELECT_WORKER_PROJECTS, parameters)).all()
     page.visible_project_ids = [project.id for project in projects]
     page.visible_contact_ids = list({project.contact_id for project in projects})
+
+
+async def read_company_page(
+    transaction: Transaction, claims: TokenClaims, query: FeedParameters
+) -> FeedPage:
+    member, latest_revision = transaction.member, transaction.company.latest_revision
+    if query.cursor == Cursor(member.epoch, latest_revision).encode_token():
+        state = FeedState(member.epoch, member.is_worker, latest_revision, changes=[])
+        return build_page(state, limit=query.limit, is_reset=False)
+
+    connection = await transaction.session.connection()
+    page = await read_feed_page(connection, claims, query, project_id=None)
+    is_first_page = query.cursor is None or page.is_reset
+    if is_first_page and page.has_more:
+        await add_project_list_records(transaction, claims, page)
+    if member.is_worker:
+        await add_visible_ids(transaction, page)
+    return page

@@ -46,7 +46,10 @@ def build_role_condition(model: type[Record]) -> ColumnElement[bool]:
 
 
 def select_records(model: type[Record]) -> Select[*tuple[Any, ...]]:
-    """Select each row as JSON, which lets a union combine rows of all tables."""
+    """Select each row as JSON, which lets a union combine rows of all tables.
+
+    Access to the scope, such as project membership, is checked by `build_feed_query`.
+    """
     table = model.get_table()
     row_json = cast(func.row_to_json(table.table_valued()), Text)
     scope_column = model.project_id if issubclass(model, ProjectRecord) else model.company_id
@@ -78,6 +81,7 @@ def select_changes(scope_model: ScopeModel) -> Subquery:
     models = [
         model for model in READ_SCHEMAS if issubclass(model, ProjectRecord) == is_project_scope
     ]
+    # The union takes its column names from the deletions.
     changes = union_all(select_deletions(), *(select_records(model) for model in models))
     return changes.order_by(text("revision, record_id")).limit(ROW_LIMIT).subquery("changes")
 
