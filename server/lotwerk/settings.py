@@ -28,6 +28,14 @@ class DatabaseSettings(BaseSettings):
     database_url: PostgresDsn
     database_pool_size: PositiveInt = 16
 
+    @field_validator("database_url")
+    @classmethod
+    def reject_tls_parameters(cls, database_url: PostgresDsn) -> PostgresDsn:
+        """The engine and the event listener would need different ones."""
+        if any(name.startswith("ssl") for name, _value in database_url.query_params()):
+            raise ValueError("DATABASE_URL must have no TLS parameter; set PGSSLMODE instead")
+        return database_url
+
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr

@@ -35,6 +35,14 @@ def test_command_exits_on_weak_secret_with_several_workers(settings, pytestconfi
     assert b"SECRET_KEY must be a random string" in result.stderr
 
 
+@pytest.mark.parametrize("parameter", ["ssl=require", "sslmode=require"])
+def test_database_url_with_tls_parameter_is_refused(settings, parameter):
+    database_url = f"postgresql://localhost/lotwerk?{parameter}"
+
+    with pytest.raises(ValidationError, match="set PGSSLMODE"):
+        Settings(**settings.model_dump() | {"database_url": database_url})
+
+
 def test_smtp_url_with_another_scheme_is_refused(settings):
     with pytest.raises(ValidationError, match="'smtp' or 'smtps'"):
         Settings(**settings.model_dump() | {"smtp_url": "ssl://smtp.lotwerk.example"})

@@ -19,7 +19,8 @@ from lotwerk.fields import (
 )
 from lotwerk.records.schemas import OMITTED, RecordRead, RecordUpdate
 
-TIME_ZONE_NAMES = available_timezones()
+# PostgreSQL reads a name without a region, such as CET, as an offset without summer time.
+TIME_ZONE_NAMES = {name for name in available_timezones() if "/" in name} | {"UTC"}
 
 
 def validate_time_zone(time_zone: str) -> str:

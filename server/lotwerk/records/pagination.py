@@ -10,6 +10,7 @@ from pydantic import Field
 from sqlalchemy import bindparam
 
 from lotwerk.auth.tokens import TokenClaims
+from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.records.bulk_reads import ItemQuery, load_items, select_visible_items
 from lotwerk.records.models import ProjectRecord, Record
 from lotwerk.records.schemas import RecordRead
@@ -38,7 +39,11 @@ def build_page_query(
     statement = select_visible_items(model, schema)
     if has_cursor:
         statement = statement.where(model.id > bindparam("cursor"))
-    if has_project_id and issubclass(model, ProjectRecord):
+    if has_project_id:
+        if not issubclass(model, ProjectRecord):
+            raise InvalidInputError(
+                ErrorCode.VALIDATION_FAILED, f"{model.__name__} has no projectId to filter by"
+            )
         statement = statement.where(model.project_id == bindparam("project_id"))
     return statement.order_by(model.id).limit(bindparam("row_limit"))
 

@@ -47,6 +47,8 @@ def build_direct_insert(*, is_worker: bool) -> CTE:
 def defer_direct_insert(
     transaction: WriteTransaction, entry: TimeEntry, *, run_fallback: Callable[[], Awaitable[None]]
 ) -> None:
+    if transaction.deferred_insert is not None:
+        raise RuntimeError(f"time_entry_id={entry.id}: a write can defer only one insert")
     stamp_record(transaction, entry)
     values = {bound.key: getattr(entry, name) for name, bound in ENTRY_PARAMETERS.items()}
     transaction.deferred_insert = DeferredInsert(

@@ -59,7 +59,7 @@ class TimeEntry(ProjectRecord):
     kind: Mapped[TimeEntryKind]
     note: Mapped[str]
     long_duration_confirmed: Mapped[bool]
-    # True until a member enters the `end`. A timer start that arrives late may move such an end.
+    # True until a member edits the times. A timer start that arrives late may move such an end.
     is_end_automatic: Mapped[bool] = mapped_column(server_default=false())
     worked_seconds: Mapped[int | None] = mapped_column(
         BigInteger,

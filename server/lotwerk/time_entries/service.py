@@ -7,7 +7,7 @@ from lotwerk.projects.models import ProjectStatus
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import check_reference, get_writable_project, get_writable_record
 from lotwerk.records.transactions import WriteTransaction
-from lotwerk.records.writes import delete_record, insert_record, update_record
+from lotwerk.records.writes import DuplicateIdError, delete_record, insert_record, update_record
 from lotwerk.time_entries.direct_insert import defer_direct_insert
 from lotwerk.time_entries.models import TimeEntry, TimeEntrySource
 from lotwerk.time_entries.overlaps import check_overlap
@@ -37,6 +37,7 @@ def build_entry(transaction: WriteTransaction, payload: TimeEntryCreate) -> Time
 async def insert_checked_entry(
     transaction: WriteTransaction, entry: TimeEntry, *, payload: TimeEntryCreate
 ) -> None:
+    """A check that is added here for finished entries needs a condition in `direct_insert.py`."""
     project = await get_writable_project(transaction, entry.project_id)
     if entry.member_id != transaction.member.id:
         await check_reference(transaction, Member, entry.member_id)
@@ -59,6 +60,10 @@ async def insert_checked_entry(
 async def insert_time_entry(
     transaction: WriteTransaction, *, payload: TimeEntryCreate
 ) -> TimeEntry:
+    """A finished entry is inserted, or refused, only by the write's last statement."""
+    if payload.id == payload.replaced_entry_id:
+        # A feed page could end between the tombstone and the row, which would share a position.
+        raise DuplicateIdError
     entry = build_entry(transaction, payload)
     if entry.member_id != transaction.member.id:
         require_office(transaction.member)

@@ -112,6 +112,12 @@ def test_stored_response_is_not_sent_to_another_member(owner_client, worker_clie
     assert read_error(worker_client.post("/contacts", **request)) == (403, "forbidden")
 
 
+def test_list_without_projects_rejects_a_project_filter(owner_client):
+    response = owner_client.get("/contacts", params={"projectId": str(uuid4())})
+
+    assert read_error(response) == (422, "validation_failed")
+
+
 def test_list_pages_cover_each_record_once(owner_client):
     contact_ids = sorted(create_contact(owner_client)["id"] for _ in range(4))
 

@@ -178,6 +178,16 @@ def test_rejected_replacement_keeps_the_original(worker_client, bathroom, stairw
     assert list_records(worker_client, "/time-entries") == [entry]
 
 
+def test_entry_cannot_replace_itself(worker_client, bathroom):
+    entry_id = create_entry(worker_client, bathroom, "07:00", "12:00")["id"]
+
+    response = post_entry(
+        worker_client, bathroom, "07:00", "11:00", id=entry_id, replaced_entry_id=entry_id
+    )
+
+    assert read_error(response) == (409, "duplicate_id")
+
+
 def test_worker_cannot_replace_a_colleagues_entry(owner_client, worker_client, bathroom):
     entry = create_entry(owner_client, bathroom, "07:00", "12:00")
 
