@@ -12,12 +12,14 @@ from sqlalchemy import (
     ColumnElement,
     Integer,
     Select,
+    StatementLambdaElement,
     Subquery,
     Text,
     Uuid,
     bindparam,
     cast,
     func,
+    lambda_stmt,
     literal_column,
     null,
     select,
@@ -48,7 +50,7 @@ def build_role_condition(model: type[Record]) -> ColumnElement[bool]:
 def select_records(model: type[Record]) -> Select[*tuple[Any, ...]]:
     """Select each row as JSON, which lets a union combine rows of all tables.
 
-    Access to the scope, such as project membership, is checked by `build_feed_query`.
+    Access to the scope, such as project membership, is checked by `select_page`.
     """
     table = model.get_table()
     row_json = cast(func.row_to_json(table.table_valued()), Text)
@@ -86,8 +88,7 @@ def select_changes(scope_model: ScopeModel) -> Subquery:
     return changes.order_by(text("revision, record_id")).limit(ROW_LIMIT).subquery("changes")
 
 
-@cache
-def build_feed_query(scope_model: ScopeModel) -> Select[*tuple[Any, ...]]:
+def select_page(scope_model: ScopeModel) -> Select[*tuple[Any, ...]]:
     """Each row has the viewer's columns and one change. Without changes, there is one null row."""
     is_visible_scope = (
         (scope_model.id == SCOPE_ID)
@@ -104,3 +105,10 @@ def build_feed_query(scope_model: ScopeModel) -> Select[*tuple[Any, ...]]:
         .outerjoin(changes, has_access)
         .order_by(changes.c.revision, changes.c.record_id)
     )
+
+
+@cache
+def build_feed_query(scope_model: ScopeModel) -> StatementLambdaElement:
+    """A lambda has a short cache key. The plain statement's is hashed anew for each execution."""
+    statement = select_page(scope_model)
+    return lambda_stmt(lambda: statement, track_on=[scope_model])
