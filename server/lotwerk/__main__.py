@@ -30,6 +30,9 @@ def main() -> None:
         port=arguments.port,
         log_level="warning",
         server_header=False,
+        # Socket.IO has a heartbeat of its own, and its events are too small to compress.
+        ws_ping_interval=None,
+        ws_per_message_deflate=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
