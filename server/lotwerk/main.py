@@ -12,7 +12,6 @@ from fastapi.middleware.gzip import GZipMiddleware
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 from sqlalchemy.ext.asyncio import async_sessionmaker
-from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from lotwerk.background import run_background_tasks
 from lotwerk.body_limit import BodyLimitMiddleware
@@ -30,11 +29,7 @@ from lotwerk.routers import ROUTERS
 from lotwerk.settings import Settings
 
 GC_ALLOCATION_THRESHOLD = 50_000
-UNCOMPRESSED_TYPES = (
-    *DEFAULT_EXCLUDED_CONTENT_TYPES,
-    "application/pdf",
-    "application/octet-stream",
-)
+UNCOMPRESSED_TYPES = ("image/*", "application/pdf", "application/zip", "application/octet-stream")
 
 
 def add_middleware(app: FastAPI, settings: Settings) -> None:
@@ -95,6 +90,8 @@ def create_app(
         title="Lotwerk",
         version="1.1.0",
         lifespan=lifespan,
+        # No OpenTelemetry provider is configured, but FastAPI would look for one on each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
