@@ -23,4 +23,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+// This hook sets unused state one frame after a list's first layout, outside any `act` scope.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 jest.mock("socket.io-client", () => jest.requireActual("./fakes/socket"));
