@@ -1,4 +1,6 @@
 /** The browser preview: the same app as on a phone, with stand-ins for the device services. */
+import "./preview.css";
+
 import { registerRootComponent } from "expo";
 
 import { App } from "../App";
