@@ -137,3 +137,11 @@ def test_export_imports_again_unchanged(owner_client, other_company_client, lang
 
     [imported] = list_records(other_company_client, "/catalog-items")
     assert imported | {"id": item["id"]} == item
+
+
+def test_row_without_code_does_not_overwrite_item_of_coded_row(owner_client):
+    create_catalog_item(owner_client, code="F-1", name="Fliesen")
+
+    import_rows(owner_client, "F-1;Fliesen XL;qm;35\n;Fliesen;qm;10")
+
+    assert list_item_values(owner_client, "unitPrice") == ["10.00", "35.00"]

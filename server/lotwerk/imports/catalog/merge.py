@@ -1,7 +1,5 @@
 """Creates imported catalogue items, or updates the existing items that they are."""
 
-from uuid import UUID
-
 from lotwerk.catalog_items.schemas import CatalogItemCreate
 from lotwerk.catalog_items.service import (
     build_item_fields,
@@ -24,13 +22,14 @@ def merge_catalog_items(
 
     An item is identified by its code or, in a row without one, by its name, unit and trade.
     """
+    # An item that one row identifies by its code cannot be another row's match by name.
+    imported_codes = {payload.code for payload in payloads.values() if payload.code}
+    name_candidates = [item for item in items if item["code"] not in imported_codes]
     # Items without a code come last, so that they win a name that a coded item has too.
-    items_by_key = {
-        get_name_key(item): item for item in sorted(items, key=lambda item: not item["code"])
-    }
+    name_candidates.sort(key=lambda item: not item["code"])
+    items_by_key = {get_name_key(item): item for item in name_candidates}
     items_by_key |= {item["code"]: item for item in items if item["code"]}
-    # One row can name an item by its code, and another by its name.
-    changed_items: dict[UUID, Fields] = {}
+    changed_items: list[Fields] = []
     previous_keys: set[str] = set()
 
     for row_number, payload in payloads.items():
@@ -48,11 +47,11 @@ def merge_catalog_items(
                     imported, previous_formula=item["formula"], previous_unit=item["unit"]
                 )
                 item.update(imported, formula=formula)
-                changed_items[item["id"]] = item
+                changed_items.append(item)
         else:
-            changed_items[payload.id] = build_item_fields(payload)
+            changed_items.append(build_item_fields(payload))
             report.created_count += 1
         previous_keys.add(key)
 
     require_catalog_capacity(item_count=len(items) + report.created_count)
-    return list(changed_items.values())
+    return changed_items
