@@ -202,3 +202,13 @@ def test_error_cell_of_workbook_is_reported(owner_client):
     [skipped] = run_import(owner_client, "contacts", workbook)["skippedRows"]
 
     assert (skipped["column"], skipped["problem"]) == ("Telefon", "damaged_by_spreadsheet")
+
+
+def test_row_with_shared_email_is_matched_before_namesake_without_one(owner_client):
+    contact = create_contact(owner_client, name="Weber", email="w@post.example")
+
+    run_import(
+        owner_client, "contacts", "Name;E-Mail;Ort\nWeber;;Mainz\nWeber;w@post.example;Hanau"
+    )
+
+    assert owner_client.get(f"/contacts/{contact['id']}").json()["city"] == "Hanau"

@@ -28,11 +28,14 @@ def list_identifiers(fields: Fields) -> list[set[str]]:
     return [*texts, {get_phone_key(phone) for phone in fields["phones"]}]
 
 
-def is_same_contact(existing: Fields, imported: Fields) -> bool:
-    """Namesakes are one contact if they share an identifier, or if none can be compared."""
+def has_shared_identifier(existing: Fields, imported: Fields) -> bool:
     pairs = zip(list_identifiers(existing), list_identifiers(imported), strict=True)
-    overlaps = [bool(first & second) for first, second in pairs if first and second]
-    return any(overlaps) or not overlaps
+    return any(first & second for first, second in pairs)
+
+
+def has_no_comparable_identifier(existing: Fields, imported: Fields) -> bool:
+    pairs = zip(list_identifiers(existing), list_identifiers(imported), strict=True)
+    return not any(first and second for first, second in pairs)
 
 
 def list_changes(existing: Fields, imported: Fields) -> Fields:
@@ -51,13 +54,34 @@ def list_changes(existing: Fields, imported: Fields) -> Fields:
     return {name: value for name, value in merged.items() if value != existing[name]}
 
 
-def find_best_match(namesakes: list[Fields], fields: Fields) -> Fields | None:
-    matches = [contact for contact in namesakes if is_same_contact(contact, fields)]
+def find_best_match(candidates: list[Fields], fields: Fields) -> Fields | None:
     return max(
-        matches,
+        candidates,
         key=lambda contact: sum(contact[name] == value for name, value in fields.items()),
         default=None,
     )
+
+
+def match_rows(contacts: list[Fields], fields_by_row: dict[int, Fields]) -> dict[int, Fields]:
+    """Return the existing contacts by row number. A contact matches at most one row.
+
+    Namesakes are one contact if they share an identifier or, failing that, if none can be compared.
+    """
+    unmatched_by_name: defaultdict[str, list[Fields]] = defaultdict(list)
+    for existing in contacts:
+        unmatched_by_name[normalize_keyword(existing["name"])].append(existing)
+    contacts_by_row: dict[int, Fields] = {}
+
+    for is_match in (has_shared_identifier, has_no_comparable_identifier):
+        for row_number, fields in fields_by_row.items():
+            if row_number in contacts_by_row:
+                continue
+            namesakes = unmatched_by_name[normalize_keyword(fields["name"])]
+            candidates = [namesake for namesake in namesakes if is_match(namesake, fields)]
+            if contact := find_best_match(candidates, fields):
+                namesakes.remove(contact)
+                contacts_by_row[row_number] = contact
+    return contacts_by_row
 
 
 def merge_row(
@@ -83,18 +107,15 @@ def merge_contacts(
     now: datetime,
 ) -> list[Fields]:
     """Return the contacts that `payloads` create or change."""
-    unmatched_by_name: defaultdict[str, list[Fields]] = defaultdict(list)
-    for existing in contacts:
-        unmatched_by_name[normalize_keyword(existing["name"])].append(existing)
+    fields_by_row = {row_number: payload.model_dump() for row_number, payload in payloads.items()}
+    contacts_by_row = match_rows(contacts, fields_by_row)
     changed_contacts: list[Fields] = []
     previous_rows: set[str] = set()
 
     for row_number, payload in payloads.items():
-        fields, imported = payload.model_dump(), payload.model_dump(exclude_unset=True)
+        imported = payload.model_dump(exclude_unset=True)
         row_key = repr(imported)
-        namesakes = unmatched_by_name[normalize_keyword(payload.name)]
-        if contact := find_best_match(namesakes, fields):
-            namesakes.remove(contact)
+        if contact := contacts_by_row.get(row_number):
             if merged := merge_row(contact, report, row_number=row_number, imported=imported):
                 changed_contacts.append(merged)
         elif row_key in previous_rows:
@@ -105,7 +126,7 @@ def merge_contacts(
                 "is_business": bool(payload.company),
                 "created_at": now,
             }
-            changed_contacts.append(fields | defaults | imported)
+            changed_contacts.append(fields_by_row[row_number] | defaults | imported)
             report.created_count += 1
         previous_rows.add(row_key)
     return changed_contacts
