@@ -97,7 +97,8 @@ def read_workbook_grids(content: bytes) -> dict[str, Grid]:
                 grids[sheet.name] = [
                     [convert_worksheet_cell(value) for value in row] for row in rows
                 ]
-    except (BadZipFile, CalamineError):
+    # zipfile reports an unknown version and an undecodable member name with built-in errors.
+    except (BadZipFile, NotImplementedError, UnicodeDecodeError, CalamineError):
         raise UnreadableFileError(FileProblem.UNKNOWN_FORMAT) from None
     return grids
 

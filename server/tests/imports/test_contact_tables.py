@@ -4,6 +4,8 @@ from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_NOTE_LENGTH
 from tests.factories import create_contact, list_records, read_error
 from tests.imports.requests import ERROR_CELL, build_workbook, post_import, run_import
 
+ZIP_DIRECTORY_SIGNATURE = b"PK\x01\x02"
+ZIP_VERSION_OFFSET = 6
 CLEAN_CSV = """Name;Straße;PLZ;Ort
 Jürgen Müller;Königsbrücker Straße 5;01099;Dresden
 Bäckerei Groß;Große Bäckerstraße 2;21335;Lüneburg
@@ -212,3 +214,20 @@ def test_row_with_shared_email_is_matched_before_namesake_without_one(owner_clie
     )
 
     assert owner_client.get(f"/contacts/{contact['id']}").json()["city"] == "Hanau"
+
+
+def test_workbook_with_unsupported_zip_version_is_unreadable(owner_client):
+    workbook = bytearray(build_workbook(Liste=WORKBOOK_ROWS))
+    workbook[workbook.index(ZIP_DIRECTORY_SIGNATURE) + ZIP_VERSION_OFFSET] = 99
+
+    response = post_import(owner_client, "contacts", bytes(workbook))
+
+    assert read_error(response) == (422, "import_unreadable")
+
+
+def test_workbook_with_undecodable_member_name_is_unreadable(owner_client):
+    workbook = build_workbook(Büro=WORKBOOK_ROWS).replace("ü".encode(), b"\xff\xff")
+
+    response = post_import(owner_client, "contacts", workbook)
+
+    assert read_error(response) == (422, "import_unreadable")
