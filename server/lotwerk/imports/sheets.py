@@ -12,6 +12,7 @@ from python_calamine import CalamineError, CalamineWorkbook, CellError
 
 from lotwerk.imports.problems import FileProblem, UnreadableFileError
 from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_UNPACKED_ARCHIVE_BYTES
+from lotwerk.validation import require_count_within_limit
 
 # A worksheet's number and date cells keep their type.
 Cell = str | Decimal | date
@@ -23,6 +24,8 @@ DELIMITERS = ";\t,|"
 DELIMITER_SAMPLE_ROW_COUNT = 50
 # Leaves room for empty rows around MAX_IMPORT_ROWS filled ones.
 MAX_GRID_ROW_COUNT = 5 * MAX_IMPORT_ROWS
+# Counts empty cells too: one value in a distant column widens every row of its worksheet.
+MAX_WORKBOOK_CELL_COUNT = 250 * MAX_IMPORT_ROWS
 
 
 def decode_text(content: bytes) -> str:
@@ -84,6 +87,7 @@ def convert_worksheet_cell(value: object) -> Cell:
 
 def read_workbook_grids(content: bytes) -> dict[str, Grid]:
     grids: dict[str, Grid] = {}
+    cell_count = 0
     try:
         if content.startswith(ZIP_SIGNATURE):
             check_unpacked_size(ZipFile(io.BytesIO(content)))
@@ -91,6 +95,9 @@ def read_workbook_grids(content: bytes) -> dict[str, Grid]:
         for sheet_name in workbook.sheet_names:
             sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
             check_row_count(sheet.total_height, limit=MAX_GRID_ROW_COUNT)
+            # Despite their names, these are the zero-based indexes of the last row and column.
+            cell_count += (sheet.total_height + 1) * (sheet.total_width + 1)
+            require_count_within_limit("cell_count", cell_count, limit=MAX_WORKBOOK_CELL_COUNT)
             if sheet.height > 0:
                 # By default, calamine reads an error such as #NAME? as an empty cell.
                 rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)

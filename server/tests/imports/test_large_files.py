@@ -10,7 +10,7 @@ from lotwerk.imports.sheets import MAX_GRID_ROW_COUNT
 from lotwerk.imports.storage import BATCH_SIZE
 from lotwerk.input_limits import MAX_IMPORT_ROWS
 from tests.factories import create_catalog_item, create_contact, read_error
-from tests.imports.requests import build_zip, post_import, run_import
+from tests.imports.requests import build_workbook, build_zip, post_import, run_import
 
 TABLE = "Name;Einheit;Preis\nFuge;m;4"
 CONTACT_TABLE = "Name;Ort\nWeber;Mainz"
@@ -148,5 +148,14 @@ def test_excessive_articles_are_refused_before_parsing(owner_client, monkeypatch
     forbid_call(monkeypatch, "lotwerk.imports.datanorm.reader.parse_record")
 
     response = post_import(owner_client, "supplier-articles", content)
+
+    assert read_error(response) == (422, "limit_exceeded")
+
+
+def test_workbook_with_excessive_cell_range_is_refused(owner_client):
+    wide_row = ["Name"] * 5_000
+    workbook = build_workbook(Liste=[wide_row, *[["Weber"]] * 1_100])
+
+    response = post_import(owner_client, "contacts", workbook, is_dry_run=True)
 
     assert read_error(response) == (422, "limit_exceeded")
