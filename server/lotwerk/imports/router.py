@@ -5,7 +5,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form, Query, UploadFile
 from pydantic import Json
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from lotwerk.auth.tokens import TokenClaims
 from lotwerk.catalog_items.models import CatalogItem
 from lotwerk.companies.models import Company
 from lotwerk.contacts.models import Contact
@@ -23,7 +25,7 @@ from lotwerk.imports.service import import_table
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import begin_read
+from lotwerk.records.transactions import SELECT_MEMBER, SessionEndedError, begin_read
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["imports"])
@@ -34,6 +36,14 @@ async def authorize_import(resources: AppResources, claims: AccessClaims) -> Com
     async with begin_read(resources, claims) as transaction:
         require_office(transaction.member)
         return transaction.company
+
+
+async def reauthorize_import(session: AsyncSession, claims: TokenClaims) -> None:
+    """Check the session and the role again, which may have changed during a long import."""
+    member = await session.scalar(SELECT_MEMBER, {"session_id": claims.session_id})
+    if member is None:
+        raise SessionEndedError(claims)
+    require_office(member)
 
 
 ImportingCompany = Annotated[Company, Depends(authorize_import)]
@@ -91,6 +101,7 @@ async def import_catalog_items(
 @router.post("/imports/supplier-articles")
 async def import_supplier_articles(
     resources: AppResources,
+    claims: AccessClaims,
     company: ImportingCompany,
     file: UploadFile,
     supplier_name: Annotated[ShortText, Form(alias="supplierName")] = "",
@@ -104,6 +115,7 @@ async def import_supplier_articles(
             supplier_name=supplier_name,
             is_dry_run=is_dry_run,
         )
+        await reauthorize_import(session, claims)
         if not is_dry_run:
             await session.commit()
     return report
