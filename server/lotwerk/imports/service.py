@@ -57,6 +57,8 @@ async def import_table(
 ) -> ImportReport:
     parsed_file = await parse_upload(read_rows, upload)
     async with begin_read(resources, claims) as snapshot:
+        # The role may have changed while the file was parsed.
+        require_office(snapshot.member)
         stored_rows = await load_rows(snapshot, model)
     plan = await plan_import(merge_rows, parsed_file, stored_rows)
     if is_dry_run:

@@ -53,3 +53,14 @@ def test_revocation_during_datanorm_import_refuses_it(
     response = post_import(office_client, "supplier-articles", DATANORM_FILE)
 
     assert response.status_code == expected_status
+
+
+@parametrize_revocations
+def test_revocation_during_parsing_refuses_dry_run(
+    office_client, change_member_after, changes, expected_status
+):
+    change_member_after(service, "parse_upload", changes)
+
+    response = post_import(office_client, "contacts", CONTACT_TABLE, is_dry_run=True)
+
+    assert response.status_code == expected_status
