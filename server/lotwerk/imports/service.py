@@ -22,6 +22,8 @@ from lotwerk.workers import run_in_worker
 
 # With two, one large file does not delay the others. Rendering has a limiter of its own.
 WORKER_PROCESS_LIMITER = CapacityLimiter(2)
+# A plan that is repeated under the company lock must not queue behind other companies' files.
+REPEATED_PLAN_LIMITER = CapacityLimiter(1)
 
 
 def write_file(path: Path, content: BinaryIO) -> None:
@@ -39,10 +41,10 @@ async def parse_upload(read_rows: RowReader, upload: UploadFile) -> bytes:
 
 
 async def plan_import(
-    merge_rows: RowMerger, parsed_file: bytes, stored_rows: StoredRows
+    merge_rows: RowMerger, parsed_file: bytes, stored_rows: StoredRows, *, limiter: CapacityLimiter
 ) -> ImportPlan:
     job = partial(build_plan, merge_rows, parsed_file, stored_rows)
-    return await run_in_worker(job, limiter=WORKER_PROCESS_LIMITER)
+    return await run_in_worker(job, limiter=limiter)
 
 
 async def import_table(
@@ -60,7 +62,7 @@ async def import_table(
         # The role may have changed while the file was parsed.
         require_office(snapshot.member)
         stored_rows = await load_rows(snapshot, model)
-    plan = await plan_import(merge_rows, parsed_file, stored_rows)
+    plan = await plan_import(merge_rows, parsed_file, stored_rows, limiter=WORKER_PROCESS_LIMITER)
     if is_dry_run:
         return plan.report
 
@@ -68,6 +70,9 @@ async def import_table(
         # The role and the rows may have changed while the plan was built.
         require_office(transaction.member)
         if await load_fingerprint(transaction, model) != stored_rows.fingerprint:
-            plan = await plan_import(merge_rows, parsed_file, await load_rows(transaction, model))
+            current_rows = await load_rows(transaction, model)
+            plan = await plan_import(
+                merge_rows, parsed_file, current_rows, limiter=REPEATED_PLAN_LIMITER
+            )
         await save_rows(transaction, model, plan.json_batches)
     return plan.report

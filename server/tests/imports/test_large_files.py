@@ -1,6 +1,7 @@
 """A large file must neither stall other requests nor be parsed only to be refused."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import pytest
@@ -38,8 +39,8 @@ def write_during_planning(monkeypatch):
     pending_writes = []
     plan_import = service.plan_import
 
-    async def plan_and_write(*arguments):
-        plan = await plan_import(*arguments)
+    async def plan_and_write(*arguments, **options):
+        plan = await plan_import(*arguments, **options)
         if pending_writes:
             await asyncio.wait_for(asyncio.to_thread(pending_writes.pop()), WRITE_TIMEOUT_SECONDS)
         return plan
@@ -159,3 +160,26 @@ def test_workbook_with_excessive_cell_range_is_refused(owner_client):
     response = post_import(owner_client, "contacts", workbook, is_dry_run=True)
 
     assert read_error(response) == (422, "limit_exceeded")
+
+
+def test_repeated_plan_does_not_wait_for_other_imports(
+    anonymous_client, owner_client, write_during_planning
+):
+    limiter = service.WORKER_PROCESS_LIMITER
+    other_imports = [object() for _ in range(limiter.total_tokens)]
+    portal = anonymous_client.portal
+
+    def write_and_occupy_workers():
+        create_contact(owner_client, name="Adler")
+        for borrower in other_imports:
+            portal.call(limiter.acquire_on_behalf_of, borrower)
+
+    write_during_planning(write_and_occupy_workers)
+
+    with ThreadPoolExecutor() as executor:
+        report = executor.submit(run_import, owner_client, "contacts", CONTACT_TABLE)
+        try:
+            assert report.result(WRITE_TIMEOUT_SECONDS)["createdCount"] == 1
+        finally:
+            for borrower in other_imports:
+                portal.call(limiter.release_on_behalf_of, borrower)
