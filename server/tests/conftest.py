@@ -94,7 +94,11 @@ def sent_mails(resources):
 @pytest.fixture
 def threaded_workers(monkeypatch):
     """Run jobs in a thread, because a mock does not reach into a worker process."""
-    monkeypatch.setattr(to_process, "run_sync", to_thread.run_sync)
+
+    async def run_in_thread(function, *arguments, cancellable, limiter):
+        return await to_thread.run_sync(function, *arguments, limiter=limiter)
+
+    monkeypatch.setattr(to_process, "run_sync", run_in_thread)
 
 
 @pytest.fixture
