@@ -1,22 +1,11 @@
 """The last statement of every write, which makes its changes known to the phones."""
 
+from collections.abc import Collection
 from functools import cache
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    CTE,
-    Select,
-    Uuid,
-    any_,
-    bindparam,
-    cast,
-    func,
-    insert,
-    select,
-    true,
-    update,
-)
+from sqlalchemy import CTE, Select, bindparam, func, insert, select, true, update
 
 from lotwerk.events.bus import Event, EventName, build_notify_parameters, get_notify_statement
 from lotwerk.projects.models import Project
@@ -24,13 +13,9 @@ from lotwerk.records.models import StoredResponse
 from lotwerk.records.transactions import DeferredInsert, WriteTransaction, execute_plain_query
 
 PROJECTS = Project.get_table()
-# The subquery hides the array's length from PostgreSQL, which would otherwise plan each execution.
-PROJECT_IDS = select(bindparam("project_ids", type_=ARRAY(Uuid))).scalar_subquery()
-STAMP_PROJECTS = (
-    update(PROJECTS)
-    .where(PROJECTS.c.id == any_(cast(PROJECT_IDS, ARRAY(Uuid))))
-    .values(revision=bindparam("new_revision"))
-)
+STAMP_PROJECTS = update(PROJECTS).values(revision=bindparam("new_revision"))
+# For an array of ids, PostgreSQL's reusable plan would assume ten and may scan the whole table.
+STAMP_ONLY_PROJECT = STAMP_PROJECTS.where(PROJECTS.c.id == bindparam("only_project_id"))
 RESPONSES = StoredResponse.get_table()
 RESPONSE_PARAMETERS = {
     column.key: bindparam(f"response_{column.key}", type_=column.type)
@@ -47,7 +32,7 @@ def build_final_statement(
     If `inserted_rows` turns out empty, the statement has no effect and returns no row.
     """
     is_applied = true() if inserted_rows is None else select(inserted_rows).exists()
-    writes = [STAMP_PROJECTS.where(is_applied).cte()]
+    writes = [STAMP_ONLY_PROJECT.where(is_applied).cte()]
     if has_response:
         response = select(*RESPONSE_PARAMETERS.values()).where(is_applied)
         writes.append(insert(RESPONSES).from_select(list(RESPONSE_PARAMETERS), response).cte())
@@ -56,16 +41,18 @@ def build_final_statement(
     return select(notification_count).where(is_applied).add_cte(*writes)
 
 
+def get_only_id(ids: Collection[UUID | None]) -> UUID | None:
+    return next(iter(ids)) if len(ids) == 1 else None
+
+
 def build_changed_event(transaction: WriteTransaction) -> Event:
-    project_ids = list(transaction.changed_project_ids)
-    concerns_one_project = len(project_ids) == 1 and not transaction.has_company_changes
-    project_id = project_ids[0] if concerns_one_project else None
-    worker_ids = list(transaction.notified_worker_ids)
+    only_project_id = get_only_id(transaction.changed_project_ids)
+    project_id = None if transaction.has_company_changes else only_project_id
     return Event(
         name=EventName.CHANGED,
         company_id=transaction.company.id,
         project_id=project_id,
-        worker_id=worker_ids[0] if len(worker_ids) == 1 else None,
+        worker_id=get_only_id(transaction.notified_worker_ids),
         revision=transaction.revision,
         record_id=None if transaction.has_chat_message else project_id,
     )
@@ -91,10 +78,15 @@ async def execute_final_statement(
         **build_notify_parameters(event),
         **build_response_parameters(transaction.response),
         **(deferred_insert.parameters if deferred_insert else {}),
-        "project_ids": list(transaction.changed_project_ids),
+        "only_project_id": get_only_id(transaction.changed_project_ids),
         "new_revision": transaction.revision,
     }
     await transaction.session.flush()
+    if len(transaction.changed_project_ids) > 1:
+        stamp_projects = STAMP_PROJECTS.where(PROJECTS.c.id.in_(transaction.changed_project_ids))
+        await execute_plain_query(
+            transaction, stamp_projects, {"new_revision": transaction.revision}
+        )
     return (await execute_plain_query(transaction, statement, parameters)).first() is not None
 
 
