@@ -8,6 +8,7 @@ from lotwerk.files.store import purge_discarded_objects
 from lotwerk.records.company_lock import begin_write
 from lotwerk.records.dependencies import AccessClaims
 from lotwerk.records.permissions import require_owner
+from lotwerk.records.transactions import load_own_member
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["accounts"])
@@ -22,7 +23,7 @@ async def change_password(
     async with begin_write(resources, claims) as transaction:
         await replace_password(
             transaction.session,
-            transaction.member,
+            await load_own_member(transaction),
             password_hash=password_hash,
             kept_session_id=claims.session_id,
         )

@@ -17,7 +17,7 @@ from lotwerk.members.models import Member
 from lotwerk.members.service import deactivate_member
 from lotwerk.records.models import StoredResponse
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import WriteTransaction, begin_read
+from lotwerk.records.transactions import WriteTransaction, begin_read, load_own_member
 from lotwerk.records.writes import update_record
 from lotwerk.resources import FileStore, Resources
 
@@ -25,7 +25,7 @@ from lotwerk.resources import FileStore, Resources
 async def confirm_password(resources: Resources, claims: TokenClaims, *, password: str) -> None:
     """Raise a 403 for a wrong password. A 401 would tell the app that its session has ended."""
     async with begin_read(resources, claims) as transaction:
-        member = transaction.member
+        member = await load_own_member(transaction)
     await count_attempt(resources, AttemptKind.PASSWORD, email=str(member.email))
     if not await verify_password(resources.settings, password, member.password_hash):
         raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "password is wrong")
@@ -35,10 +35,9 @@ async def replace_email(
     transaction: WriteTransaction, *, email: str, kept_session_id: UUID
 ) -> None:
     """Set the sign-in address. A reset code that was mailed to the previous one must not work."""
-    await revoke_other_access(
-        transaction.session, transaction.member, kept_session_id=kept_session_id
-    )
-    await update_record(transaction, transaction.member, {"email": email})
+    member = await load_own_member(transaction)
+    await revoke_other_access(transaction.session, member, kept_session_id=kept_session_id)
+    await update_record(transaction, member, {"email": email})
     await flush_member(transaction.session)
 
 
@@ -47,7 +46,7 @@ async def erase_account(transaction: WriteTransaction, *, session_id: UUID) -> N
 
     The calling `session_id` is deleted without an event, because its phone signs out by itself.
     """
-    session, member = transaction.session, transaction.member
+    session, member = transaction.session, await load_own_member(transaction)
     await deactivate_member(transaction, member, kept_session_id=session_id)
     await session.execute(delete(AuthSession).filter_by(id=session_id))
     await session.execute(delete(StoredResponse).filter_by(member_id=member.id))
@@ -58,7 +57,7 @@ async def erase_account(transaction: WriteTransaction, *, session_id: UUID) -> N
 async def discard_company_objects(transaction: WriteTransaction, file_store: FileStore) -> None:
     """Discard by key prefix, which includes the objects of uploads that were never registered."""
     statement = insert(DiscardedObject).on_conflict_do_nothing()
-    async for objects in file_store.list_async(str(transaction.company.id)):
+    async for objects in file_store.list_async(str(transaction.company_id)):
         rows = [{"object_key": metadata["path"]} for metadata in objects]
         await transaction.session.execute(statement, rows)
 
@@ -72,4 +71,4 @@ async def erase_company(
         await revoke_sessions(transaction.session, member, kept_session_id=session_id)
     await reset_attempts(transaction.session, members)
     await discard_company_objects(transaction, file_store)
-    await transaction.session.execute(delete(Company).filter_by(id=transaction.company.id))
+    await transaction.session.execute(delete(Company).filter_by(id=transaction.company_id))

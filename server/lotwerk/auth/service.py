@@ -11,7 +11,7 @@ from lotwerk.auth.throttling import AttemptKind, count_attempt, reset_attempts
 from lotwerk.companies.models import Company
 from lotwerk.errors import ConflictError, ErrorCode, UnauthorizedError
 from lotwerk.members.models import Member, Role
-from lotwerk.records.transactions import WriteTransaction
+from lotwerk.records.transactions import create_write_transaction
 from lotwerk.resources import Resources
 from lotwerk.step_templates.service import create_default_step_templates
 
@@ -56,7 +56,8 @@ async def register_company(resources: Resources, *, payload: SignUpRequest) -> S
         session.add(company)
         await session.flush()
         await insert_member(session, owner)
-        await create_default_step_templates(WriteTransaction(session, owner, company, now))
+        transaction = await create_write_transaction(session, owner, company, now=now)
+        await create_default_step_templates(transaction, language=company.language)
         return start_session(resources, session, owner)
 
 

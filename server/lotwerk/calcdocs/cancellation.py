@@ -10,7 +10,7 @@ from lotwerk.calcdocs.queries import get_unsettled_invoice, reject_cancelled_inv
 from lotwerk.companies.numbering import get_company_date, take_next_number
 from lotwerk.records.queries import find_visible_records, get_writable_project
 from lotwerk.records.serialization import serialize_record
-from lotwerk.records.transactions import WriteTransaction
+from lotwerk.records.transactions import WriteTransaction, load_company
 from lotwerk.records.writes import insert_records, update_record
 from lotwerk.schemas import ApiModel
 
@@ -65,19 +65,20 @@ def copy_to_draft(
 
 async def build_cancellation(transaction: WriteTransaction, invoice: CalcDocContent) -> CalcDoc:
     """Reuse the original's parties. Its texts have been printed once, so they cannot fail now."""
+    company = await load_company(transaction)
     negated = negate_amounts(invoice)
     reference = invoice.model_dump(include={"number", "issue_date"})
     cancellation = copy_to_draft(transaction, negated, draft_id=uuid4())
     cancellation.invoice_type = InvoiceType.CANCELLATION
     cancellation.opening_text = cancellation.closing_text = ""
     cancellation.status = CalcDocStatus.FINAL
-    cancellation.number = await take_next_number(transaction, invoice.kind)
+    cancellation.number = await take_next_number(transaction, company, invoice.kind)
     cancellation.issue_date = get_company_date(transaction)
     cancellation.finalised_by = transaction.member.id
     snapshot = negated.snapshot.model_dump(exclude={"transferred_amount"})
     cancellation.snapshot = snapshot | {"original": reference}
     cancellation.amount_due = negated.amount_due
-    cancellation.logo_ref = transaction.company.logo_ref
+    cancellation.logo_ref = company.logo_ref
     return cancellation
 
 

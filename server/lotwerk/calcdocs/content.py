@@ -21,6 +21,7 @@ from lotwerk.calcdocs.totals import (
     require_amount_in_range,
     sum_amounts,
 )
+from lotwerk.companies.models import Company
 from lotwerk.companies.numbering import get_company_date
 from lotwerk.contacts.models import Contact
 from lotwerk.fields import Money
@@ -79,8 +80,9 @@ async def list_prepayments(transaction: Transaction, draft: CalcDoc) -> list[Pre
     return prepayments
 
 
-def resolve_dates(transaction: Transaction, draft: CalcDoc) -> dict[str, date | None]:
-    company = transaction.company
+def resolve_dates(
+    transaction: Transaction, draft: CalcDoc, company: Company
+) -> dict[str, date | None]:
     issue_date = get_company_date(transaction)
     if draft.kind is CalcDocKind.QUOTE:
         valid_until = draft.valid_until or issue_date + timedelta(company.quote_validity_days)
@@ -90,12 +92,12 @@ def resolve_dates(transaction: Transaction, draft: CalcDoc) -> dict[str, date | 
 
 
 async def resolve_draft_content(
-    transaction: Transaction, draft: CalcDoc, project: Project
+    transaction: Transaction, draft: CalcDoc, project: Project, company: Company
 ) -> CalcDocContent:
     contact = await get_visible_record(transaction, Contact, project.contact_id)
     transferred_payments = await list_payments_to_transfer(transaction, draft)
     snapshot = CalcDocSnapshot(
-        seller=Seller.model_validate(transaction.company),
+        seller=Seller.model_validate(company),
         buyer=Buyer.model_validate(contact),
         site=NamedAddress.model_validate(project),
         quote=await find_reference(transaction, draft.quote_id),
@@ -108,9 +110,9 @@ async def resolve_draft_content(
     return CalcDocContent.model_validate(
         {
             **dict(serialize_record(transaction, CalcDocRead, draft)),
-            **resolve_dates(transaction, draft),
+            **resolve_dates(transaction, draft, company),
             "snapshot": snapshot,
             "amount_due": amount_due,
-            "logo_ref": transaction.company.logo_ref,
+            "logo_ref": company.logo_ref,
         }
     )

@@ -12,7 +12,7 @@ from lotwerk.companies.models import Company
 from lotwerk.errors import ConflictError, ErrorCode, InvalidInputError
 from lotwerk.money import calculate_line_total
 from lotwerk.records.queries import get_visible_record
-from lotwerk.records.transactions import WriteTransaction
+from lotwerk.records.transactions import WriteTransaction, load_company
 from lotwerk.records.writes import insert_record, update_record
 from lotwerk.validation import require_ordered_dates
 
@@ -81,7 +81,7 @@ async def insert_draft(transaction: WriteTransaction, *, payload: CalcDocCreate)
             CalcDoc.kind == CalcDocKind.QUOTE,
             CalcDoc.status == CalcDocStatus.FINAL,
         )
-    defaults = get_company_defaults(transaction.company, payload.kind)
+    defaults = get_company_defaults(await load_company(transaction), payload.kind)
     fields = defaults | payload.model_dump(exclude={"lines"}, exclude_none=True)
     draft = CalcDoc(**fields, lines=[], status=CalcDocStatus.DRAFT, created_at=transaction.now)
     await replace_lines(transaction, draft, payload.lines)

@@ -23,7 +23,12 @@ from lotwerk.records.company_lock import lock_company
 from lotwerk.records.permissions import require_office
 from lotwerk.records.publishing import publish_changes
 from lotwerk.records.queries import get_visible_record
-from lotwerk.records.transactions import WriteTransaction, begin_read
+from lotwerk.records.transactions import (
+    WriteTransaction,
+    begin_read,
+    create_write_transaction,
+    load_company,
+)
 from lotwerk.records.writes import insert_record, update_record
 from lotwerk.resources import Resources
 
@@ -51,7 +56,9 @@ async def render_preview(resources: Resources, claims: TokenClaims, *, calcdoc_i
         draft = await get_visible_record(transaction, CalcDoc, calcdoc_id)
         require_draft(draft)
         project = await get_visible_record(transaction, Project, draft.project_id)
-        content = await resolve_draft_content(transaction, draft, project)
+        content = await resolve_draft_content(
+            transaction, draft, project, await load_company(transaction)
+        )
     logo = await load_logo(resources, content, company_id=claims.company_id)
     return await render_letter(content, logo=logo)
 
@@ -104,7 +111,7 @@ async def create_owner_transaction(
     """Write as an owner: the member who finalised may have lost that permission since."""
     select_owners = select(Member).filter_by(company_id=company.id, role=Role.OWNER)
     owner = (await session.scalars(select_owners.limit(1))).one()
-    return WriteTransaction(session, owner, company, resources.get_current_time())
+    return await create_write_transaction(session, owner, company, now=resources.get_current_time())
 
 
 async def store_final_files(resources: Resources, calcdoc_id: UUID) -> None:

@@ -58,7 +58,7 @@ async def store_message(transaction: WriteTransaction, payload: ChatMessageCreat
     await insert_record(transaction, message)
     event = Event(
         name=EventName.MESSAGE,
-        company_id=transaction.company.id,
+        company_id=transaction.company_id,
         project_id=project.id,
         revision=transaction.revision,
         record_id=message.id,

@@ -33,7 +33,7 @@ def derive_submission_fields(transaction: Transaction, fields: dict[str, Any]) -
 async def reject_foreign_files(transaction: Transaction, report: DailyReport) -> None:
     """Raise if a photo's file belongs outside the project. It need not have been uploaded yet."""
     statement = select(FileLink.file_ref).where(
-        FileLink.company_id == transaction.company.id,
+        FileLink.company_id == transaction.company_id,
         FileLink.file_ref.in_(report.list_file_refs()),
         FileLink.project_id.is_distinct_from(report.project_id),
     )

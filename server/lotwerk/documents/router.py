@@ -56,7 +56,7 @@ async def update_document(
     document = await get_editable_document(transaction, document_id)
     if payload.is_office_only and not document.is_office_only:
         require_office(transaction.member)
-        withdraw_from_workers(transaction, document)
+        await withdraw_from_workers(transaction, document)
     await update_record(transaction, document, payload.get_changes())
     return serialize_record(transaction, DocumentRead, document)
 

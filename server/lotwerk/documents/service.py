@@ -2,6 +2,7 @@ from uuid import UUID
 
 from lotwerk.documents.models import Document
 from lotwerk.errors import ConflictError, ErrorCode
+from lotwerk.records.company_lock import take_next_revision
 from lotwerk.records.models import Tombstone
 from lotwerk.records.queries import get_visible_record
 from lotwerk.records.transactions import WriteTransaction
@@ -18,7 +19,7 @@ async def get_editable_document(transaction: WriteTransaction, document_id: UUID
     return document
 
 
-def withdraw_from_workers(transaction: WriteTransaction, document: Document) -> None:
+async def withdraw_from_workers(transaction: WriteTransaction, document: Document) -> None:
     """Make workers' phones drop `document`. Call it before the update that restricts it.
 
     Every feed reports a deletion. The update follows in a revision of its own, which restores the
@@ -26,11 +27,11 @@ def withdraw_from_workers(transaction: WriteTransaction, document: Document) -> 
     """
     transaction.session.add(
         Tombstone(
-            company_id=transaction.company.id,
+            company_id=transaction.company_id,
             revision=transaction.revision,
             record_id=document.id,
             table_name=Document.__tablename__,
             scope_id=document.project_id,
         )
     )
-    transaction.company.latest_revision += 1
+    await take_next_revision(transaction)

@@ -83,7 +83,7 @@ class ExportContents:
 async def find_company_files(
     transaction: Transaction, *conditions: ColumnElement[bool]
 ) -> Sequence[StoredFile]:
-    statement = select(StoredFile).filter_by(company_id=transaction.company.id).where(*conditions)
+    statement = select(StoredFile).filter_by(company_id=transaction.company_id).where(*conditions)
     return (await transaction.session.scalars(statement)).all()
 
 
@@ -92,7 +92,7 @@ async def list_company_contents(transaction: Transaction) -> ExportContents:
         ExportTable(model, schema, build_visibility(model, transaction.member))
         for model, schema in RECORD_SCHEMAS.items()
     ]
-    is_own_supplier = Supplier.company_id == transaction.company.id
+    is_own_supplier = Supplier.company_id == transaction.company_id
     is_own_article = SupplierArticle.supplier_id.in_(select(Supplier.id).where(is_own_supplier))
     tables.append(ExportTable(Supplier, SupplierRead, is_own_supplier))
     tables.append(ExportTable(SupplierArticle, ExportedSupplierArticle, is_own_article))

@@ -33,7 +33,7 @@ def get_owner_model(link: FileLink) -> type[Record]:
 
 
 async def find_file_links(transaction: Transaction, file_ref: UUID) -> Sequence[FileLink]:
-    statement = select(FileLink).filter_by(company_id=transaction.company.id, file_ref=file_ref)
+    statement = select(FileLink).filter_by(company_id=transaction.company_id, file_ref=file_ref)
     return (await transaction.session.scalars(statement)).all()
 
 
@@ -41,7 +41,7 @@ async def find_stored_files(
     transaction: Transaction, file_refs: Iterable[UUID]
 ) -> Sequence[StoredFile]:
     statement = select(StoredFile).where(
-        StoredFile.company_id == transaction.company.id, StoredFile.file_ref.in_(file_refs)
+        StoredFile.company_id == transaction.company_id, StoredFile.file_ref.in_(file_refs)
     )
     return (await transaction.session.scalars(statement)).all()
 
@@ -53,7 +53,7 @@ async def has_file_access(transaction: Transaction, file_ref: UUID) -> bool:
     """
     links = await find_file_links(transaction, file_ref)
     if not links:
-        stored_file = await transaction.session.get(StoredFile, (transaction.company.id, file_ref))
+        stored_file = await transaction.session.get(StoredFile, (transaction.company_id, file_ref))
         return stored_file is None or stored_file.uploaded_by == transaction.member.id
     for link in links:
         model = get_owner_model(link)
@@ -63,7 +63,7 @@ async def has_file_access(transaction: Transaction, file_ref: UUID) -> bool:
 
 
 async def get_visible_file(transaction: Transaction, file_ref: UUID) -> StoredFile:
-    stored_file = await transaction.session.get(StoredFile, (transaction.company.id, file_ref))
+    stored_file = await transaction.session.get(StoredFile, (transaction.company_id, file_ref))
     if stored_file is None or not await has_file_access(transaction, file_ref):
         raise FileRefNotFoundError(file_ref)
     return stored_file
@@ -86,7 +86,7 @@ async def link_files(
             raise FileRefNotFoundError(file_ref)
         transaction.session.add(
             FileLink(
-                company_id=transaction.company.id,
+                company_id=transaction.company_id,
                 file_ref=file_ref,
                 table_name=record.__tablename__,
                 record_id=record.id,
@@ -106,7 +106,7 @@ async def link_files(
 
 async def unlink_files(transaction: WriteTransaction, *conditions: ColumnElement[bool]) -> None:
     """Delete the company's links that match `conditions`, and the files left without an owner."""
-    company_id = transaction.company.id
+    company_id = transaction.company_id
     statement = delete(FileLink).where(FileLink.company_id == company_id, *conditions)
     file_refs = set(await transaction.session.scalars(statement.returning(FileLink.file_ref)))
     if file_refs:

@@ -21,7 +21,7 @@ async def register_file(transaction: WriteTransaction, stored_file: StoredFile) 
         transaction.has_discarded_files = True
         return
 
-    stored_file.company_id = transaction.company.id
+    stored_file.company_id = transaction.company_id
     stored_file.uploaded_by = transaction.member.id
     stored_file.uploaded_at = transaction.now
     transaction.session.add(stored_file)

@@ -5,9 +5,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form, Query, UploadFile
 from pydantic import Json
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from lotwerk.auth.tokens import TokenClaims
 from lotwerk.catalog_items.models import CatalogItem
 from lotwerk.companies.models import Company
 from lotwerk.contacts.models import Contact
@@ -25,7 +23,7 @@ from lotwerk.imports.service import import_table
 from lotwerk.records.dependencies import AccessClaims, OfficeSnapshot
 from lotwerk.records.permissions import require_office
 from lotwerk.records.queries import find_visible_records
-from lotwerk.records.transactions import SELECT_MEMBER, SessionEndedError, begin_read
+from lotwerk.records.transactions import begin_read, load_company, load_viewer
 from lotwerk.resources import AppResources
 
 router = APIRouter(tags=["imports"])
@@ -35,15 +33,7 @@ async def authorize_import(resources: AppResources, claims: AccessClaims) -> Com
     """Check the role before the file is parsed, without holding a transaction meanwhile."""
     async with begin_read(resources, claims) as transaction:
         require_office(transaction.member)
-        return transaction.company
-
-
-async def reauthorize_import(session: AsyncSession, claims: TokenClaims) -> None:
-    """Check the session and the role again, which may have changed during a long import."""
-    member = await session.scalar(SELECT_MEMBER, {"session_id": claims.session_id})
-    if member is None:
-        raise SessionEndedError(claims)
-    require_office(member)
+        return await load_company(transaction)
 
 
 ImportingCompany = Annotated[Company, Depends(authorize_import)]
@@ -115,7 +105,8 @@ async def import_supplier_articles(
             supplier_name=supplier_name,
             is_dry_run=is_dry_run,
         )
-        await reauthorize_import(session, claims)
+        # The session and the role may have changed during a long import.
+        require_office(await load_viewer(await session.connection(), claims))
         if not is_dry_run:
             await session.commit()
     return report

@@ -63,7 +63,7 @@ async def save_rows(
         literal_column(f"NULL::{table.name}"), cast(bindparam("batch", type_=Text), JSONB)
     ).table_valued(*column_names)
     stamp = {
-        "company_id": literal(transaction.company.id),
+        "company_id": literal(transaction.company_id),
         "revision": literal(transaction.revision, table.c.revision.type),
     }
     values = select(*(stamp.get(name, rows.c[name]) for name in column_names))

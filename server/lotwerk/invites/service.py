@@ -15,7 +15,7 @@ from lotwerk.members.models import Member, Role
 from lotwerk.records.company_lock import lock_company
 from lotwerk.records.permissions import require_office, require_owner
 from lotwerk.records.publishing import publish_changes
-from lotwerk.records.transactions import Transaction, WriteTransaction
+from lotwerk.records.transactions import Transaction, WriteTransaction, create_write_transaction
 from lotwerk.resources import Resources
 
 INVITE_LIFETIME = timedelta(days=14)
@@ -25,7 +25,7 @@ def select_open_invites(transaction: Transaction) -> Select[Invite]:
     """Select the redeemable invites for the roles that the member may invite."""
     statement = (
         select(Invite)
-        .filter_by(company_id=transaction.company.id, used_at=None)
+        .filter_by(company_id=transaction.company_id, used_at=None)
         .where(Invite.expires_at > transaction.now)
         .order_by(Invite.expires_at.desc())
     )
@@ -39,7 +39,7 @@ async def issue_invite(transaction: WriteTransaction, *, payload: InviteCreate) 
         require_owner(transaction.member)
     code = generate_code()
     invite = Invite(
-        company_id=transaction.company.id,
+        company_id=transaction.company_id,
         code_hash=hash_code(code),
         role=payload.role,
         label=payload.label,
@@ -84,5 +84,5 @@ async def register_member(resources: Resources, *, payload: JoinRequest) -> Sess
             password_hash=password_hash,
         )
         await insert_member(session, member)
-        await publish_changes(WriteTransaction(session, member, company, now))
+        await publish_changes(await create_write_transaction(session, member, company, now=now))
         return start_session(resources, session, member)

@@ -24,7 +24,3 @@ class Member(Record):
     password_hash: Mapped[str | None]
     # Part of every feed cursor. A new value makes the member's phones reload their replicas.
     epoch: Mapped[UUID] = mapped_column(default=uuid4)
-
-    @property
-    def is_worker(self) -> bool:
-        return self.role is Role.WORKER

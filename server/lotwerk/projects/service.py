@@ -50,7 +50,7 @@ async def resolve_member_ids(transaction: WriteTransaction, member_ids: list[UUI
 
 async def insert_project(transaction: WriteTransaction, *, payload: ProjectCreate) -> Project:
     # Both ids name a feed's scope.
-    if payload.id == transaction.company.id:
+    if payload.id == transaction.company_id:
         raise ConflictError(ErrorCode.DUPLICATE_ID, f"id={payload.id} is the company's id")
     project = Project(
         **payload.model_dump(exclude={"steps", "member_ids"}),

@@ -14,7 +14,8 @@ from fastapi.routing import APIRoute
 from lotwerk.auth.tokens import TokenClaims
 from lotwerk.members.models import Member
 from lotwerk.records.models import StoredResponse
-from lotwerk.records.transactions import SELECT_MEMBER, WriteTransaction
+from lotwerk.records.transactions import WriteTransaction
+from lotwerk.records.viewer import SELECT_VIEWER
 from lotwerk.resources import Resources
 
 STORED_RESPONSE_LIFETIME = timedelta(days=90)
@@ -48,7 +49,7 @@ async def raise_if_repeated(
     resources: Resources, claims: TokenClaims, *, idempotency_key: str
 ) -> None:
     statement = (
-        SELECT_MEMBER.join(StoredResponse, StoredResponse.member_id == Member.id)
+        SELECT_VIEWER.join(StoredResponse, StoredResponse.member_id == Member.id)
         .where(StoredResponse.idempotency_key == idempotency_key)
         .with_only_columns(StoredResponse, maintain_column_froms=True)
     )

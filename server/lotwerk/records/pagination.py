@@ -14,7 +14,7 @@ from lotwerk.errors import ErrorCode, InvalidInputError
 from lotwerk.records.bulk_reads import ItemQuery, load_items, select_visible_items
 from lotwerk.records.models import ProjectRecord, Record
 from lotwerk.records.schemas import RecordRead
-from lotwerk.records.transactions import connect_autocommit, require_session
+from lotwerk.records.transactions import connect_autocommit, load_viewer
 from lotwerk.resources import Resources
 from lotwerk.schemas import ApiModel
 
@@ -75,7 +75,8 @@ async def load_page(
             row_limit=query.limit + 1,
         )
         if not items:
-            await require_session(connection, claims)
+            # Tells an empty page from an ended session.
+            await load_viewer(connection, claims)
     next_cursor = items[query.limit - 1]["id"] if len(items) > query.limit else None
     page = {"items": items[: query.limit], "nextCursor": next_cursor}
     return Response(pydantic_core.to_json(page), media_type="application/json")

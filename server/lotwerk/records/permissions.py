@@ -5,21 +5,22 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, select
 
 from lotwerk.errors import ErrorCode, ForbiddenError
-from lotwerk.members.models import Member, Role
+from lotwerk.members.models import Role
 from lotwerk.projects.models import Project
 from lotwerk.records.models import MemberId, ProjectRecord, Record
+from lotwerk.records.viewer import Viewer
 
 # Placeholders for the member on whose behalf a prebuilt statement runs.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 VIEWER_COMPANY_ID = bindparam("viewer_company_id", type_=Uuid())
 
 
-def require_office(member: Member) -> None:
+def require_office(member: Viewer) -> None:
     if member.is_worker:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={member.role}, expected owner or office")
 
 
-def require_owner(member: Member) -> None:
+def require_owner(member: Viewer) -> None:
     if member.role is not Role.OWNER:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={member.role}, expected owner")
 
@@ -46,11 +47,11 @@ def build_role_visibility(
     return in_company & build_worker_visibility(model, member_id) if is_worker else in_company
 
 
-def build_viewer_parameters(member: Member) -> dict[str, object]:
+def build_viewer_parameters(member: Viewer) -> dict[str, object]:
     return {VIEWER_ID.key: member.id, VIEWER_COMPANY_ID.key: member.company_id}
 
 
-def build_visibility(model: type[Record], member: Member) -> ColumnElement[bool]:
+def build_visibility(model: type[Record], member: Viewer) -> ColumnElement[bool]:
     """Return the condition that every query for `model` on behalf of `member` must include."""
     return build_role_visibility(
         model, is_worker=member.is_worker, member_id=member.id, company_id=member.company_id

@@ -10,7 +10,7 @@ from sqlalchemy import CTE, Select, bindparam, func, insert, select, true, updat
 from lotwerk.events.bus import Event, EventName, build_notify_parameters, get_notify_statement
 from lotwerk.projects.models import Project
 from lotwerk.records.models import StoredResponse
-from lotwerk.records.transactions import DeferredInsert, WriteTransaction, execute_plain_query
+from lotwerk.records.transactions import DeferredInsert, WriteTransaction
 
 PROJECTS = Project.get_table()
 STAMP_PROJECTS = update(PROJECTS).values(revision=bindparam("new_revision"))
@@ -50,7 +50,7 @@ def build_changed_event(transaction: WriteTransaction) -> Event:
     project_id = None if transaction.has_company_changes else only_project_id
     return Event(
         name=EventName.CHANGED,
-        company_id=transaction.company.id,
+        company_id=transaction.company_id,
         project_id=project_id,
         worker_id=get_only_id(transaction.notified_worker_ids),
         revision=transaction.revision,
@@ -84,10 +84,8 @@ async def execute_final_statement(
     await transaction.session.flush()
     if len(transaction.changed_project_ids) > 1:
         stamp_projects = STAMP_PROJECTS.where(PROJECTS.c.id.in_(transaction.changed_project_ids))
-        await execute_plain_query(
-            transaction, stamp_projects, {"new_revision": transaction.revision}
-        )
-    return (await execute_plain_query(transaction, statement, parameters)).first() is not None
+        await transaction.connection.execute(stamp_projects, {"new_revision": transaction.revision})
+    return (await transaction.connection.execute(statement, parameters)).first() is not None
 
 
 async def publish_changes(transaction: WriteTransaction) -> None:

@@ -2,10 +2,10 @@
 
 from typing import TypeVar
 
-from lotwerk.members.models import Member
 from lotwerk.records.models import Record
 from lotwerk.records.schemas import RecordRead
 from lotwerk.records.transactions import Transaction
+from lotwerk.records.viewer import Viewer
 
 SchemaT = TypeVar("SchemaT", bound=RecordRead)
 
@@ -14,7 +14,7 @@ def clear_office_fields(item: SchemaT) -> SchemaT:
     return item.model_copy(update=dict.fromkeys(item.OFFICE_ONLY_FIELDS))
 
 
-def redact_office_fields(member: Member, item: SchemaT) -> SchemaT:
+def redact_office_fields(member: Viewer, item: SchemaT) -> SchemaT:
     return clear_office_fields(item) if item.OFFICE_ONLY_FIELDS and member.is_worker else item
 
 

@@ -4,35 +4,43 @@ from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any
+from typing import Self
 from uuid import UUID
 
-from sqlalchemy import CTE, CursorResult, Executable, bindparam, select
+from sqlalchemy import CTE
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from lotwerk.auth.models import AuthSession
 from lotwerk.auth.tokens import TokenClaims
 from lotwerk.companies.models import Company
 from lotwerk.errors import ErrorCode, UnauthorizedError
 from lotwerk.members.models import Member
 from lotwerk.records.models import StoredResponse
+from lotwerk.records.viewer import SELECT_VIEWER, SELECT_VIEWER_AND_COMPANY, Viewer, ViewerRow
 from lotwerk.resources import Resources
-
-# Every request runs these statements, so they are built once.
-SELECT_MEMBER = (
-    select(Member).join(AuthSession).where(AuthSession.id == bindparam("session_id"), Member.active)
-)
-SELECT_MEMBER_AND_COMPANY = SELECT_MEMBER.add_columns(Company).join(
-    Company, Company.id == Member.company_id
-)
 
 
 @dataclass
 class Transaction:
     session: AsyncSession
-    member: Member
-    company: Company
+    # The session's connection. Its statements skip the ORM, so they flush no pending changes.
+    connection: AsyncConnection
+    member: Viewer
+    # The company's latest revision. In a write, it is the revision that the changes get.
+    revision: int
+    time_zone: str
     now: datetime
+
+    @property
+    def company_id(self) -> UUID:
+        return self.member.company_id
+
+    @classmethod
+    def from_row(
+        cls, session: AsyncSession, connection: AsyncConnection, row: ViewerRow, *, now: datetime
+    ) -> Self:
+        member_id, company_id, role, epoch, revision, time_zone = row
+        viewer = Viewer(member_id, company_id, role, epoch)
+        return cls(session, connection, viewer, revision, time_zone, now)
 
 
 @dataclass(frozen=True)
@@ -61,9 +69,16 @@ class WriteTransaction(Transaction):
     has_chat_message: bool = False
     has_discarded_files: bool = False
 
-    @property
-    def revision(self) -> int:
-        return self.company.latest_revision
+
+async def create_write_transaction(
+    session: AsyncSession, member: Member, company: Company, *, now: datetime
+) -> WriteTransaction:
+    """Write as a `member` who has not signed in. The `company` must be locked or new."""
+    viewer = Viewer(member.id, company.id, member.role, member.epoch)
+    connection = await session.connection()
+    return WriteTransaction(
+        session, connection, viewer, company.latest_revision, company.time_zone, now
+    )
 
 
 class SessionEndedError(UnauthorizedError):
@@ -78,12 +93,14 @@ class SessionEndedError(UnauthorizedError):
 async def begin_read(resources: Resources, claims: TokenClaims) -> AsyncIterator[Transaction]:
     """Open a transaction whose queries all see the same committed revisions."""
     async with resources.session_factory.begin() as session:
-        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        result = await session.execute(SELECT_MEMBER_AND_COMPANY, {"session_id": claims.session_id})
-        row = result.first()
+        connection = await session.connection(
+            execution_options={"isolation_level": "REPEATABLE READ"}
+        )
+        parameters = {"session_id": claims.session_id}
+        row = (await connection.execute(SELECT_VIEWER_AND_COMPANY, parameters)).first()
         if row is None:
             raise SessionEndedError(claims)
-        yield Transaction(session, row.Member, row.Company, resources.get_current_time())
+        yield Transaction.from_row(session, connection, row, now=resources.get_current_time())
 
 
 @asynccontextmanager
@@ -93,13 +110,17 @@ async def connect_autocommit(resources: Resources) -> AsyncIterator[AsyncConnect
         yield await connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
-async def require_session(connection: AsyncConnection, claims: TokenClaims) -> None:
-    if await connection.scalar(SELECT_MEMBER, {"session_id": claims.session_id}) is None:
+async def load_viewer(connection: AsyncConnection, claims: TokenClaims) -> Viewer:
+    """Raise if the session has ended."""
+    row = (await connection.execute(SELECT_VIEWER, {"session_id": claims.session_id})).first()
+    if row is None:
         raise SessionEndedError(claims)
+    return Viewer(*row)
 
 
-async def execute_plain_query(
-    transaction: Transaction, statement: Executable, parameters: Mapping[str, object]
-) -> CursorResult[*tuple[Any, ...]]:
-    """Run a query for columns without the ORM, whose result processing is slow for many rows."""
-    return await (await transaction.session.connection()).execute(statement, parameters)
+async def load_company(transaction: Transaction) -> Company:
+    return await transaction.session.get_one(Company, transaction.company_id)
+
+
+async def load_own_member(transaction: Transaction) -> Member:
+    return await transaction.session.get_one(Member, transaction.member.id)

@@ -24,7 +24,7 @@ def mark_scope_changed(transaction: WriteTransaction, record: Record) -> UUID:
         transaction.notified_worker_ids.update(record.list_worker_ids() or [None])
         return record.project_id
     transaction.has_company_changes = True
-    return transaction.company.id
+    return transaction.company_id
 
 
 def stamp_record(transaction: WriteTransaction, record: Record) -> None:
@@ -46,7 +46,7 @@ async def insert_records(transaction: WriteTransaction, records: Sequence[Record
     ):
         raise DuplicateIdError
     for record in records:
-        record.company_id = transaction.company.id
+        record.company_id = transaction.company_id
         stamp_record(transaction, record)
     transaction.session.add_all(records)
     try:
@@ -83,7 +83,7 @@ async def delete_records(transaction: WriteTransaction, records: Sequence[Record
     model = type(records[0])
     transaction.session.add_all(
         Tombstone(
-            company_id=transaction.company.id,
+            company_id=transaction.company_id,
             revision=transaction.revision,
             record_id=record.id,
             table_name=model.__tablename__,

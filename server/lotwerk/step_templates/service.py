@@ -1,4 +1,5 @@
 from lotwerk.errors import ConflictError, ErrorCode
+from lotwerk.fields import Language
 from lotwerk.records.queries import count_visible_records, find_visible_records
 from lotwerk.records.transactions import Transaction, WriteTransaction
 from lotwerk.records.writes import insert_records
@@ -6,9 +7,11 @@ from lotwerk.step_templates.defaults import DEFAULT_STEP_TITLES
 from lotwerk.step_templates.models import StepTemplate
 
 
-async def create_default_step_templates(transaction: WriteTransaction) -> None:
+async def create_default_step_templates(
+    transaction: WriteTransaction, *, language: Language
+) -> None:
     templates = [
-        StepTemplate(trade=trade, titles=titles_by_language[transaction.company.language])
+        StepTemplate(trade=trade, titles=titles_by_language[language])
         for trade, titles_by_language in DEFAULT_STEP_TITLES.items()
     ]
     await insert_records(transaction, templates)

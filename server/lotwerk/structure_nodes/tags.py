@@ -21,7 +21,7 @@ async def resolve_node_tag(
         await check_project_reference(transaction, StructureNode, node_id, project_id=project_id)
     except RecordNotFoundError:
         tombstone = select(Tombstone).filter_by(
-            company_id=transaction.company.id,
+            company_id=transaction.company_id,
             scope_id=project_id,
             table_name=StructureNode.__tablename__,
             record_id=node_id,

@@ -13,7 +13,7 @@ router = APIRouter(tags=["supplier-articles"])
 @router.get("/suppliers")
 async def list_suppliers(transaction: OfficeSnapshot) -> list[SupplierRead]:
     statement = (
-        select(Supplier).filter_by(company_id=transaction.company.id).order_by(Supplier.name)
+        select(Supplier).filter_by(company_id=transaction.company_id).order_by(Supplier.name)
     )
     return [
         SupplierRead.model_validate(row) for row in await transaction.session.scalars(statement)

@@ -15,7 +15,7 @@ from lotwerk.records.bulk_reads import load_items, select_visible_items
 from lotwerk.records.models import Record
 from lotwerk.records.permissions import build_role_visibility, build_viewer_parameters
 from lotwerk.records.serialization import SchemaT, serialize_record
-from lotwerk.records.transactions import Transaction
+from lotwerk.records.transactions import Transaction, load_company
 from lotwerk.sync.cursor import Cursor
 from lotwerk.sync.feed import FeedState, build_page, read_feed_page
 from lotwerk.sync.schemas import FeedPage, FeedParameters
@@ -47,9 +47,11 @@ async def add_project_list_records(
     """
     is_open = Project.closed_at.is_(None)
     open_project = select(Project.id).where(Project.contact_id == Contact.id, is_open)
-    connection = await transaction.session.connection()
+    connection = transaction.connection
     records = page.records
-    records.companies = [serialize_record(transaction, CompanyRead, transaction.company)]
+    records.companies = [
+        serialize_record(transaction, CompanyRead, await load_company(transaction))
+    ]
     records.members = await load_validated_items(connection, claims, Member, MemberRead)
     records.projects += await load_validated_items(
         connection, claims, Project, ProjectRead, is_open
@@ -62,7 +64,7 @@ async def add_project_list_records(
 async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:
     """Tell a worker's phone what to keep: losing access to a record leaves no tombstone."""
     parameters = build_viewer_parameters(transaction.member)
-    projects = (await transaction.session.execute(SELECT_WORKER_PROJECTS, parameters)).all()
+    projects = (await transaction.connection.execute(SELECT_WORKER_PROJECTS, parameters)).all()
     page.visible_project_ids = [project.id for project in projects]
     page.visible_contact_ids = list({project.contact_id for project in projects})
 
@@ -70,13 +72,12 @@ async def add_visible_ids(transaction: Transaction, page: FeedPage) -> None:
 async def read_company_page(
     transaction: Transaction, claims: TokenClaims, query: FeedParameters
 ) -> FeedPage:
-    member, latest_revision = transaction.member, transaction.company.latest_revision
+    member, latest_revision = transaction.member, transaction.revision
     if query.cursor == Cursor(member.epoch, latest_revision).encode_token():
         state = FeedState(member.epoch, member.is_worker, latest_revision, changes=[])
         return build_page(state, limit=query.limit, is_reset=False)
 
-    connection = await transaction.session.connection()
-    page = await read_feed_page(connection, claims, query, project_id=None)
+    page = await read_feed_page(transaction.connection, claims, query, project_id=None)
     is_first_page = query.cursor is None or page.is_reset
     if is_first_page and page.has_more:
         await add_project_list_records(transaction, claims, page)

@@ -53,7 +53,7 @@ async def reject_overlap(transaction: Transaction, overlapped_entry: TimeEntry |
     """Raise an error that names `overlapped_entry`, if there is one."""
     if overlapped_entry is None:
         return
-    time_zone = ZoneInfo(transaction.company.time_zone)
+    time_zone = ZoneInfo(transaction.time_zone)
     visible_projects = await find_visible_records(
         transaction, Project, Project.id == overlapped_entry.project_id
     )

@@ -20,7 +20,7 @@ def build_entry(transaction: WriteTransaction, payload: TimeEntryCreate) -> Time
     default_source = TimeEntrySource.MANUAL if payload.end else TimeEntrySource.TIMER
     return TimeEntry(
         id=payload.id,
-        company_id=transaction.company.id,
+        company_id=transaction.company_id,
         project_id=payload.project_id,
         member_id=payload.member_id or transaction.member.id,
         start=payload.start or transaction.now,

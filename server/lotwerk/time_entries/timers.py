@@ -55,7 +55,7 @@ async def stop_previous_timer(
     This also applies in a closed project, because refusing it would refuse the new timer.
     """
     statement = select(TimeEntry).where(
-        TimeEntry.company_id == transaction.company.id,
+        TimeEntry.company_id == transaction.company_id,
         TimeEntry.member_id == new_timer.member_id,
         TimeEntry.end.is_(None) | TimeEntry.is_end_automatic,
         TimeEntry.start == previous.start,
@@ -75,7 +75,7 @@ async def find_later_timer_start(
 ) -> datetime | None:
     has_run = (TimeEntry.source == TimeEntrySource.TIMER) & (TimeEntry.start <= transaction.now)
     statement = select(func.min(TimeEntry.start)).where(
-        TimeEntry.company_id == transaction.company.id,
+        TimeEntry.company_id == transaction.company_id,
         TimeEntry.member_id == timer.member_id,
         TimeEntry.start > timer.start,
         TimeEntry.end.is_(None) | has_run,

@@ -84,7 +84,7 @@ async def load_exported_entries(
 async def load_entry_rows(
     transaction: Transaction, export_filter: EvaluationExportFilter
 ) -> CsvRows:
-    time_zone = ZoneInfo(transaction.company.time_zone)
+    time_zone = ZoneInfo(transaction.time_zone)
     rows = [
         (
             entry.start_date,

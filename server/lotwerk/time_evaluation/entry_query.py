@@ -47,7 +47,7 @@ IS_EVALUATED = build_entry_condition(bindparam("time_zone", type_=Text()))
 
 def build_start_date(transaction: Transaction) -> Label[date]:
     """Return the day to which an entry belongs: that of its start in the company's time zone."""
-    local_start = func.timezone(transaction.company.time_zone, TimeEntry.start)
+    local_start = func.timezone(transaction.time_zone, TimeEntry.start)
     return cast(local_start, Date).label("start_date")
 
 
@@ -70,8 +70,7 @@ async def query_entries(
     transaction: Transaction, statement: Select[*tuple[Any, ...]], entry_filter: EvaluationFilter
 ) -> Result[*tuple[Any, ...]]:
     """Run a `statement` that has the condition `IS_EVALUATED` on the entries of `entry_filter`."""
-    company = transaction.company
-    parameters = build_filter_parameters(entry_filter, company_id=company.id)
+    parameters = build_filter_parameters(entry_filter, company_id=transaction.company_id)
     return await transaction.session.execute(
-        statement, parameters | {"time_zone": company.time_zone}
+        statement, parameters | {"time_zone": transaction.time_zone}
     )
