@@ -19,6 +19,9 @@ from lotwerk.letters.unprintable import report_unprintable_character
 
 TEMPLATE_PATH = Path(__file__).with_name("letter.typ")
 FONT_PACKAGES = ("fontpkg_inter", "manimgx_fonts")
+# ASCII, Latin-1 and Latin Extended-A. Text of only these characters needs no trial rendering.
+LATIN_CODE_POINTS = [*range(0x20, 0x7F), *range(0xA0, 0x180)]
+PRINTABLE_CHARACTERS = {*map(chr, LATIN_CODE_POINTS), *"–—−’„“”›•…€"}
 
 # A pool of its own, so that a burst of documents cannot occupy the threads that hash passwords.
 RENDER_POOL = ThreadPoolExecutor(max_workers=os.cpu_count(), thread_name_prefix="typst")
@@ -53,10 +56,10 @@ async def render_letter(content: CalcDocContent, *, logo: bytes | None) -> bytes
 
 
 async def require_printable(content: CalcDocContent) -> None:
-    """Render `content` as a trial, and raise `UnprintableCharacterError` for a missing glyph.
-
-    Laying out table rows takes most of the time, so one row carries the words of all lines.
-    """
+    """Raise `UnprintableCharacterError` for a missing glyph, which a trial rendering finds."""
+    if PRINTABLE_CHARACTERS.issuperset(content.model_dump_json()):
+        return
+    # Laying out table rows takes most of the time, so one row carries the words of all lines.
     words = (
         word for line in content.lines for word in f"{line.name} {line.description}".split(" ")
     )

@@ -8,6 +8,7 @@ from pypdf import PdfReader
 
 from lotwerk.fields import Language
 from lotwerk.letters import images
+from lotwerk.letters.renderer import PRINTABLE_CHARACTERS
 from lotwerk.letters.texts import load_texts
 from tests.calcdocs.factories import (
     BUSINESS_CUSTOMER,
@@ -68,6 +69,15 @@ def test_pasted_text_is_printed(owner_client, project):
     text = read_pdf_text(owner_client, issue_invoice(owner_client, project, lines=lines))
 
     assert "Danke 👍 • Grundieren • Streichen" in text
+
+
+@pytest.mark.parametrize("separator", ["", " ", "\n"])
+def test_characters_that_skip_the_trial_rendering_are_printable(owner_client, project, separator):
+    opening_text = separator.join(sorted(PRINTABLE_CHARACTERS))
+
+    quote = issue_quote(owner_client, project, opening_text=opening_text)
+
+    assert "ž" in read_pdf_text(owner_client, quote)
 
 
 def test_unbroken_name_wraps_over_several_lines(owner_client, project):
