@@ -90,6 +90,8 @@ export const imports = {
   fileProblem_broken_quoting:
     "In Zeile {{row}} steht ein Anführungszeichen falsch oder wird nicht geschlossen.",
   fileProblem_too_many_rows: "Die Datei hat mehr als {{limit}} Zeilen. Bitte aufteilen.",
+  fileProblem_too_many_cells:
+    "Die Datei hat zu viele Zellen, meist wegen eines Werts weit rechts oder unterhalb der Tabelle. Bitte nur die Tabelle in eine neue Datei kopieren.",
   fileProblem_archive_too_large: "Entpackt ist die Datei größer als die erlaubten 1 GB.",
   fileProblem_not_datanorm: "Das ist keine DATANORM-Datei der Version 4 oder 5.",
   fileProblem_not_euro: "Die Preise sind in {{currency}}. Nur Euro-Preise lassen sich importieren.",

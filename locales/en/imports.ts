@@ -88,6 +88,8 @@ export const imports = {
   fileProblem_no_rows: "The file is empty.",
   fileProblem_broken_quoting: "A quotation mark in row {{row}} is misplaced or never closed.",
   fileProblem_too_many_rows: "The file has more than {{limit}} rows. Split it into several.",
+  fileProblem_too_many_cells:
+    "The file has too many cells, usually because of a value far to the right of the table or below it. Copy only the table into a new file.",
   fileProblem_archive_too_large: "Unpacked, the file is larger than the limit of 1 GB.",
   fileProblem_not_datanorm: "This is not a DATANORM file of version 4 or 5.",
   fileProblem_not_euro: "The prices are in {{currency}}. Only euros can be imported.",

@@ -10,6 +10,7 @@ class FileProblem(StrEnum):
     NO_ROWS = auto()
     BROKEN_QUOTING = auto()
     TOO_MANY_ROWS = auto()
+    TOO_MANY_CELLS = auto()
     ARCHIVE_TOO_LARGE = auto()
     NOT_DATANORM = auto()
     NOT_EURO = auto()

@@ -2,17 +2,19 @@
 
 import csv
 import io
+import zlib
 from datetime import date
 from decimal import Decimal
 from itertools import accumulate, islice
+from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
 import charset_normalizer
 from python_calamine import CalamineError, CalamineWorkbook, CellError
 
+from lotwerk.imports.cell_ranges import check_cell_count, check_xlsx_cell_count
 from lotwerk.imports.problems import FileProblem, UnreadableFileError
 from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_UNPACKED_ARCHIVE_BYTES
-from lotwerk.validation import require_count_within_limit
 
 # A worksheet's number and date cells keep their type.
 Cell = str | Decimal | date
@@ -20,12 +22,12 @@ Grid = list[list[Cell]]
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# zipfile reports encryption, unknown compression and most damage with built-in errors.
+ZIP_ERRORS = (BadZipFile, zlib.error, RuntimeError, EOFError, OSError, ValueError)
 DELIMITERS = ";\t,|"
 DELIMITER_SAMPLE_ROW_COUNT = 50
 # Leaves room for empty rows around MAX_IMPORT_ROWS filled ones.
 MAX_GRID_ROW_COUNT = 5 * MAX_IMPORT_ROWS
-# Counts empty cells too: one value in a distant column widens every row of its worksheet.
-MAX_WORKBOOK_CELL_COUNT = 250 * MAX_IMPORT_ROWS
 
 
 def decode_text(content: bytes) -> str:
@@ -85,27 +87,37 @@ def convert_worksheet_cell(value: object) -> Cell:
     return value if isinstance(value, date) else str(value)
 
 
+def check_zipped_workbook(content: bytes) -> None:
+    try:
+        with ZipFile(io.BytesIO(content)) as archive:
+            check_unpacked_size(archive)
+            check_xlsx_cell_count(archive)
+    # The XML parser reports an unknown encoding with a LookupError.
+    except (*ZIP_ERRORS, ParseError, LookupError):
+        raise UnreadableFileError(FileProblem.UNKNOWN_FORMAT) from None
+
+
 def read_workbook_grids(content: bytes) -> dict[str, Grid]:
+    if content.startswith(ZIP_SIGNATURE):
+        check_zipped_workbook(content)
     grids: dict[str, Grid] = {}
     cell_count = 0
     try:
-        if content.startswith(ZIP_SIGNATURE):
-            check_unpacked_size(ZipFile(io.BytesIO(content)))
         workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
         for sheet_name in workbook.sheet_names:
             sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
             check_row_count(sheet.total_height, limit=MAX_GRID_ROW_COUNT)
             # Despite their names, these are the zero-based indexes of the last row and column.
             cell_count += (sheet.total_height + 1) * (sheet.total_width + 1)
-            require_count_within_limit("cell_count", cell_count, limit=MAX_WORKBOOK_CELL_COUNT)
+            # Covers the formats other than XLSX, and cells without a reference.
+            check_cell_count(cell_count)
             if sheet.height > 0:
                 # By default, calamine reads an error such as #NAME? as an empty cell.
                 rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)
                 grids[sheet.name] = [
                     [convert_worksheet_cell(value) for value in row] for row in rows
                 ]
-    # zipfile reports an unknown version and an undecodable member name with built-in errors.
-    except (BadZipFile, NotImplementedError, UnicodeDecodeError, CalamineError):
+    except CalamineError:
         raise UnreadableFileError(FileProblem.UNKNOWN_FORMAT) from None
     return grids
 

@@ -49,18 +49,29 @@ def build_relationships_xml(type_name, targets):
     return f"<Relationships>{entries}</Relationships>"
 
 
+def build_rows_xml(rows):
+    return "".join(f"<row>{''.join(map(build_cell_xml, row))}</row>" for row in rows)
+
+
 def build_workbook(**rows_by_sheet):
-    sheets = "".join(
-        f'<sheet name="{name}" r:id="r{index}"/>' for index, name in enumerate(rows_by_sheet)
+    return build_workbook_from_xml(
+        **{name: build_rows_xml(rows) for name, rows in rows_by_sheet.items()}
     )
-    targets = [f"worksheets/{name}.xml" for name in rows_by_sheet]
+
+
+def build_workbook_from_xml(**rows_xml_by_sheet):
+    sheets = "".join(
+        f'<sheet name="{name}" r:id="r{index}"/>' for index, name in enumerate(rows_xml_by_sheet)
+    )
+    targets = [f"worksheets/{name}.xml" for name in rows_xml_by_sheet]
     namespaces = f'xmlns="{SPREADSHEET_NAMESPACE}" xmlns:r="{RELATIONSHIP_NAMESPACE}"'
     files = {
         "_rels/.rels": build_relationships_xml("officeDocument", ["xl/workbook.xml"]),
         "xl/workbook.xml": f"<workbook {namespaces}><sheets>{sheets}</sheets></workbook>",
         "xl/_rels/workbook.xml.rels": build_relationships_xml("worksheet", targets),
     }
-    for target, rows in zip(targets, rows_by_sheet.values(), strict=True):
-        rows_xml = "".join(f"<row>{''.join(map(build_cell_xml, row))}</row>" for row in rows)
-        files[f"xl/{target}"] = f"<worksheet><sheetData>{rows_xml}</sheetData></worksheet>"
+    for target, rows_xml in zip(targets, rows_xml_by_sheet.values(), strict=True):
+        files[f"xl/{target}"] = (
+            f"<worksheet {namespaces}><sheetData>{rows_xml}</sheetData></worksheet>"
+        )
     return build_zip(files)

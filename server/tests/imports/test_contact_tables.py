@@ -2,7 +2,13 @@ import pytest
 
 from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_NOTE_LENGTH
 from tests.factories import create_contact, list_records, read_error
-from tests.imports.requests import ERROR_CELL, build_workbook, post_import, run_import
+from tests.imports.requests import (
+    ERROR_CELL,
+    build_workbook,
+    build_workbook_from_xml,
+    post_import,
+    run_import,
+)
 
 ZIP_DIRECTORY_SIGNATURE = b"PK\x01\x02"
 ZIP_VERSION_OFFSET = 6
@@ -229,5 +235,11 @@ def test_workbook_with_undecodable_member_name_is_unreadable(owner_client):
     workbook = build_workbook(Büro=WORKBOOK_ROWS).replace("ü".encode(), b"\xff\xff")
 
     response = post_import(owner_client, "contacts", workbook)
+
+    assert read_error(response) == (422, "import_unreadable")
+
+
+def test_workbook_with_malformed_worksheet_is_unreadable(owner_client):
+    response = post_import(owner_client, "contacts", build_workbook_from_xml(Liste="<row><c>"))
 
     assert read_error(response) == (422, "import_unreadable")

@@ -11,7 +11,14 @@ from lotwerk.imports.sheets import MAX_GRID_ROW_COUNT
 from lotwerk.imports.storage import BATCH_SIZE
 from lotwerk.input_limits import MAX_IMPORT_ROWS
 from tests.factories import create_catalog_item, create_contact, read_error
-from tests.imports.requests import build_workbook, build_zip, post_import, run_import
+from tests.imports.requests import (
+    build_rows_xml,
+    build_workbook,
+    build_workbook_from_xml,
+    build_zip,
+    post_import,
+    run_import,
+)
 
 TABLE = "Name;Einheit;Preis\nFuge;m;4"
 CONTACT_TABLE = "Name;Ort\nWeber;Mainz"
@@ -159,7 +166,27 @@ def test_workbook_with_excessive_cell_range_is_refused(owner_client):
 
     response = post_import(owner_client, "contacts", workbook, is_dry_run=True)
 
-    assert read_error(response) == (422, "limit_exceeded")
+    assert response.json()["details"]["problem"] == "too_many_cells"
+
+
+@pytest.mark.usefixtures("threaded_workers")
+def test_distant_value_is_refused_before_the_workbook_is_loaded(owner_client, monkeypatch):
+    forbid_call(monkeypatch, "lotwerk.imports.sheets.CalamineWorkbook")
+    workbook = build_workbook_from_xml(
+        Liste='<row r="1"><c r="XFD1"><v>1</v></c></row>'
+        '<row r="2000"><c r="A2000"><v>2</v></c></row>'
+    )
+
+    response = post_import(owner_client, "contacts", workbook)
+
+    assert response.json()["details"]["problem"] == "too_many_cells"
+
+
+def test_distant_cell_with_only_a_style_does_not_count(owner_client):
+    styled_row_xml = '<row r="2000"><c r="XFD2000" s="1"/></row>'
+    workbook = build_workbook_from_xml(Liste=build_rows_xml([["Name"], ["Weber"]]) + styled_row_xml)
+
+    assert run_import(owner_client, "contacts", workbook)["createdCount"] == 1
 
 
 def test_repeated_plan_does_not_wait_for_other_imports(

@@ -1,19 +1,18 @@
 """Streams the entries of a DATANORM file, or of a ZIP archive of such files."""
 
 import re
-import zlib
 from collections.abc import Iterator
 from functools import partial
 from itertools import islice
 from typing import IO, NamedTuple
-from zipfile import BadZipFile, ZipFile
+from zipfile import ZipFile
 
 import charset_normalizer
 
 from lotwerk.imports.datanorm.records import Entry, parse_record
 from lotwerk.imports.problems import FileProblem, RowError, RowProblem, UnreadableFileError
 from lotwerk.imports.schemas import ImportReport
-from lotwerk.imports.sheets import ZIP_SIGNATURE, check_unpacked_size
+from lotwerk.imports.sheets import ZIP_ERRORS, ZIP_SIGNATURE, check_unpacked_size
 from lotwerk.input_limits import MAX_SUPPLIER_ARTICLES
 from lotwerk.text import normalize_text
 from lotwerk.validation import require_count_within_limit
@@ -104,8 +103,7 @@ def read_entries(upload: IO[bytes], report: ImportReport) -> Iterator[tuple[int,
         require_count_within_limit("article_count", record_count, limit=MAX_SUPPLIER_ARTICLES)
         for file_name, file in open_member_files(upload):
             yield from read_file_entries(file_name, file, report)
-    # zipfile reports encryption, unknown compression and truncation with built-in errors.
-    except (BadZipFile, zlib.error, RuntimeError, EOFError, OSError, ValueError):
+    except ZIP_ERRORS:
         raise UnreadableFileError(FileProblem.UNKNOWN_FORMAT) from None
     if report.supplier_name is None:
         raise UnreadableFileError(FileProblem.NOT_DATANORM)
