@@ -88,11 +88,10 @@ async def import_catalog_items(
     )
 
 
-@router.post("/imports/supplier-articles")
+@router.post("/imports/supplier-articles", dependencies=[Depends(authorize_import)])
 async def import_supplier_articles(
     resources: AppResources,
     claims: AccessClaims,
-    company: ImportingCompany,
     file: UploadFile,
     supplier_name: Annotated[ShortText, Form(alias="supplierName")] = "",
     is_dry_run: DryRunQuery = False,
@@ -101,7 +100,7 @@ async def import_supplier_articles(
         report = await import_datanorm(
             session,
             file.file,
-            company_id=company.id,
+            claims=claims,
             supplier_name=supplier_name,
             is_dry_run=is_dry_run,
         )

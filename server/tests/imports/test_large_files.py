@@ -7,6 +7,7 @@ from unittest.mock import Mock
 import pytest
 
 from lotwerk.imports import service
+from lotwerk.imports.datanorm import merge
 from lotwerk.imports.sheets import MAX_GRID_ROW_COUNT
 from lotwerk.imports.storage import BATCH_SIZE
 from lotwerk.input_limits import MAX_IMPORT_ROWS
@@ -210,3 +211,18 @@ def test_repeated_plan_does_not_wait_for_other_imports(
         finally:
             for borrower in other_imports:
                 portal.call(limiter.release_on_behalf_of, borrower)
+
+
+def test_datanorm_import_does_not_block_writes(owner_client, monkeypatch):
+    report_outcomes = merge.report_outcomes
+
+    async def write_and_report_outcomes(*arguments):
+        write = asyncio.to_thread(create_contact, owner_client)
+        await asyncio.wait_for(write, WRITE_TIMEOUT_SECONDS)
+        await report_outcomes(*arguments)
+
+    monkeypatch.setattr(merge, "report_outcomes", write_and_report_outcomes)
+
+    report = run_import(owner_client, "supplier-articles", build_datanorm_file(1))
+
+    assert report["createdCount"] == 1

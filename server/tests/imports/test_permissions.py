@@ -5,7 +5,10 @@ import asyncio
 import pytest
 
 from lotwerk.imports import router, service
+from lotwerk.imports.datanorm import merge
 from tests.auth.requests import patch_member
+from tests.clients import PASSWORD
+from tests.factories import read_error
 from tests.imports.requests import post_import
 
 CONTACT_TABLE = "Name;Ort\nWeber;Mainz"
@@ -64,3 +67,17 @@ def test_revocation_during_parsing_refuses_dry_run(
     response = post_import(office_client, "contacts", CONTACT_TABLE, is_dry_run=True)
 
     assert response.status_code == expected_status
+
+
+def test_company_deletion_during_datanorm_parsing_ends_the_session(owner_client, monkeypatch):
+    stage_entries = merge.stage_entries
+
+    async def stage_entries_and_delete_company(*arguments):
+        await stage_entries(*arguments)
+        await asyncio.to_thread(owner_client.post, "/company/delete", json={"password": PASSWORD})
+
+    monkeypatch.setattr(merge, "stage_entries", stage_entries_and_delete_company)
+
+    response = post_import(owner_client, "supplier-articles", DATANORM_FILE)
+
+    assert read_error(response) == (401, "session_ended")

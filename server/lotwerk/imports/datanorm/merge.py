@@ -1,4 +1,4 @@
-"""Imports a DATANORM upload. It takes no company lock, so the phones keep writing meanwhile."""
+"""Imports a DATANORM upload. It takes no write lock, so the phones keep writing meanwhile."""
 
 from collections import Counter
 from typing import IO
@@ -7,18 +7,32 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lotwerk.auth.tokens import TokenClaims
+from lotwerk.companies.models import Company
 from lotwerk.imports.datanorm import statements
 from lotwerk.imports.datanorm.reader import read_entries
 from lotwerk.imports.datanorm.staging import stage_entries
 from lotwerk.imports.problems import RowError, RowProblem
 from lotwerk.imports.schemas import MAX_LISTED_ROW_COUNT, ImportReport
 from lotwerk.input_limits import MAX_NOTE_LENGTH, MAX_SUPPLIER_ARTICLES
+from lotwerk.records.transactions import SessionEndedError
 from lotwerk.supplier_articles.models import Supplier, SupplierArticle
 from lotwerk.validation import require_count_within_limit
 
 DEFAULT_SUPPLIER_NAME = "DATANORM"
 # A description joins a shared text and an own text, and must fit a catalogue item.
 MAX_TEXT_LENGTH = (MAX_NOTE_LENGTH - 1) // 2
+
+
+async def block_company_deletion(session: AsyncSession, claims: TokenClaims) -> None:
+    """Raise if the company is deleted already. FOR KEY SHARE does not block its writes."""
+    statement = (
+        select(Company.id)
+        .filter_by(id=claims.company_id)
+        .with_for_update(read=True, key_share=True)
+    )
+    if await session.scalar(statement) is None:
+        raise SessionEndedError(claims)
 
 
 async def get_or_create_supplier(session: AsyncSession, *, company_id: UUID, name: str) -> Supplier:
@@ -66,15 +80,17 @@ async def import_datanorm(
     session: AsyncSession,
     upload: IO[bytes],
     *,
-    company_id: UUID,
+    claims: TokenClaims,
     supplier_name: str,
     is_dry_run: bool,
 ) -> ImportReport:
     """An empty `supplier_name` is taken from the file. The caller commits unless `is_dry_run`."""
+    company_id = claims.company_id
     report = ImportReport()
     await stage_entries(session, read_entries(upload, report))
     # Serializes the imports of one company.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(company_id)))))
+    await block_company_deletion(session, claims)
     await session.execute(statements.CONFIGURE_BULK_MERGE)
 
     supplier = await get_or_create_supplier(
