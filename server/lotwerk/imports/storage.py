@@ -43,7 +43,8 @@ async def load_fingerprint(transaction: Transaction, model: type[Record]) -> tup
 async def load_rows(transaction: Transaction, model: type[Record]) -> StoredRows:
     fingerprint = await load_fingerprint(transaction, model)
     statement = select(model.get_table()).where(build_visibility(model, transaction.member))
-    result = await transaction.session.stream(statement)
+    # The order decides between records that match a row equally well.
+    result = await transaction.session.stream(statement.order_by(model.id))
     batches = result.mappings().partitions(BATCH_SIZE)
     return StoredRows(fingerprint, [pickle.dumps([*map(dict, batch)]) async for batch in batches])
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from lotwerk.input_limits import MAX_IMPORT_ROWS, MAX_NOTE_LENGTH
@@ -243,3 +245,13 @@ def test_workbook_with_malformed_worksheet_is_unreadable(owner_client):
     response = post_import(owner_client, "contacts", build_workbook_from_xml(Liste="<row><c>"))
 
     assert read_error(response) == (422, "import_unreadable")
+
+
+def test_lowest_id_wins_among_identical_namesakes(owner_client):
+    lower_id, higher_id = sorted(str(uuid4()) for _ in range(2))
+    create_contact(owner_client, id=higher_id, name="Weber")
+    create_contact(owner_client, id=lower_id, name="Weber")
+
+    run_import(owner_client, "contacts", "Name;Ort\nWeber;Mainz")
+
+    assert owner_client.get(f"/contacts/{lower_id}").json()["city"] == "Mainz"
