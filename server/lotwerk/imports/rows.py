@@ -24,7 +24,7 @@ def get_cell_text(cell: Cell) -> str:
     # Exports protect text from a spreadsheet with a leading apostrophe, or as ="text".
     if text.startswith("'") and text.lstrip("'").startswith(FORMULA_PREFIXES):
         return text[1:]
-    return text[2:-1] if text.startswith('="') and text.endswith('"') else text
+    return text[2:-1].strip() if text.startswith('="') and text.endswith('"') else text
 
 
 @dataclass(frozen=True)
@@ -66,7 +66,10 @@ class Row:
         return vocabulary[keyword]
 
     def explain_validation_error(self, error: ValidationError) -> RowError:
-        """Name the longest cell for a text that exceeds its limit."""
+        """Name the longest cell of a value that exceeds its length limit.
+
+        No other error reaches validation: the readers drop blank values and parse all but texts.
+        """
         cells = [cell for cells in self.cells_by_field.values() for cell in cells]
         rejected_text = str(error.errors()[0]["input"])
         candidates = [cell for cell in cells if cell.text in rejected_text]

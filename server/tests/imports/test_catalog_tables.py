@@ -145,3 +145,9 @@ def test_row_without_code_does_not_overwrite_item_of_coded_row(owner_client):
     import_rows(owner_client, "F-1;Fliesen XL;qm;35\n;Fliesen;qm;10")
 
     assert list_item_values(owner_client, "unitPrice") == ["10.00", "35.00"]
+
+
+def test_blank_protected_name_is_reported_as_missing(owner_client):
+    [skipped] = import_rows(owner_client, '1;=" ";m;4;')["skippedRows"]
+
+    assert skipped["problem"] == "missing_name"

@@ -255,3 +255,10 @@ def test_lowest_id_wins_among_identical_namesakes(owner_client):
     run_import(owner_client, "contacts", "Name;Ort\nWeber;Mainz")
 
     assert owner_client.get(f"/contacts/{lower_id}").json()["city"] == "Mainz"
+
+
+@pytest.mark.parametrize("cell", ['=" "', "069 1 :::   ::: 069 2"])
+def test_blank_phone_number_does_not_skip_its_row(owner_client, cell):
+    report = run_import(owner_client, "contacts", f"Name;Telefon\nWeber;{cell}")
+
+    assert report["skippedRows"] == []

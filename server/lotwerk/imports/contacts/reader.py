@@ -24,7 +24,7 @@ PHONE_LABELS_BY_FIELD = {
 
 
 def split_values(texts: list[str]) -> list[str]:
-    return [value for text in texts for value in text.split(VALUE_SEPARATOR) if value]
+    return [value for text in texts for value in text.split(VALUE_SEPARATOR) if value.strip()]
 
 
 def read_phones(row: Row) -> list[dict[str, str]]:
