@@ -10,7 +10,7 @@ from anyio import CapacityLimiter, TemporaryDirectory
 from fastapi import UploadFile
 
 from lotwerk.auth.tokens import TokenClaims
-from lotwerk.imports.plans import ImportPlan, RowMerger, RowReader, build_plan, parse_file
+from lotwerk.imports.plans import ImportPlan, PayloadT, RowMerger, RowReader, build_plan, parse_file
 from lotwerk.imports.schemas import ImportReport
 from lotwerk.imports.storage import StoredRows, load_fingerprint, load_rows, save_rows
 from lotwerk.records.company_lock import begin_write
@@ -31,7 +31,7 @@ def write_file(path: Path, content: BinaryIO) -> None:
         shutil.copyfileobj(content, output)
 
 
-async def parse_upload(read_rows: RowReader, upload: UploadFile) -> bytes:
+async def parse_upload(read_rows: RowReader[PayloadT], upload: UploadFile) -> bytes:
     # With a path, the content need not be pickled for the worker process.
     async with TemporaryDirectory() as directory:
         path = Path(directory, "upload")
@@ -41,7 +41,11 @@ async def parse_upload(read_rows: RowReader, upload: UploadFile) -> bytes:
 
 
 async def plan_import(
-    merge_rows: RowMerger, parsed_file: bytes, stored_rows: StoredRows, *, limiter: CapacityLimiter
+    merge_rows: RowMerger[PayloadT],
+    parsed_file: bytes,
+    stored_rows: StoredRows,
+    *,
+    limiter: CapacityLimiter,
 ) -> ImportPlan:
     job = partial(build_plan, merge_rows, parsed_file, stored_rows)
     return await run_in_worker(job, limiter=limiter)
@@ -53,8 +57,8 @@ async def import_table(
     upload: UploadFile,
     *,
     model: type[Record],
-    read_rows: RowReader,
-    merge_rows: RowMerger,
+    read_rows: RowReader[PayloadT],
+    merge_rows: RowMerger[PayloadT],
     is_dry_run: bool,
 ) -> ImportReport:
     parsed_file = await parse_upload(read_rows, upload)

@@ -69,6 +69,8 @@ async def save_rows(
     }
     values = select(*(stamp.get(name, rows.c[name]) for name in column_names))
     insertion = insert(table).from_select(column_names, values)
+    # Matching on id alone cannot replace another company's row only because no id comes from the
+    # file: each one was loaded by `load_rows` or newly generated.
     statement = insertion.on_conflict_do_update(
         index_elements=[table.c.id],
         set_={column.name: column for column in insertion.excluded if column.name != "id"},

@@ -16,7 +16,7 @@ def get_name_key(item: Fields) -> str:
 
 
 def merge_catalog_items(
-    items: list[Fields], *, report: ImportReport, payloads: dict[int, CatalogItemCreate]
+    items: list[Fields], payloads: dict[int, CatalogItemCreate], report: ImportReport
 ) -> list[Fields]:
     """Return the items that `payloads` create or change.
 

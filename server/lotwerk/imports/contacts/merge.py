@@ -45,9 +45,9 @@ def merge_row(
 
 def merge_contacts(
     contacts: list[Fields],
-    *,
-    report: ImportReport,
     payloads: dict[int, ContactCreate],
+    report: ImportReport,
+    *,
     default_country_code: str,
     now: datetime,
 ) -> list[Fields]:
