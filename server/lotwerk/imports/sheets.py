@@ -109,7 +109,7 @@ def read_workbook_grids(content: bytes) -> dict[str, Grid]:
             check_row_count(sheet.total_height, limit=MAX_GRID_ROW_COUNT)
             # Despite their names, these are the zero-based indexes of the last row and column.
             cell_count += (sheet.total_height + 1) * (sheet.total_width + 1)
-            # Covers the formats other than XLSX, and cells without a reference.
+            # Covers all formats, and the sum of the worksheets.
             check_cell_count(cell_count)
             if sheet.height > 0:
                 # By default, calamine reads an error such as #NAME? as an empty cell.

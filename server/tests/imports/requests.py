@@ -59,7 +59,8 @@ def build_workbook(**rows_by_sheet):
     )
 
 
-def build_workbook_from_xml(**rows_xml_by_sheet):
+def build_workbook_from_xml(*, declared_range=None, **rows_xml_by_sheet):
+    dimension = f'<dimension ref="{declared_range}"/>' if declared_range else ""
     sheets = "".join(
         f'<sheet name="{name}" r:id="r{index}"/>' for index, name in enumerate(rows_xml_by_sheet)
     )
@@ -72,6 +73,6 @@ def build_workbook_from_xml(**rows_xml_by_sheet):
     }
     for target, rows_xml in zip(targets, rows_xml_by_sheet.values(), strict=True):
         files[f"xl/{target}"] = (
-            f"<worksheet {namespaces}><sheetData>{rows_xml}</sheetData></worksheet>"
+            f"<worksheet {namespaces}>{dimension}<sheetData>{rows_xml}</sheetData></worksheet>"
         )
     return build_zip(files)

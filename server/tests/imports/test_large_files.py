@@ -171,11 +171,15 @@ def test_workbook_with_excessive_cell_range_is_refused(owner_client):
 
 
 @pytest.mark.usefixtures("threaded_workers")
-def test_distant_value_is_refused_before_the_workbook_is_loaded(owner_client, monkeypatch):
+@pytest.mark.parametrize("declared_range", ["A1:XFD2000", None])
+def test_distant_value_is_refused_before_the_workbook_is_loaded(
+    owner_client, monkeypatch, declared_range
+):
     forbid_call(monkeypatch, "lotwerk.imports.sheets.CalamineWorkbook")
     workbook = build_workbook_from_xml(
+        declared_range=declared_range,
         Liste='<row r="1"><c r="XFD1"><v>1</v></c></row>'
-        '<row r="2000"><c r="A2000"><v>2</v></c></row>'
+        '<row r="2000"><c r="A2000"><v>2</v></c></row>',
     )
 
     response = post_import(owner_client, "contacts", workbook)
@@ -183,9 +187,18 @@ def test_distant_value_is_refused_before_the_workbook_is_loaded(owner_client, mo
     assert response.json()["details"]["problem"] == "too_many_cells"
 
 
+def test_workbook_with_a_small_declared_range_is_imported(owner_client):
+    rows_xml = build_rows_xml([["Name"], ["Weber"]])
+    workbook = build_workbook_from_xml(declared_range="A1:A2", Liste=rows_xml)
+
+    assert run_import(owner_client, "contacts", workbook)["createdCount"] == 1
+
+
 def test_distant_cell_with_only_a_style_does_not_count(owner_client):
     styled_row_xml = '<row r="2000"><c r="XFD2000" s="1"/></row>'
-    workbook = build_workbook_from_xml(Liste=build_rows_xml([["Name"], ["Weber"]]) + styled_row_xml)
+    workbook = build_workbook_from_xml(
+        declared_range="A1:XFD2000", Liste=build_rows_xml([["Name"], ["Weber"]]) + styled_row_xml
+    )
 
     assert run_import(owner_client, "contacts", workbook)["createdCount"] == 1
 
