@@ -5,6 +5,7 @@ from uuid import UUID
 import pytest
 
 from lotwerk.calcdocs import files
+from lotwerk.letters import renderer
 from tests.calcdocs.factories import (
     build_line,
     create_billable_project,
@@ -151,6 +152,15 @@ def test_unprintable_character_is_traced_to_customer(owner_client):
     response = post_finalise(owner_client, create_quote(owner_client, project))
 
     assert response.json()["details"] == {"character": "王", "field": "customer"}
+
+
+def test_latin_text_needs_no_trial_rendering(owner_client, project):
+    draft = create_quote(owner_client, project, opening_text="Grüße,\nHerr Dvořák – 12 m² für 5 €")
+
+    with patch.object(renderer, "compile_letter") as compile_trial_letter:
+        post_finalise(owner_client, draft).raise_for_status()
+
+    compile_trial_letter.assert_not_called()
 
 
 def test_invoice_stays_final_when_rendering_fails(unrendered_invoice):

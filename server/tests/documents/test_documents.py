@@ -103,6 +103,14 @@ def test_office_receives_a_restricted_document_when_a_page_ends_at_its_deletion(
     assert second_page["deletions"] == []
 
 
+def test_write_after_restricting_a_document_takes_the_next_revision(owner_client, document):
+    restricted = update_record(owner_client, "/documents", document, is_office_only=True)
+
+    renamed = update_record(owner_client, "/documents", document, name="Plan.pdf")
+
+    assert renamed["revision"] == restricted["revision"] + 1
+
+
 def test_lifting_the_restriction_sends_the_document_to_a_worker(
     owner_client, worker_client, project, document
 ):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import create_contact, create_project, create_task, update_record
-from tests.time_entries.factories import create_entry
+from tests.time_entries.factories import create_entry, start_timer
 
 
 @pytest.fixture
@@ -24,6 +24,19 @@ def test_project_write_reaches_office_outside_its_team(
     task = create_task(worker_client, project_id=project["id"])
 
     assert task["revision"] in collect_revisions(office_socket)
+
+
+def test_write_to_two_projects_asks_for_company_feed(
+    owner_client, owner_socket, project, collect_events
+):
+    update_record(owner_client, "/projects", project, status="active")
+    start_timer(owner_client, create_project(owner_client), "07:00")
+
+    # This also stops the timer in the other project.
+    timer = start_timer(owner_client, project, "09:00")
+
+    expected_event = {"revision": timer["revision"], "projectId": None}
+    assert expected_event in collect_events(owner_socket, "changed")
 
 
 def test_project_write_skips_unassigned_worker(owner_client, worker_socket, collect_revisions):
