@@ -19,8 +19,9 @@ from lotwerk.letters.unprintable import report_unprintable_character
 
 TEMPLATE_PATH = Path(__file__).with_name("letter.typ")
 FONT_PACKAGES = ("fontpkg_inter", "manimgx_fonts")
-# ASCII, Latin-1 and Latin Extended-A. Text of only these characters needs no trial rendering.
+# ASCII, Latin-1 and Latin Extended-A.
 LATIN_CODE_POINTS = [*range(0x20, 0x7F), *range(0xA0, 0x180)]
+# The bundled fonts have these characters, so a text without others needs no trial rendering.
 PRINTABLE_CHARACTERS = {*map(chr, LATIN_CODE_POINTS), *"–—−’„“”›•…€"}
 
 # A pool of its own, so that a burst of documents cannot occupy the threads that hash passwords.
@@ -57,6 +58,7 @@ async def render_letter(content: CalcDocContent, *, logo: bytes | None) -> bytes
 
 async def require_printable(content: CalcDocContent) -> None:
     """Raise `UnprintableCharacterError` for a missing glyph, which a trial rendering finds."""
+    # JSON escapes control characters. `normalize_text` leaves only tab and line feed, which print.
     if PRINTABLE_CHARACTERS.issuperset(content.model_dump_json()):
         return
     # Laying out table rows takes most of the time, so one row carries the words of all lines.

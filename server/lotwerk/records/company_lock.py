@@ -40,6 +40,7 @@ LOCK_COMPANY_OF_VIEWER = (
 async def begin_write(resources: Resources, claims: TokenClaims) -> AsyncIterator[WriteTransaction]:
     """Lock the company and take its next revision, so that commit order is revision order.
 
+    The write commits when the block ends. After an exception, closing the session rolls it back.
     Keep slow work such as password hashing, uploads and rendering outside this block.
     """
     local_lock = resources.company_locks.setdefault(claims.company_id, asyncio.Lock())

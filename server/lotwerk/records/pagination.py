@@ -75,7 +75,7 @@ async def load_page(
             row_limit=query.limit + 1,
         )
         if not items:
-            # Tells an empty page from an ended session.
+            # An ended session also yields no items, and `load_viewer` raises for it.
             await load_viewer(connection, claims)
     next_cursor = items[query.limit - 1]["id"] if len(items) > query.limit else None
     page = {"items": items[: query.limit], "nextCursor": next_cursor}

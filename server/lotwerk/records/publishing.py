@@ -15,6 +15,7 @@ from lotwerk.records.transactions import DeferredInsert, WriteTransaction
 PROJECTS = Project.get_table()
 STAMP_PROJECTS = update(PROJECTS).values(revision=bindparam("new_revision"))
 # For an array of ids, PostgreSQL's reusable plan would assume ten and may scan the whole table.
+# With a null `only_project_id`, this matches no row.
 STAMP_ONLY_PROJECT = STAMP_PROJECTS.where(PROJECTS.c.id == bindparam("only_project_id"))
 RESPONSES = StoredResponse.get_table()
 RESPONSE_PARAMETERS = {
@@ -64,10 +65,15 @@ def build_response_parameters(response: StoredResponse | None) -> dict[str, obje
     return {bound.key: getattr(response, name) for name, bound in RESPONSE_PARAMETERS.items()}
 
 
+async def stamp_changed_projects(transaction: WriteTransaction) -> None:
+    statement = STAMP_PROJECTS.where(PROJECTS.c.id.in_(transaction.changed_project_ids))
+    await transaction.connection.execute(statement, {"new_revision": transaction.revision})
+
+
 async def execute_final_statement(
     transaction: WriteTransaction, *, deferred_insert: DeferredInsert | None
 ) -> bool:
-    """Return False, without any effect, if `deferred_insert` inserted nothing."""
+    """Return False, with nothing stored or notified, if `deferred_insert` inserted nothing."""
     event = build_changed_event(transaction)
     statement = build_final_statement(
         get_notify_statement(event),
@@ -82,9 +88,9 @@ async def execute_final_statement(
         "new_revision": transaction.revision,
     }
     await transaction.session.flush()
+    # The final statement can stamp only one project.
     if len(transaction.changed_project_ids) > 1:
-        stamp_projects = STAMP_PROJECTS.where(PROJECTS.c.id.in_(transaction.changed_project_ids))
-        await transaction.connection.execute(stamp_projects, {"new_revision": transaction.revision})
+        await stamp_changed_projects(transaction)
     return (await transaction.connection.execute(statement, parameters)).first() is not None
 
 

@@ -24,6 +24,7 @@ class Transaction:
     session: AsyncSession
     # The session's connection. Its statements skip the ORM, so they flush no pending changes.
     connection: AsyncConnection
+    # `member` and `time_zone` are as of the transaction's start, even if a write changes them.
     member: Viewer
     # The company's latest revision. In a write, it is the revision that the changes get.
     revision: int
@@ -73,7 +74,7 @@ class WriteTransaction(Transaction):
 async def create_write_transaction(
     session: AsyncSession, member: Member, company: Company, *, now: datetime
 ) -> WriteTransaction:
-    """Write as a `member` who has not signed in. The `company` must be locked or new."""
+    """Write as `member` without an access token. The `company` must be locked or new."""
     viewer = Viewer(member.id, company.id, member.role, member.epoch)
     connection = await session.connection()
     return WriteTransaction(
@@ -111,7 +112,7 @@ async def connect_autocommit(resources: Resources) -> AsyncIterator[AsyncConnect
 
 
 async def load_viewer(connection: AsyncConnection, claims: TokenClaims) -> Viewer:
-    """Raise if the session has ended."""
+    """Return the member of `claims.session_id`; raise if that session has ended."""
     row = (await connection.execute(SELECT_VIEWER, {"session_id": claims.session_id})).first()
     if row is None:
         raise SessionEndedError(claims)

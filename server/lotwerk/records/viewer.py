@@ -36,11 +36,10 @@ SELECT_VIEWER = (
 SELECT_VIEWER_AND_COMPANY = SELECT_VIEWER.add_columns(
     Company.latest_revision, Company.time_zone
 ).join(Company, Company.id == Member.company_id)
+HAS_WORKER_ROLE = (Member.role == Role.WORKER).label("is_worker")
 
 # With these, one statement both authenticates a session and reads, which saves a round trip.
-VIEWER = SELECT_VIEWER_AND_COMPANY.add_columns((Member.role == Role.WORKER).label("is_worker")).cte(
-    "viewer"
-)
+VIEWER = SELECT_VIEWER_AND_COMPANY.add_columns(HAS_WORKER_ROLE).cte("viewer")
 HAS_SESSION = select(VIEWER.c.id).correlate(None).exists()
 IS_WORKER = select(VIEWER.c.is_worker).correlate(None).scalar_subquery()
 MEMBER_ID = select(VIEWER.c.id).correlate(None).scalar_subquery()
