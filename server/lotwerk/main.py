@@ -88,7 +88,7 @@ def create_app(
 
     app = FastAPI(
         title="Lotwerk",
-        version="1.2.0",
+        version="1.3.0",
         lifespan=lifespan,
         # No OpenTelemetry provider is configured, but FastAPI would look for one on each request.
         telemetry={"tracing": False, "metrics": False, "logs": False},
