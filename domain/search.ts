@@ -15,7 +15,10 @@ function transcribeUmlauts(decomposedText: string): string {
 /** Returns the text in which `createSearchMatcher` looks: both spellings of every umlaut. */
 export function buildSearchText(parts: readonly (string | null | undefined)[]): string {
   const decomposedText = decomposeText(parts.join(" "));
-  return `${removeDiacritics(decomposedText)} ${transcribeUmlauts(decomposedText)}`;
+  const plainText = removeDiacritics(decomposedText);
+  return plainText === decomposedText
+    ? plainText
+    : `${plainText} ${transcribeUmlauts(decomposedText)}`;
 }
 
 /** Returns a predicate for search texts that contain every word of `query`. */
@@ -30,8 +33,8 @@ export function createItemSearch<Item extends object>(
 ): (items: readonly Item[], query: string) => readonly Item[] {
   const searchTexts = new WeakMap<Item, string>();
 
-  function getSearchText(item: Item): string {
-    const searchText = searchTexts.get(item) ?? buildSearchText(getTexts(item));
+  function addSearchText(item: Item): string {
+    const searchText = buildSearchText(getTexts(item));
     searchTexts.set(item, searchText);
     return searchText;
   }
@@ -41,6 +44,6 @@ export function createItemSearch<Item extends object>(
       return items;
     }
     const isMatch = createSearchMatcher(query);
-    return items.filter((item) => isMatch(getSearchText(item)));
+    return items.filter((item) => isMatch(searchTexts.get(item) ?? addSearchText(item)));
   };
 }
