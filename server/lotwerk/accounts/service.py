@@ -46,7 +46,8 @@ async def erase_account(transaction: WriteTransaction, *, session_id: UUID) -> N
 
     The calling `session_id` is deleted without an event, because its phone signs out by itself.
     """
-    session, member = transaction.session, await load_own_member(transaction)
+    session = transaction.session
+    member = await load_own_member(transaction)
     await deactivate_member(transaction, member, kept_session_id=session_id)
     await session.execute(delete(AuthSession).filter_by(id=session_id))
     await session.execute(delete(StoredResponse).filter_by(member_id=member.id))

@@ -56,9 +56,8 @@ async def render_preview(resources: Resources, claims: TokenClaims, *, calcdoc_i
         draft = await get_visible_record(transaction, CalcDoc, calcdoc_id)
         require_draft(draft)
         project = await get_visible_record(transaction, Project, draft.project_id)
-        content = await resolve_draft_content(
-            transaction, draft, project, await load_company(transaction)
-        )
+        company = await load_company(transaction)
+        content = await resolve_draft_content(transaction, draft, project, company)
     logo = await load_logo(resources, content, company_id=claims.company_id)
     return await render_letter(content, logo=logo)
 

@@ -65,21 +65,21 @@ async def finalise_draft(
         if calcdoc.is_final:
             return serialize_record(snapshot, CalcDocRead, calcdoc)
         company = await load_company(snapshot)
-        rendered_content = await validate_draft(
+        checked_content = await validate_draft(
             snapshot, calcdoc, company, expected_version_id=expected_version_id
         )
 
     # Content that cannot be printed must fail here: before it has a number, and without the lock.
-    await require_printable(rendered_content)
+    await require_printable(checked_content)
 
     async with begin_write(resources, claims) as transaction:
         calcdoc = await get_visible_record(transaction, CalcDoc, calcdoc_id)
         if not calcdoc.is_final:
             company = await load_company(transaction)
             content = await validate_draft(
-                transaction, calcdoc, company, expected_version_id=rendered_content.version_id
+                transaction, calcdoc, company, expected_version_id=checked_content.version_id
             )
-            if content.snapshot != rendered_content.snapshot:
+            if content.snapshot != checked_content.snapshot:
                 raise ConflictError(
                     ErrorCode.CALCDOC_CHANGED, f"snapshot of calcdoc_id={calcdoc_id} has changed"
                 )

@@ -84,5 +84,6 @@ async def register_member(resources: Resources, *, payload: JoinRequest) -> Sess
             password_hash=password_hash,
         )
         await insert_member(session, member)
-        await publish_changes(await create_write_transaction(session, member, company, now=now))
+        transaction = await create_write_transaction(session, member, company, now=now)
+        await publish_changes(transaction)
         return start_session(resources, session, member)
