@@ -21,19 +21,29 @@ def build_namesakes(**templates):
     ]
 
 
-@pytest.mark.parametrize(
+parametrize_namesakes = pytest.mark.parametrize(
     "templates",
     [{"email": "{}@post.example"}, {"company": "ACME", "notes": "{}"}, {"city": "Ort {}"}],
     ids=["own identifier", "common identifier", "no identifier"],
 )
-def test_unchanged_rows_are_not_compared_with_their_namesakes(monkeypatch, templates):
-    list_identifiers = Mock(wraps=matching.list_identifiers)
-    monkeypatch.setattr(matching, "list_identifiers", list_identifiers)
+
+
+@parametrize_namesakes
+def test_unchanged_rows_match_their_own_contacts(templates):
     contacts = build_namesakes(**templates)
 
     matches = matching.match_rows(contacts[::-1], dict(enumerate(build_namesakes(**templates))))
 
     assert matches == dict(enumerate(contacts))
+
+
+@parametrize_namesakes
+def test_unchanged_rows_are_not_compared_with_their_namesakes(monkeypatch, templates):
+    list_identifiers = Mock(wraps=matching.list_identifiers)
+    monkeypatch.setattr(matching, "list_identifiers", list_identifiers)
+
+    matching.match_rows(build_namesakes(**templates), dict(enumerate(build_namesakes(**templates))))
+
     list_identifiers.assert_not_called()
 
 
@@ -44,16 +54,15 @@ def test_contacts_with_equal_texts_are_told_apart_by_their_type():
 
 
 def test_namesake_with_most_equal_fields_wins():
-    rare_contact = build_namesake(notes="Hund im Hof")
-    contacts = [rare_contact, *build_namesakes(city="Mainz", postal_code="55116")]
-    fields = build_namesake(notes="Hund im Hof", city="Mainz", postal_code="55116")
+    contacts = [build_namesake(notes="Hund"), build_namesake(city="Mainz", postal_code="55116")]
+    fields = build_namesake(notes="Hund", city="Mainz", postal_code="55116")
 
     assert matching.match_rows(contacts, {2: fields}) == {2: contacts[1]}
 
 
 def test_first_namesake_wins_a_tie():
-    contacts = [*build_namesakes(city="Mainz"), build_namesake(notes="Hund im Hof")]
-    fields = build_namesake(notes="Hund im Hof", city="Mainz")
+    contacts = [build_namesake(city="Mainz"), build_namesake(notes="Hund")]
+    fields = build_namesake(notes="Hund", city="Mainz")
 
     assert matching.match_rows(contacts, {2: fields}) == {2: contacts[0]}
 
